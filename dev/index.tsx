@@ -1,0 +1,30 @@
+/** The preview's entry: the same `App`, handed stand-ins. */
+import '@expo/metro-runtime';
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/app/App';
+import { Panel } from './panel/Panel';
+import { createPreviewPhone } from './stand-ins/browser/device';
+import { connectToHost } from './stand-ins/browser/host-client';
+
+const root = createRoot(document.getElementById('root') as HTMLElement);
+
+const showStopped = () =>
+  root.render(
+    <p style={{ margin: 'auto' }}>
+      The device host has stopped, or the preview is open in another tab. Reload to go on here.
+    </p>,
+  );
+
+connectToHost(showStopped).then((host) => {
+  const phone = createPreviewPhone(host);
+  // The browser tests play the phone's part through this, as a person does through the panel.
+  Object.assign(window, { phone });
+  root.render(
+    <>
+      <main>
+        <App device={phone.device} />
+      </main>
+      <Panel phone={phone} />
+    </>,
+  );
+}, showStopped);

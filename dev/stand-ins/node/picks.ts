@@ -1,0 +1,26 @@
+import { readdir, rm } from 'node:fs/promises';
+import { basename } from 'node:path';
+import type { PickedFile, PickedFolder } from '../../../src/device/pickers';
+import { inside, openReader, openWriter } from './files';
+
+/** A file on this computer, as the system's picker would hand it over. */
+export const pickedFile = (path: string): PickedFile => ({
+  name: basename(path),
+  open: () => openReader(path),
+  release: () => Promise.resolve(),
+  original: null,
+});
+
+export const pickedFolder = (folder: string): PickedFolder => ({
+  name: basename(folder),
+  list: () => readdir(folder),
+  async create(name) {
+    const path = inside(folder, name);
+    return {
+      name,
+      writer: await openWriter(path, 'replace'),
+      open: () => openReader(path),
+      remove: () => rm(path),
+    };
+  },
+});

@@ -1,0 +1,78 @@
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['test/**', '**/*.test.{ts,tsx}'];
+
+/** The globals of browsers and of Node that a phone has too, and that cannot reach a network. */
+const PORTABLE = [
+  'AbortController',
+  'AbortSignal',
+  'TextDecoder',
+  'TextEncoder',
+  'URL',
+  'clearInterval',
+  'clearTimeout',
+  'queueMicrotask',
+  'setInterval',
+  'setTimeout',
+];
+
+const unportable = Object.keys({ ...globals.browser, ...globals.node })
+  .filter((name) => !PORTABLE.includes(name) && !(name in globals.builtin))
+  .map((name) => ({ name, message: 'Shipped code reaches the system only through a port.' }));
+
+export default defineConfig(
+  globalIgnores(['build', 'dist', 'dev/dist', 'android', 'ios', 'test-results', '**/.expo']),
+  js.configs.recommended,
+  typescript.configs.strictTypeChecked,
+  reactHooks.configs.flat.recommended,
+  {
+    languageOptions: {
+      parserOptions: { project: ['tsconfig.json', 'pages/tsconfig.json', 'dev/tsconfig.json'] },
+    },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-confusing-void-expression': 'off',
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      // Objects here are closures. None uses `this`.
+      '@typescript-eslint/unbound-method': 'off',
+    },
+  },
+  {
+    files: ['index.ts', 'src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': ['error', ...unportable, 'globalThis'],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Math', property: 'random', message: 'Use the cipher port.' },
+        { object: 'Intl', property: 'Segmenter', message: 'Hermes lacks it.' },
+      ],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Import each icon from its own file.',
+        },
+        {
+          name: 'react-native',
+          importNames: ['Alert', 'Modal'],
+          message: 'Use `useDialogs`, which a lock takes down.',
+        },
+      ],
+    },
+  },
+  {
+    files: [...TESTS, '**/*.{js,cjs,mjs,mts}'],
+    extends: [typescript.configs.disableTypeChecked],
+    languageOptions: { globals: globals.node },
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+);

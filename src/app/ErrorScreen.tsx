@@ -1,0 +1,18 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { sentenceFor } from '../base/failure';
+import { EmptyState, Screen } from '../ui';
+import type { FallbackProps } from './ErrorBoundary';
+
+export function ErrorScreen({ error, retry }: FallbackProps) {
+  return (
+    <Screen title="Sorry">
+      <EmptyState
+        icon={CircleAlert}
+        tint="red"
+        title="This screen could not be shown"
+        message={`${sentenceFor(error)} Nothing was sent anywhere.`}
+        action={{ label: 'Try again', onPress: retry }}
+      />
+    </Screen>
+  );
+}

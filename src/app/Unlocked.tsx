@@ -1,0 +1,64 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, type ComponentType } from 'react';
+import { TrashScreen } from '../features/trash/screens/TrashScreen';
+import type { Session } from '../session/session';
+import { useDevice } from '../shell/phone';
+import { SessionContext } from '../shell/session';
+import { Column, OverlayProvider, OverlayView, TypingContext } from '../ui';
+import { partsOf } from './features';
+import { HomeScreen } from './HomeScreen';
+import { Housekeeping } from './Housekeeping';
+import { JobBars } from './JobBars';
+import { Navigation, screenFrame } from './Navigation';
+import { Parts } from './Parts';
+import { ServicesProvider } from './ServicesProvider';
+import { SettingsScreen } from './SettingsScreen';
+
+const Stack = createNativeStackNavigator();
+
+const ownScreens = {
+  Home: HomeScreen,
+  Settings: SettingsScreen,
+  Trash: () => <TrashScreen kinds={partsOf('trash')} />,
+};
+const screens = [ownScreens, ...partsOf('screens')].flatMap(
+  (group) => Object.entries(group) as [string, ComponentType][],
+);
+
+/** Everything that exists while a space is open. */
+export const Unlocked = memo(function Unlocked({ session }: { session: Session }) {
+  const { lifecycle } = useDevice();
+
+  function noteTouch() {
+    session.touch();
+    return false;
+  }
+
+  return (
+    <SessionContext value={session}>
+      <TypingContext value={session.touch}>
+        <OverlayProvider>
+          <ServicesProvider>
+            <Column grow onStartShouldSetResponderCapture={noteTouch}>
+              <Housekeeping />
+              <Parts name="Resident" />
+              <OverlayView lifecycle={lifecycle}>
+                <Navigation>
+                  <Stack.Navigator
+                    screenLayout={screenFrame}
+                    screenOptions={{ headerShown: false }}
+                  >
+                    {screens.map(([name, component]) => (
+                      <Stack.Screen key={name} name={name} component={component} />
+                    ))}
+                  </Stack.Navigator>
+                </Navigation>
+                <JobBars />
+              </OverlayView>
+            </Column>
+          </ServicesProvider>
+        </OverlayProvider>
+      </TypingContext>
+    </SessionContext>
+  );
+});

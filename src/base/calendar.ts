@@ -1,0 +1,45 @@
+import type { Clock } from '../device/clock';
+
+/** A calendar day with no time zone, as `YYYY-MM-DD`. These sort as text. */
+export type Day = string;
+/** A wall-clock time, as `HH:MM`. */
+export type Time = string;
+export type Zone = Pick<Clock, 'utcOffsetMinutes'>;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+// Hermes keeps the old time zone after the phone's changes, so only `Date`'s UTC side is used here.
+
+/** What the phone's calendar and clock show at an instant. */
+export function wallClock(zone: Zone, at: number): { day: Day; time: Time } {
+  const text = new Date(at + zone.utcOffsetMinutes(at) * MINUTE).toISOString();
+  return { day: text.slice(0, 10), time: text.slice(11, 16) };
+}
+
+export const today = (clock: Clock): Day => wallClock(clock, clock.now()).day;
+
+/** A wall-clock reading as if it were UTC, for arithmetic and for formatting in UTC. */
+export const asUtc = (day: Day, time: Time = '00:00'): number => Date.parse(`${day}T${time}:00Z`);
+
+/**
+ * The instant at which the phone shows a day and time. A repeated hour means its first pass, and a
+ * skipped one moves forward by the length of the gap.
+ */
+export function instantOf(zone: Zone, day: Day, time: Time): number {
+  const wall = asUtc(day, time);
+  const before = wall - zone.utcOffsetMinutes(wall - DAY) * MINUTE;
+  const after = wall - zone.utcOffsetMinutes(wall + DAY) * MINUTE;
+  const shows = (at: number) => at + zone.utcOffsetMinutes(at) * MINUTE === wall;
+  return !shows(before) && shows(after) ? after : before;
+}
+
+export const addDays = (day: Day, count: number): Day =>
+  new Date(asUtc(day) + count * DAY).toISOString().slice(0, 10);
+
+export const daysBetween = (from: Day, to: Day): number => (asUtc(to) - asUtc(from)) / DAY;
+
+/** 0 for Sunday to 6 for Saturday. */
+export const weekdayOf = (day: Day): number => new Date(asUtc(day)).getUTCDay();

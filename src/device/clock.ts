@@ -1,0 +1,10 @@
+export interface Clock {
+  /** The wall clock, in milliseconds since 1970. Whoever holds the phone can change it. */
+  now(): number;
+  /** Milliseconds since the phone started, sleep included. Only a reboot sets it back. */
+  elapsed(): number;
+  /** Minutes east of UTC at an instant, in the time zone that the phone is set to right now. */
+  utcOffsetMinutes(at: number): number;
+  /** Calls back after some elapsed time, late if the app is in the background. Returns a cancel. */
+  after(milliseconds: number, callback: () => void): () => void;
+}

@@ -1,0 +1,1 @@
+export { lockMachine } from './machine';

@@ -1,0 +1,4 @@
+import { createActorContext } from '@xstate/react';
+import { lockMachine } from '..';
+
+export const LockActor = createActorContext(lockMachine);

@@ -1,0 +1,28 @@
+export { addFile, addSealedFile } from './adding';
+export { canClean, cleanedCopy, exportItems, type ExportMode } from './exporting';
+export {
+  createFolder,
+  deleteFolder,
+  findFolder,
+  listFolders,
+  renameFolder,
+  setFolderHidden,
+  type Folder,
+} from './folders';
+export { importFiles, type ImportedFile } from './importing';
+export {
+  findItems,
+  listItemIds,
+  listItems,
+  moveItems,
+  renameItem,
+  searchItems,
+  type Sort,
+  type VaultItem,
+} from './items';
+export { deleteOriginals, verifyImported } from './originals';
+export { fileSearch } from './search';
+export { readSort, saveSort } from './sort';
+export { fileTrash, trashItems } from './trash';
+export { dismissUnfinished, listUnfinished } from './unfinished';
+export { MAX_PHOTO_BYTES, type Vault } from './vault';

@@ -1,0 +1,57 @@
+import { concatBytes, toUtf8 } from '../../../base/bytes';
+import type { Bytes } from '../../../device/bytes';
+import { orientationOnly, textAt, viewOf } from './orientation';
+
+const [START_OF_SCAN, END_OF_IMAGE, APP0, APP1, APP2, APP14] = [0xda, 0xd9, 0xe0, 0xe1, 0xe2, 0xee];
+const JFIF_BYTES = 12;
+
+const segmentOf = (marker: number, ...parts: Bytes[]): Bytes => {
+  const data = concatBytes(parts);
+  return concatBytes([Uint8Array.of(0xff, marker, 0, data.length + 2), data]);
+};
+
+/** What stays of a segment: all of it if the picture needs it, and otherwise little or nothing. */
+function keptOf(marker: number, segment: Bytes): Bytes | null {
+  const named = (name: string) => textAt(segment, 4, name.length) === name;
+  if (
+    marker < APP0 ||
+    (marker === APP2 && named('ICC_PROFILE')) ||
+    (marker === APP14 && named('Adobe'))
+  )
+    return segment;
+  // JFIF can hold a thumbnail, which may show what has since been cropped away.
+  if (marker === APP0 && named('JFIF'))
+    return segmentOf(APP0, segment.subarray(4, 4 + JFIF_BYTES), Uint8Array.of(0, 0));
+  const orientation =
+    marker === APP1 && named('Exif') ? orientationOnly(segment.subarray(4)) : null;
+  return orientation && segmentOf(APP1, toUtf8('Exif\0\0'), orientation);
+}
+
+/** Coded data ends at the first marker that is not an escaped byte or a restart. */
+function endOfScan(jpeg: Bytes, from: number): number {
+  for (let at = jpeg.indexOf(0xff, from); at >= 0; at = jpeg.indexOf(0xff, at + 1)) {
+    const next = jpeg[at + 1] ?? 0;
+    if (next !== 0 && (next < 0xd0 || next > 0xd7)) return at;
+  }
+  return jpeg.length;
+}
+
+/** Also drops all that follows the picture: motion-photo video, depth maps, makers' trailers. */
+export function cleanJpeg(jpeg: Bytes): Bytes | null {
+  const view = viewOf(jpeg);
+  const kept = [jpeg.subarray(0, 2)];
+  for (let at = 2; jpeg[at] === 0xff;) {
+    const marker = view.getUint8(at + 1);
+    if (marker === END_OF_IMAGE) return concatBytes([...kept, jpeg.subarray(at, at + 2)]);
+    if (marker === 0xff) {
+      at++;
+      continue;
+    }
+    const headerEnd = at + 2 + view.getUint16(at + 2);
+    const end = marker === START_OF_SCAN ? endOfScan(jpeg, headerEnd) : headerEnd;
+    const part = keptOf(marker, jpeg.subarray(at, end));
+    if (part) kept.push(part);
+    at = end;
+  }
+  return null;
+}

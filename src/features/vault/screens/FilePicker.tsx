@@ -1,0 +1,86 @@
+import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import { useState } from 'react';
+import { listFolders, listItems, type Folder, type VaultItem } from '..';
+import { useLive, useLiveList } from '../../../shell/live';
+import { useSelection } from '../../../shell/selection';
+import type { Services } from '../../../shell/services';
+import { useRevealed } from '../../../shell/session';
+import { Button, EmptyState, IconButton, Row, Sheet, spacing, Text, useDialogs } from '../../../ui';
+import { Grid } from './Grid';
+import { RevealButton } from './RevealButton';
+
+type Request = Parameters<Services['pickVaultFiles']>[0];
+
+function FilePicker({
+  title,
+  multiple,
+  photosOnly,
+  close,
+}: Request & { close: (ids: string[]) => void }) {
+  const revealed = useRevealed();
+  const [opened, setOpened] = useState<Folder[]>([]);
+  const path = opened.filter((folder) => revealed || !folder.hidden);
+  const here = path.at(-1);
+  const kind: VaultItem['kind'] | undefined = photosOnly ? 'photo' : undefined;
+  const folders = useLive(listFolders, here?.id ?? null, revealed);
+  const { items, loadMore } = useLiveList(listItems, here?.id ?? null, 'newest', kind);
+  const selection = useSelection();
+
+  return (
+    <Sheet
+      title={title}
+      scroll={false}
+      buttons={
+        <>
+          <Button grow kind="secondary" label="Cancel" onPress={() => close([])} />
+          {multiple && (
+            <Button
+              grow
+              label={`Choose ${selection.ids.length}`}
+              disabled={selection.ids.length === 0}
+              onPress={() => close(selection.ids)}
+            />
+          )}
+        </>
+      }
+    >
+      <Row style={{ paddingStart: spacing.lg, paddingEnd: spacing.xs }}>
+        <Text variant="strong" numberOfLines={1} style={{ flex: 1 }}>
+          {here?.name ?? 'Vault'}
+        </Text>
+        {here ? (
+          <IconButton
+            label="Up one level"
+            icon={CornerLeftUp}
+            onPress={() => setOpened(path.slice(0, -1))}
+          />
+        ) : (
+          <RevealButton />
+        )}
+      </Row>
+      <Grid
+        folders={folders}
+        items={items}
+        selection={{ ...selection, active: multiple }}
+        onOpenFolder={(folder) => setOpened([...path, folder])}
+        onOpenItem={({ id }) => close([id])}
+        onEndReached={loadMore}
+        empty={
+          <EmptyState
+            icon={FolderOpen}
+            tint="grey"
+            title={photosOnly ? 'No photos here' : 'No files here'}
+            message="Import some in the Vault first."
+          />
+        }
+      />
+    </Sheet>
+  );
+}
+
+export function usePickFiles(): Services['pickVaultFiles'] {
+  const dialogs = useDialogs();
+  return async (request) =>
+    (await dialogs.open<string[]>((close) => <FilePicker {...request} close={close} />)) ?? [];
+}

@@ -1,0 +1,106 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FolderLock from 'lucide-react-native/icons/folder-lock';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { listFolders, listItemIds, listItems, readSort, searchItems, type Folder } from '..';
+import { useBackButton } from '../../../shell/leaving';
+import { useLive, useLiveList } from '../../../shell/live';
+import { useAppNavigation } from '../../../shell/routes';
+import { useSelection } from '../../../shell/selection';
+import { useRevealed, useSpace } from '../../../shell/session';
+import type { Page } from '../../../storage/paging';
+import type { Space } from '../../../storage/space';
+import { Button, EmptyState, IconButton, NoMatches, Screen, SearchBox } from '../../../ui';
+import { Grid } from './Grid';
+import { useImportMenu } from './importing';
+import { ItemActions } from './ItemActions';
+import { RevealButton } from './RevealButton';
+import { UnfinishedImport } from './UnfinishedImport';
+import { useFolderMenu } from './useFolderMenu';
+
+const shownItems = async (space: Space, page: Page, folderId: string | null, query: string) =>
+  query ? searchItems(space, page, query) : listItems(space, page, folderId, await readSort(space));
+
+/** One folder of the vault, or its top level. */
+export function FolderView({ folder }: { folder: Folder | null }) {
+  const folderId = folder?.id ?? null;
+  const space = useSpace();
+  const navigation = useAppNavigation();
+  const selection = useSelection();
+  const [typed, setTyped] = useState('');
+  const query = typed.trim();
+  const folders = useLive(listFolders, folderId, useRevealed());
+  const { items, loadMore } = useLiveList(shownItems, folderId, query);
+  const openMenu = useFolderMenu(folder);
+  const importAction = { label: 'Import', icon: Plus, onPress: useImportMenu(folderId) };
+  const hasContent = query !== '' || Boolean(folders?.length) || Boolean(items?.length);
+  useBackButton(selection.active, selection.end);
+
+  async function selectAll() {
+    selection.set(
+      query ? (items ?? []).map((item) => item.id) : await listItemIds(space, folderId, 'newest'),
+    );
+  }
+
+  const browsing = {
+    title: folder?.name ?? 'Vault',
+    mainAction: hasContent && importAction,
+    actions: (
+      <>
+        {!folder && <RevealButton />}
+        <IconButton
+          label="Select"
+          icon={CircleCheck}
+          disabled={!items?.length}
+          onPress={() => selection.set([])}
+        />
+        <IconButton label="More" icon={EllipsisVertical} onPress={openMenu} />
+      </>
+    ),
+  };
+  const selecting = {
+    title: `${selection.ids.length} selected`,
+    leading: <IconButton label="Stop selecting" icon={X} onPress={selection.end} />,
+    actions: <Button kind="plain" label="Select all" onPress={selectAll} />,
+    footer: <ItemActions ids={selection.ids} onDone={selection.end} />,
+  };
+
+  return (
+    <Screen
+      {...(selection.active ? selecting : browsing)}
+      scroll={false}
+      top={
+        <>
+          {!folder && hasContent && (
+            <SearchBox label="Search files" value={typed} onChange={setTyped} />
+          )}
+          <UnfinishedImport />
+        </>
+      }
+    >
+      <Grid
+        folders={query ? [] : folders}
+        items={items}
+        selection={selection}
+        onOpenFolder={({ id }) => !selection.active && navigation.push('Vault', { folderId: id })}
+        onOpenItem={({ id }) => navigation.navigate('Viewer', { id })}
+        onHoldItem={({ id }) => selection.toggle(id)}
+        onEndReached={loadMore}
+        empty={
+          query ? (
+            <NoMatches />
+          ) : (
+            <EmptyState
+              icon={FolderLock}
+              title="No files yet"
+              message="Photos, videos and documents that you put here are encrypted on this phone."
+              action={importAction}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation, type RouteProp } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { SearchKind } from '../storage/search';
+
+/** Every screen of the unlocked app, with its parameters: ids and choices, never content. */
+export interface Routes {
+  Home: undefined;
+  Settings: undefined;
+  Trash: undefined;
+  Vault: { folderId: string } | undefined;
+  VaultCamera: { folderId: string | null };
+  Viewer: { id: string };
+  Note: { id: string };
+  Contact: { id: string };
+  Hint: { id: string } | undefined;
+  Reminder: { id: string } | undefined;
+}
+
+export type RouteName = keyof Routes;
+export type RouteParams = Pick<Routes, RouteName>;
+type Navigation = NativeStackNavigationProp<RouteParams>;
+
+export interface ScreenProps<Name extends RouteName> {
+  route: RouteProp<RouteParams, Name>;
+  navigation: Navigation;
+}
+
+export const useAppNavigation = () => useNavigation<Navigation>();
+
+const RECORD_ROUTES = {
+  file: 'Viewer',
+  note: 'Note',
+  contact: 'Contact',
+  hint: 'Hint',
+  reminder: 'Reminder',
+} as const;
+
+/** Opens whatever search has found. */
+export function useOpenRecord(): (record: { kind: SearchKind; id: string }) => void {
+  const navigation = useAppNavigation();
+  return ({ kind, id }) => navigation.push(RECORD_ROUTES[kind], { id });
+}

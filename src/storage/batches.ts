@@ -1,0 +1,12 @@
+import { chunk } from 'es-toolkit';
+
+/** Few enough that a statement with a dozen values a row stays under SQLite's parameter limit. */
+const BATCH = 500;
+
+/** Runs a statement over a list of any length, a batch at a time, and never over an empty one. */
+export async function inBatches<Item>(
+  items: readonly Item[],
+  run: (batch: Item[]) => PromiseLike<unknown>,
+): Promise<void> {
+  for (const batch of chunk(items, BATCH)) await run(batch);
+}

@@ -1,0 +1,40 @@
+import { readAll } from '../base/bytes';
+import { closing } from '../base/closing';
+import { Failure, failure } from '../base/failure';
+import type { Bytes } from '../device/bytes';
+import type { Files } from '../device/files';
+
+/** Kept free, so that the database and the key store can still write, and deleting still works. */
+const RESERVE_BYTES = 16 * 1024 * 1024;
+
+export async function requireFreeSpace(files: Files, bytes: number): Promise<void> {
+  if ((await files.freeBytes()) < bytes + RESERVE_BYTES) throw failure('diskFull');
+}
+
+/** Each system words a full disk differently, so after a failed write the disk itself is asked. */
+export async function explainWriteError(files: Files, error: unknown): Promise<unknown> {
+  if (error instanceof Failure) return error;
+  return (await files.freeBytes()) < RESERVE_BYTES ? failure('diskFull') : error;
+}
+
+/** A small file's content, or null when there is no such file. */
+export async function readFile(files: Files, path: string): Promise<Bytes | null> {
+  return (await files.size(path)) === null ? null : closing(files.openRead(path), readAll);
+}
+
+/** After a kill, the file holds either all of its old content or all of the new. */
+export async function replaceFile(files: Files, path: string, bytes: Bytes): Promise<void> {
+  const folder = path.slice(0, path.lastIndexOf('/'));
+  const draft = `${path}.new`;
+  try {
+    await files.makeFolder(folder);
+    await closing(files.openWrite(draft, 'replace'), async (writer) => {
+      await writer.write(bytes);
+      await writer.sync();
+    });
+    await files.rename(draft, path);
+    await files.syncFolder(folder);
+  } catch (error) {
+    throw await explainWriteError(files, error);
+  }
+}

@@ -1,0 +1,5 @@
+/** A stretch of a list. */
+export interface Page {
+  offset: number;
+  limit: number;
+}

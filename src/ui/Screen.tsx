@@ -1,0 +1,121 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import { use, type ReactNode } from 'react';
+import { I18nManager, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button, IconButton, type Command } from './Button';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { CONTENT_WIDTH, radius, spacing, useTheme } from './theme';
+
+interface ScreenProps {
+  /** A screen with no title has no header. */
+  title?: string;
+  /** Stands in the place of the Back button. */
+  leading?: ReactNode;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Stays under the header while the content scrolls: a search box, tabs, a banner. */
+  top?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Floats over the content's bottom corner. */
+  mainAction?: Command | false;
+  /** False for content that scrolls by itself or fills the screen. It then gets no padding. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+/** Room at the end of scrolling content, so that its last row clears the main action. */
+export const END_CLEARANCE = 88;
+
+function BackButton() {
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
+  if (!navigation || navigation.getState().routes[0]?.key === route?.key)
+    return <View style={{ width: spacing.sm }} />;
+  return (
+    <IconButton
+      label="Back"
+      icon={I18nManager.isRTL ? ArrowRight : ArrowLeft}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
+/** The frame of every screen. It owns the header, the safe areas, the keyboard and scrolling. */
+export function Screen({
+  title,
+  leading,
+  actions,
+  top,
+  footer,
+  mainAction,
+  scroll = true,
+  children,
+}: ScreenProps) {
+  const { color } = useTheme();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: color.background }}>
+      <SafeAreaView style={styles.page}>
+        {title !== undefined && (
+          <Row gap="xs" style={styles.header}>
+            {leading ?? <BackButton />}
+            <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
+            <Row>{actions}</Row>
+          </Row>
+        )}
+        {top ? (
+          <Column gap="md" style={styles.top}>
+            {top}
+          </Column>
+        ) : null}
+        <Column grow>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                mainAction && { paddingBottom: END_CLEARANCE },
+              ]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {mainAction && (
+            <View style={styles.mainAction}>
+              <Button {...mainAction} />
+            </View>
+          )}
+        </Column>
+        {footer ? (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
+  header: { minHeight: 56, paddingHorizontal: spacing.xs },
+  title: { flex: 1 },
+  top: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  mainAction: {
+    position: 'absolute',
+    end: spacing.lg,
+    bottom: spacing.lg,
+    maxWidth: '90%',
+    borderRadius: radius.md,
+    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.22)',
+  },
+});

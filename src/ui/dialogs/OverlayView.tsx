@@ -1,0 +1,60 @@
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import type { Lifecycle } from '../../device/system';
+import { useTheme } from '../theme';
+import { useShown } from './OverlayProvider';
+import { Toast } from './Toast';
+
+/** Draws sheets and toasts inside the tree, not in a system window, so that they go when it does. */
+export function OverlayView({
+  lifecycle,
+  children,
+}: {
+  lifecycle: Lifecycle;
+  children: ReactNode;
+}) {
+  const { color } = useTheme();
+  const { sheets, toast, setToast } = useShown();
+  const top = sheets.at(-1);
+
+  useEffect(() => {
+    if (!top) return;
+    return lifecycle.onBack(() => {
+      top.dismiss();
+      return true;
+    });
+  }, [lifecycle, top]);
+
+  return (
+    <>
+      <View
+        aria-hidden={top !== undefined}
+        style={[styles.app, { backgroundColor: color.background }]}
+      >
+        {children}
+      </View>
+      {sheets.map((sheet) => (
+        <KeyboardAvoidingView
+          key={sheet.id}
+          aria-hidden={sheet !== top}
+          behavior="padding"
+          style={[StyleSheet.absoluteFill, { backgroundColor: color.scrim }]}
+        >
+          <Pressable
+            role="button"
+            aria-label="Dismiss"
+            onPress={sheet.dismiss}
+            style={styles.outside}
+          />
+          {sheet.content}
+        </KeyboardAvoidingView>
+      ))}
+      {toast && <Toast toast={toast} onChange={setToast} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+  outside: { flexGrow: 1, minHeight: 64 },
+});

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{src,pages,dev,scripts,plugins,test}/**/*.test.ts'],
+    exclude: ['test/native/**', '**/node_modules/**'],
+    // No test mocks a module, so files can share what they import.
+    isolate: false,
+    testTimeout: 120_000,
+  },
+});
