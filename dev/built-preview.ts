@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import sirv from 'sirv';
+import { buildPages } from '../scripts/build-pages';
 import { runExpo } from '../scripts/expo';
 import { startHost } from './host/server';
 
@@ -7,8 +8,8 @@ const FOLDER = resolve('dev/dist');
 
 /** A production build of the preview, for the browser tests, the benchmarks and the screenshots. */
 export async function buildPreview(): Promise<void> {
-  await import('../scripts/build-pages');
-  await runExpo(['export', 'dev', '--platform', 'web', '--output-dir', FOLDER], {
+  buildPages();
+  await runExpo(['export', '--platform', 'web', '--output-dir', FOLDER, 'dev'], {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
 import { createProxyServer } from 'httpxy';
-import '../scripts/build-pages';
+import { buildPages } from '../scripts/build-pages';
 import { startExpo } from '../scripts/expo';
 import { startHost } from './host/server';
 
@@ -36,6 +36,7 @@ async function main() {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(0));
 
   console.log('Building the preview. The first time takes a minute or so.');
+  buildPages();
   await warmUp(target);
   console.log(`\nPreview: ${host.url}\nData:    ${dataFolder}\nCtrl-C ends it.`);
 }

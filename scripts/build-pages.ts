@@ -7,9 +7,7 @@ import { buildSync } from 'esbuild';
 
 const OUTPUT = 'build/assets/pages';
 
-rmSync(OUTPUT, { recursive: true, force: true });
-
-for (const page of readdirSync('pages').filter((name) => existsSync(`pages/${name}/index.html`))) {
+function buildPage(page: string) {
   const source = `pages/${page}`;
   const entries = readdirSync(source).filter(
     (name) => name === 'main.ts' || name.endsWith('.worker.ts'),
@@ -32,3 +30,11 @@ for (const page of readdirSync('pages').filter((name) => existsSync(`pages/${nam
     cpSync(from, `${OUTPUT}/${page}/${name}`, { recursive: true });
   }
 }
+
+export function buildPages(): void {
+  rmSync(OUTPUT, { recursive: true, force: true });
+  for (const name of readdirSync('pages'))
+    if (existsSync(`pages/${name}/index.html`)) buildPage(name);
+}
+
+if (require.main === module) buildPages();

@@ -15,7 +15,7 @@ export const deriveKey = (
   cipher: Pick<Cipher, 'hkdf'>,
   secret: Bytes,
   purpose: string,
-  salt: Bytes = NO_BYTES,
+  salt = NO_BYTES,
 ): Promise<Bytes> => cipher.hkdf(secret, salt, toUtf8(`private-toolkit/1/${purpose}`));
 
 /** Reads a key, salt or hash that `toKeyJson` wrote. */

@@ -52,7 +52,9 @@ export function nodeFiles(root: string): Files {
     openWrite: async (path, mode) => openWriter(at(path), mode),
     size: async (path) => stat(at(path)).then(({ size }) => size, unlessMissing(null)),
     list: async (folder) => readdir(at(folder)).catch(unlessMissing([])),
-    makeFolder: async (folder) => void (await mkdir(at(folder), { recursive: true })),
+    async makeFolder(folder) {
+      await mkdir(at(folder), { recursive: true });
+    },
     // Windows cannot open a folder, and has no need to.
     syncFolder: async (folder) =>
       process.platform === 'win32'

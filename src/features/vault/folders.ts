@@ -69,13 +69,11 @@ export function createFolder(
     const parent = draft.parentId === null ? null : await requireFolder(tx, draft.parentId);
     if (draft.hidden && parent?.hidden === false) throw vaultFailure('hiddenInside');
     const folder = { ...draft, id: space.newId(), hidden: parent?.hidden ?? draft.hidden };
-    await tx
-      .insert(folders)
-      .values({
-        ...folder,
-        name: await requireFreeName(tx, draft.name, folder),
-        createdAt: space.clock.now(),
-      });
+    await tx.insert(folders).values({
+      ...folder,
+      name: await requireFreeName(tx, draft.name, folder),
+      createdAt: space.clock.now(),
+    });
     return folder.id;
   });
 }
