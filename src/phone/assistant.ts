@@ -1,0 +1,3 @@
+import type { AssistantPorts } from '../device/assistant';
+
+export const assistantPorts: AssistantPorts = {};

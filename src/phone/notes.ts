@@ -1,0 +1,3 @@
+import type { NotesPorts } from '../device/notes';
+
+export const notesPorts: NotesPorts = {};

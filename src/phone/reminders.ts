@@ -1,0 +1,3 @@
+import type { RemindersPorts } from '../device/reminders';
+
+export const remindersPorts: RemindersPorts = {};
