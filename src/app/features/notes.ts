@@ -1,3 +1,4 @@
+import { noteSearch } from '../../features/notes';
 import type { Feature } from '../feature';
 
-export const notes: Feature = {};
+export const notes: Feature = { search: noteSearch };
