@@ -11,7 +11,8 @@ const CLEANERS: Record<string, (photo: Bytes) => Bytes | null> = {
 
 /**
  * A photo with the same pixels and nothing else: each cleaner keeps a short list of parts and drops
- * all others. Null for another format, or for a file whose structure is broken.
+ * all others. Null when the photo has to be drawn anew: it has another format or a broken
+ * structure, or would lie on its side without its metadata.
  */
 export function withoutMetadata(photo: Bytes, mime: string): Bytes | null {
   try {

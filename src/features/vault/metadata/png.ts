@@ -11,7 +11,6 @@ export function cleanPng(png: Bytes): Bytes | null {
   for (let at = 8; ;) {
     const end = at + 12 + viewOf(png).getUint32(at);
     const name = textAt(png, at + 4, 4);
-    // It would be shown on its side without this chunk, so it has to be drawn anew.
     if (name === 'eXIf' && orientationOnly(png.subarray(at + 8, end))) return null;
     if (PICTURE_CHUNKS.has(name)) kept.push(png.subarray(at, end));
     if (name === 'IEND') return concatBytes(kept);
