@@ -14,7 +14,7 @@ import type { Bytes } from '../device/bytes';
 import type { ByteSink, ByteSource, FileReader } from '../device/files';
 import { inBatches } from './batches';
 import type { Db } from './database';
-import { explainWriteError, requireFreeSpace } from './disk';
+import { explainWriteError, requireFreeSpace, writeDurably } from './disk';
 import { blobFolder } from './paths';
 import type { StoragePorts } from './ports';
 import { blobs } from './schema/core';
@@ -56,10 +56,7 @@ export function createBlobs({ cipher, files }: StoragePorts, spaceId: string, db
     const id = newName(cipher);
     madeInThisRun.add(id);
     try {
-      await closing(files.openWrite(pathOf(id), 'replace'), async (writer) => {
-        await fill(writer);
-        await writer.sync();
-      });
+      await writeDurably(files.openWrite(pathOf(id), 'replace'), fill);
       return { id, key, size };
     } catch (error) {
       const explained = await explainWriteError(files, error);
