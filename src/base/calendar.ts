@@ -43,3 +43,42 @@ export const daysBetween = (from: Day, to: Day): number => (asUtc(to) - asUtc(fr
 
 /** 0 for Sunday to 6 for Saturday. */
 export const weekdayOf = (day: Day): number => new Date(asUtc(day)).getUTCDay();
+
+/** The seven weekdays, in the order of a week that starts on `first`. */
+export const weekdaysFrom = (first: number): number[] =>
+  Array.from({ length: 7 }, (_, index) => (first + index) % 7);
+
+/** The same day of another month, or that month's last day if it is shorter. */
+export function addMonths(day: Day, count: number): Day {
+  const date = new Date(asUtc(day));
+  const dayOfMonth = date.getUTCDate();
+  date.setUTCMonth(date.getUTCMonth() + count + 1, 0);
+  date.setUTCDate(Math.min(dayOfMonth, date.getUTCDate()));
+  return date.toISOString().slice(0, 10);
+}
+
+/** A run of days, both ends included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export const daysIn = ({ from, to }: DayRange): Day[] =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+export const isIn = ({ from, to }: DayRange, day: Day): boolean => from <= day && day <= to;
+
+export const daysUpTo = (to: Day, count: number): DayRange => ({
+  from: addDays(to, 1 - count),
+  to,
+});
+
+export function weekOf(day: Day, firstWeekday: number): DayRange {
+  const from = addDays(day, -((weekdayOf(day) - firstWeekday + 7) % 7));
+  return { from, to: addDays(from, 6) };
+}
+
+export function monthOf(day: Day): DayRange {
+  const from = `${day.slice(0, 8)}01`;
+  return { from, to: addDays(addMonths(from, 1), -1) };
+}

@@ -1,3 +1,4 @@
+import { reminderSearch } from '../../features/reminders';
 import type { Feature } from '../feature';
 
-export const reminders: Feature = {};
+export const reminders: Feature = { search: reminderSearch };

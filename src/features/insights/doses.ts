@@ -1,0 +1,134 @@
+import { and, between, eq, inArray, ne, or } from 'drizzle-orm';
+import { asUtc, DAY, daysIn, HOUR, wallClock, type DayRange, type Time } from '../../base/calendar';
+import { requireValid } from '../../base/fields';
+import { doseLogs, medications, regimens } from '../../storage/schema/insights';
+import type { Space } from '../../storage/space';
+import { planDoses, type PlannedDose } from './dose-plan';
+import type { Undo } from './entry';
+import { grouped } from './lists';
+import type { Medication } from './medications';
+
+export interface Dose extends PlannedDose {
+  name: string;
+  /** As it was prescribed at the time. */
+  dose: string;
+}
+
+export type Outcome = { status: 'taken'; takenAt: number } | { status: 'skipped' | 'missed' };
+
+/** Scheduled doses and extra ones, in order of time. */
+export async function dosesIn(space: Space, profileId: string, range: DayRange): Promise<Dose[]> {
+  const { doses } = await planDoses(space, range, profileId);
+  if (doses.length === 0) return [];
+  const labels = await space.db
+    .select({ regimenId: regimens.id, name: medications.name, dose: regimens.dose })
+    .from(regimens)
+    .innerJoin(medications, eq(medications.id, regimens.medicationId))
+    .where(inArray(regimens.id, [...new Set(doses.map(({ regimenId }) => regimenId))]));
+  const byRegimen = new Map(labels.map((label) => [label.regimenId, label]));
+  return doses.flatMap((dose) => {
+    const label = byRegimen.get(dose.regimenId);
+    return label ? { ...dose, ...label } : [];
+  });
+}
+
+/** A dose outside the schedule, to be logged like any other. */
+export function extraDose(space: Space, medication: Medication, at: number): Dose {
+  const { day, time } = wallClock(space.clock, at);
+  const { id: medicationId, name, history } = medication;
+  const { id: regimenId, dose } = history.reduce((found, regimen) =>
+    regimen.sinceDay + regimen.sinceTime <= day + time ? regimen : found,
+  );
+  const unlogged = { scheduled: false, status: 'due', takenAt: null } as const;
+  return { id: space.newId(), medicationId, regimenId, name, dose, day, time, ...unlogged };
+}
+
+/** Records what became of a dose, or with null takes the record away. */
+export async function logDose(
+  space: Space,
+  { id, medicationId, regimenId, day, time, scheduled }: PlannedDose,
+  outcome: Outcome | null,
+): Promise<Undo> {
+  if (outcome?.status === 'taken' && outcome.takenAt > space.clock.now())
+    requireValid({ time: 'That time has not come yet.' });
+  const put = (log: typeof doseLogs.$inferInsert | null | undefined) =>
+    space.write(async (tx) => {
+      const [before] = await tx.delete(doseLogs).where(eq(doseLogs.id, id)).returning();
+      if (log) await tx.insert(doseLogs).values(log);
+      return before;
+    });
+  const before = await put(
+    outcome && { id, medicationId, regimenId, day, time, scheduled, ...outcome },
+  );
+  return () => put(before);
+}
+
+const AS_NEEDED_GAP = 4 * HOUR;
+
+/** Half the shortest time that the schedule leaves between two doses. */
+function tooSoonWithin(times: Time[]): number {
+  const moments = times.map((time) => asUtc('1970-01-01', time));
+  const [first] = moments;
+  if (first === undefined) return AS_NEEDED_GAP;
+  return Math.min(...moments.map((at, index) => (moments[index + 1] ?? first + DAY) - at)) / 2;
+}
+
+/**
+ * If taking a dose at `at` looks like a double dose, when the nearest other one was taken. It does
+ * when that one is too close in time, or when all of the day's doses are taken already.
+ */
+export async function doubledDose(
+  { db }: Space,
+  dose: PlannedDose,
+  at: number,
+): Promise<number | null> {
+  const [regimen] = await db
+    .select({ times: regimens.times })
+    .from(regimens)
+    .where(eq(regimens.id, dose.regimenId));
+  const times = regimen?.times ?? [];
+  const gap = tooSoonWithin(times);
+  const same = eq(doseLogs.medicationId, dose.medicationId);
+  const others = await db
+    .select()
+    .from(doseLogs)
+    .where(
+      and(
+        or(
+          and(same, eq(doseLogs.day, dose.day)),
+          and(same, between(doseLogs.takenAt, at - gap, at + gap)),
+        ),
+        eq(doseLogs.status, 'taken'),
+        ne(doseLogs.id, dose.id),
+      ),
+    );
+  const [nearest] = others
+    .flatMap(({ takenAt }) => takenAt ?? [])
+    .sort((a, b) => Math.abs(a - at) - Math.abs(b - at));
+  if (nearest === undefined) return null;
+  const thatDay = others.filter(({ day }) => day === dose.day).length;
+  const dayIsFull = times.length > 0 && thatDay >= times.length;
+  return dayIsFull || Math.abs(nearest - at) < gap ? nearest : null;
+}
+
+export interface Adherence {
+  taken: number;
+  skipped: number;
+  missed: number;
+  /** Their sum. Extra doses are not counted, nor those still to come. */
+  total: number;
+}
+
+export function adherenceOf(doses: readonly PlannedDose[]): Adherence {
+  const count = (wanted: string) =>
+    doses.filter(({ scheduled, status }) => scheduled && status === wanted).length;
+  const [taken, skipped, missed] = [count('taken'), count('skipped'), count('missed')];
+  return { taken, skipped, missed, total: taken + skipped + missed };
+}
+
+export async function adherenceIn(space: Space, profileId: string, range: DayRange) {
+  const { doses } = await planDoses(space, range, profileId);
+  const byDay = grouped(doses, ({ day }) => day);
+  const daily = daysIn(range).map((day) => adherenceOf(byDay.get(day) ?? []));
+  return { range, daily, ...adherenceOf(doses) };
+}

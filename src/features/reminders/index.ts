@@ -1,0 +1,4 @@
+export { deleteReminder, markDone, saveReminder, setPaused, snoozeReminder } from './changes';
+export { blankReminder, checkReminder, reminderDraft, type ReminderDraft } from './drafts';
+export { dueReminders, findReminder, listReminders, remindersIn, type Reminder } from './lists';
+export { reminderSearch } from './search';
