@@ -1,11 +1,34 @@
 /**
  * Builds each folder of `pages/` into `build/assets/pages/`. A page is an `index.html` and a
  * `main.ts`, any `*.worker.ts`, and a `files.json` that names what to copy beside them.
+ *
+ * A page whose content policy names `SCRIPT_HASH` becomes one self-contained file: `main.js` and
+ * `main.css` move into it, and their hashes take the place of `SCRIPT_HASH` and `STYLE_HASH`.
  */
-import { cpSync, existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 
 const OUTPUT = 'build/assets/pages';
+
+const INLINED = [
+  { file: 'main.js', tag: 'script', link: /<script( type="module") src="main.js"><\/script>/ },
+  { file: 'main.css', tag: 'style', link: /<link() rel="stylesheet" href="main.css" \/>/ },
+];
+
+function makeSelfContained(folder: string) {
+  let html = readFileSync(`${folder}/index.html`, 'utf8');
+  if (!html.includes('SCRIPT_HASH')) return;
+  for (const { file, tag, link } of INLINED.filter((part) => part.link.test(html))) {
+    const code = readFileSync(`${folder}/${file}`, 'utf8');
+    const hash = createHash('sha256').update(code).digest('base64');
+    html = html
+      .replace(`${tag.toUpperCase()}_HASH`, `'sha256-${hash}'`)
+      .replace(link, (_link, attributes: string) => `<${tag}${attributes}>${code}</${tag}>`);
+    rmSync(`${folder}/${file}`);
+  }
+  writeFileSync(`${folder}/index.html`, html);
+}
 
 function buildPage(page: string) {
   const source = `pages/${page}`;
@@ -19,6 +42,8 @@ function buildPage(page: string) {
     minify: true,
     format: 'esm',
     target: ['chrome110', 'safari16.4', 'firefox115'],
+    // tentap probes for this module inside a try, to learn whether it runs in the app or in a page.
+    external: ['expo-constants'],
     logLevel: 'error',
   });
 
@@ -29,6 +54,7 @@ function buildPage(page: string) {
   for (const [name, from] of Object.entries({ 'index.html': `${source}/index.html`, ...files })) {
     cpSync(from, `${OUTPUT}/${page}/${name}`, { recursive: true });
   }
+  makeSelfContained(`${OUTPUT}/${page}`);
 }
 
 export function buildPages(): void {
