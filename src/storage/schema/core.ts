@@ -1,4 +1,4 @@
-import { integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { sealedBytes, sealedText } from '../sealed-columns';
 
 export const blobs = sqliteTable('blobs', {
@@ -18,17 +18,23 @@ export const preferences = sqliteTable('preferences', {
   json: sealedText('json').notNull(),
 });
 
-/** One row for each record that search can find. Its id is the record's rowid in `search_words`. */
+/**
+ * One row for each record that search can find, followed by one for each passage of a long record.
+ * Ids are the rowids of `search_words`: see `search/layout.ts`.
+ */
 export const searchEntries = sqliteTable(
   'search_entries',
   {
     id: integer('id').primaryKey(),
     kind: text('kind', { enum: ['file', 'note', 'contact', 'hint', 'reminder'] }).notNull(),
     recordId: text('record_id').notNull(),
+    /** Whether rows of passages follow this one. */
+    long: integer('long', { mode: 'boolean' }).notNull(),
     title: sealedText('title').notNull(),
-    body: sealedText('body').notNull(),
-    /** Exactly what was indexed: a contentless index needs it again to forget a record. */
+    /** In a record's own row, its first passage. */
+    passage: sealedText('passage').notNull(),
+    /** Exactly what was indexed: a contentless index needs it again to forget a row. */
     words: sealedText('words').notNull(),
   },
-  (table) => [uniqueIndex('search_entries_record').on(table.kind, table.recordId)],
+  (table) => [index('search_entries_record').on(table.kind, table.recordId)],
 );

@@ -1,39 +1,86 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
+import type { Span } from '../../base/spans';
 import type { Db } from '../database';
-import { searchEntries } from '../schema/core';
-import type { SearchDocument, SearchKind } from './reindex';
-import { wordsOf } from './words';
+import { readEntries, type Entry } from './entries';
+import { ID_STEP, KINDS, recordOf, type SearchKind } from './layout';
+import { matchAll, matchAny, termsOf, type Term } from './query';
+import { firstMatches, highlight, snippetOf } from './snippets';
 
-export interface SearchHit extends SearchDocument {
+export interface SearchHit {
   kind: SearchKind;
+  id: string;
+  title: string;
+  markedTitle: Span[];
+  /** A line of the body around its first match. Empty if the record has no body. */
+  snippet: Span[];
 }
 
-/** The records that hold every word of `query` as a prefix, last changed first. */
+async function newestMatching(db: Db, match: string, limit: number): Promise<number[]> {
+  const rows = await db.values<[number]>(
+    sql`select rowid from search_words(${match}) order by rowid desc limit ${limit}`,
+  );
+  return rows.flat();
+}
+
+/** The first passage that matches in each of these long records. */
+async function firstPassages(db: Db, records: Entry[], match: string): Promise<Entry[]> {
+  if (records.length === 0) return [];
+  const ids = records.map((record) => record.id);
+  const rows = await db.values<[number]>(sql`
+    select min(rowid) from search_words(${match})
+    where rowid > cast(${Math.min(...ids)} as integer)
+      and rowid < cast(${Math.max(...ids) + ID_STEP} as integer)
+    group by rowid / ${sql.raw(String(ID_STEP))}`);
+  return readEntries(
+    db,
+    rows.flat().filter((id) => ids.includes(recordOf(id))),
+  );
+}
+
+/** For long records whose opening does not show why they match, the passage that does. */
+async function betterPassages(db: Db, records: Entry[], terms: Term[]) {
+  const held = (text: string) => firstMatches(text, terms).length;
+  const lacking = records.filter(
+    ({ long, title, passage }) => long && held(`${title}\n${passage}`) < terms.length,
+  );
+  const kinds = uniq(lacking.map((record) => record.kind));
+  const better = new Map<number, string>();
+  async function look(among: Entry[], match: string) {
+    for (const { id, passage } of await firstPassages(db, among, match))
+      better.set(recordOf(id), passage);
+  }
+  await look(lacking, matchAll(terms, kinds, 'passage'));
+  await look(
+    lacking.filter(({ id, passage }) => !better.has(id) && held(passage) === 0),
+    matchAny(terms, kinds, 'passage'),
+  );
+  return better;
+}
+
+/**
+ * The records that hold every word of `query` as a prefix. Those that match by their title alone
+ * come first, and within each half the last changed does.
+ */
 export async function search(
   db: Db,
   query: string,
-  { kind, limit }: { kind?: SearchKind; limit: number },
+  { kind, limit, offset = 0 }: { kind?: SearchKind; limit: number; offset?: number },
 ): Promise<SearchHit[]> {
-  const match = wordsOf(query)
-    .map((word) => `"${word}"*`)
-    .join(' ');
-  if (!match) return [];
-  return db
-    .select({
-      kind: searchEntries.kind,
-      id: searchEntries.recordId,
-      title: searchEntries.title,
-      body: searchEntries.body,
-    })
-    .from(sql`search_words`)
-    .crossJoin(searchEntries)
-    .where(
-      and(
-        sql`search_words match ${match}`,
-        eq(searchEntries.id, sql`search_words.rowid`),
-        kind && eq(searchEntries.kind, kind),
-      ),
-    )
-    .orderBy(desc(sql`search_words.rowid`))
-    .limit(limit);
+  const terms = termsOf(query);
+  if (terms.length === 0) return [];
+  const kinds = kind ? [kind] : KINDS;
+  const end = offset + limit;
+  const byTitle = await newestMatching(db, matchAll(terms, kinds, 'title'), end);
+  const others =
+    byTitle.length < end ? await newestMatching(db, matchAll(terms, kinds, 'whole'), end) : [];
+  const records = await readEntries(db, uniq([...byTitle, ...others]).slice(offset, end));
+  const better = await betterPassages(db, records, terms);
+  return records.map((record) => ({
+    kind: record.kind,
+    id: record.recordId,
+    title: record.title,
+    markedTitle: highlight(record.title, terms),
+    snippet: snippetOf(better.get(record.id) ?? record.passage, terms),
+  }));
 }

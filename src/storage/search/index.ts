@@ -1,2 +1,5 @@
 export { search, type SearchHit } from './find';
-export { reindex, type SearchDocument, type SearchKind, type SearchSource } from './reindex';
+export { fold } from './fold';
+export type { SearchKind } from './layout';
+export { reindex, type SearchDocument, type SearchSource } from './reindex';
+export { retrieve, type RetrievedRecord } from './retrieve';

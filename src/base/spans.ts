@@ -1,0 +1,5 @@
+/** A stretch of a text, marked if it is what was searched for. */
+export interface Span {
+  text: string;
+  marked: boolean;
+}

@@ -1,0 +1,28 @@
+/**
+ * How records lie in the one full-text index. Each word carries two letters for its kind of record
+ * and its field, so a search of one kind reads nothing of the others, however many they are.
+ */
+import { searchEntries } from '../schema/core';
+
+export type SearchKind = typeof searchEntries.$inferSelect.kind;
+export const KINDS: readonly SearchKind[] = searchEntries.kind.enumValues;
+
+const KIND_TAGS: Record<SearchKind, string> = {
+  file: 'f',
+  note: 'n',
+  contact: 'c',
+  hint: 'h',
+  reminder: 'r',
+};
+const FIELD_TAGS = { title: 't', whole: 'w', passage: 'p' };
+export type Field = keyof typeof FIELD_TAGS;
+
+export const tagOf = (kind: SearchKind, field: Field): string =>
+  KIND_TAGS[kind] + FIELD_TAGS[field];
+
+/** The one word without a tag. It marks the row of a record whose passages have rows of their own. */
+export const LONG = '0';
+
+/** A record's id is a multiple of this, higher for a later change. Its passages count up from there. */
+export const ID_STEP = 2 ** 20;
+export const recordOf = (id: number): number => id - (id % ID_STEP);
