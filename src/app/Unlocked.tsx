@@ -4,7 +4,7 @@ import { TrashScreen } from '../features/trash/screens/TrashScreen';
 import type { Session } from '../session/session';
 import { useDevice } from '../shell/phone';
 import { SessionContext } from '../shell/session';
-import { Column, OverlayProvider, OverlayView, TypingContext } from '../ui';
+import { ActivityContext, Column, OverlayProvider, OverlayView } from '../ui';
 import { partsOf } from './features';
 import { HomeScreen } from './HomeScreen';
 import { Housekeeping } from './Housekeeping';
@@ -36,7 +36,7 @@ export const Unlocked = memo(function Unlocked({ session }: { session: Session }
 
   return (
     <SessionContext value={session}>
-      <TypingContext value={session.touch}>
+      <ActivityContext value={session.touch}>
         <OverlayProvider>
           <ServicesProvider>
             <Column grow onStartShouldSetResponderCapture={noteTouch}>
@@ -58,7 +58,7 @@ export const Unlocked = memo(function Unlocked({ session }: { session: Session }
             </Column>
           </ServicesProvider>
         </OverlayProvider>
-      </TypingContext>
+      </ActivityContext>
     </SessionContext>
   );
 });

@@ -17,6 +17,8 @@ export interface Session {
   loopback: Loopback;
   /** Whether hidden folders are shown. */
   revealed: StoreApi<boolean>;
+  /** The one value that this session keeps under `key`: made at the first call, gone with the session. */
+  single<Value>(key: object, create: () => Value): Value;
   /** Notes that the owner is there. */
   touch: () => void;
   /** The elapsed time at the last `touch`. */
@@ -37,6 +39,7 @@ export async function openSession(ports: SessionPorts, key: SpaceKey): Promise<S
   const jobs = createJobs(ports.display);
   const loopback = createLoopback(ports);
   const tasks = new Set<() => unknown>([() => jobs.stop(), () => loopback.close()]);
+  const singles = new Map<object, unknown>();
   let touchedAt = clock.elapsed();
   let open = true;
 
@@ -52,6 +55,10 @@ export async function openSession(ports: SessionPorts, key: SpaceKey): Promise<S
     jobs,
     loopback,
     revealed: createStore(() => false),
+    single<Value>(name: object, create: () => Value) {
+      if (!singles.has(name)) singles.set(name, create());
+      return singles.get(name) as Value;
+    },
     touch: () => (touchedAt = clock.elapsed()),
     touchedAt: () => touchedAt,
     isOpen: () => open,

@@ -19,6 +19,13 @@ export function definePick<Details = void>(name: string) {
         if (files.length > 0) picks.deliver(`${space.id}/${name}`, { files, details });
       };
     },
+    /** For a pick that is no file, such as a folder. */
+    useSendDetails() {
+      const picks = usePicks();
+      const { space } = useSession();
+      return (details: Details): void =>
+        picks.deliver(`${space.id}/${name}`, { files: [], details });
+    },
     useReceive(take: (files: PickedFile[], details: Details) => Promise<void>) {
       const picks = usePicks();
       const session = useSession();

@@ -25,7 +25,7 @@ export interface Database {
   close(): Promise<void>;
 }
 
-function drizzleOver(query: SqlConnection['query']): Tx {
+export function drizzleOver(query: SqlConnection['query']): Tx {
   return drizzle(async (sql, params: SqlValue[], method) => {
     const rows = await query(sql, params);
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };

@@ -1,5 +1,6 @@
-import { useRef, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { ActivityContext } from './activity';
 import { useAttempt } from './dialogs/context';
 
 /** What a control does. It may be async: the control reports its failure and ignores a second tap. */
@@ -14,9 +15,11 @@ interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'chi
 /** The base of everything that can be tapped. */
 export function Touchable({ onPress, style, ...rest }: TouchableProps) {
   const attempt = useAttempt();
+  const noteActivity = use(ActivityContext);
   const pending = useRef(false);
 
   function press() {
+    noteActivity?.();
     if (pending.current) return;
     attempt(() => {
       const result = onPress();

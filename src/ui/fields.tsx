@@ -1,7 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useState, type ComponentProps, type ReactNode } from 'react';
+import { use, useState, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { ActivityContext } from './activity';
 import { IconButton } from './Button';
 import { useAttempt } from './dialogs/context';
 import { Icon } from './Icon';
@@ -15,9 +16,6 @@ type InputProps = Omit<ComponentProps<typeof TextInput>, 'onSubmitEditing'> & {
   onSubmit?: Action;
 };
 
-/** Told of each keystroke, since the system's keyboard sends the app no touches. */
-export const TypingContext = createContext<(() => void) | undefined>(undefined);
-
 /** The app's only text input. It asks the keyboard and autofill to keep nothing of what is typed. */
 export function Input({ label, onSubmit, style, ...rest }: InputProps) {
   const { color } = useTheme();
@@ -28,7 +26,7 @@ export function Input({ label, onSubmit, style, ...rest }: InputProps) {
       placeholderTextColor={color.muted}
       cursorColor={color.accent}
       onSubmitEditing={onSubmit && (() => attempt(onSubmit))}
-      onChange={use(TypingContext)}
+      onChange={use(ActivityContext)}
       {...rest}
       autoCorrect={false}
       spellCheck={false}

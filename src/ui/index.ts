@@ -1,3 +1,4 @@
+export { ActivityContext } from './activity';
 export { BarButton, Button, IconButton, type Command } from './Button';
 export { Chip, ChipChoice, Tabs, type Option } from './choices';
 export { requiredContext } from './context';
@@ -6,7 +7,7 @@ export { OverlayProvider } from './dialogs/OverlayProvider';
 export { OverlayView } from './dialogs/OverlayView';
 export { Sheet } from './dialogs/Sheet';
 export { useDialogs } from './dialogs/useDialogs';
-export { Field, FieldBox, Input, SearchBox, TextField, TypingContext } from './fields';
+export { Field, FieldBox, Input, SearchBox, TextField } from './fields';
 export { Icon, IconBadge, type Glyph } from './Icon';
 export { Card, Center, Column, Row } from './layout';
 export { List } from './List';

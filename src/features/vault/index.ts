@@ -9,6 +9,7 @@ export {
   setFolderHidden,
   type Folder,
 } from './folders';
+export { pruneFolders, reviveFolder } from './folder-tree';
 export { importFiles, type ImportedFile } from './importing';
 export {
   findItems,
@@ -21,7 +22,7 @@ export {
   type VaultItem,
 } from './items';
 export { deleteOriginals, verifyImported } from './originals';
-export { fileSearch } from './search';
+export { fileSearch, inPlainSight } from './search';
 export { readSort, saveSort } from './sort';
 export { fileTrash, trashItems } from './trash';
 export { dismissUnfinished, listUnfinished } from './unfinished';
