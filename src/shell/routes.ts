@@ -7,6 +7,7 @@ export interface Routes {
   Home: undefined;
   Settings: undefined;
   Trash: undefined;
+  About: undefined;
   Vault: { folderId: string } | undefined;
   VaultCamera: { folderId: string | null };
   Viewer: { id: string };

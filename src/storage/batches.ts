@@ -1,5 +1,3 @@
-import { chunk } from 'es-toolkit';
-
 /** Few enough that a statement with a dozen values a row stays under SQLite's parameter limit. */
 const BATCH = 500;
 
@@ -8,5 +6,7 @@ export async function inBatches<Item>(
   items: readonly Item[],
   run: (batch: Item[]) => PromiseLike<unknown>,
 ): Promise<void> {
-  for (const batch of chunk(items, BATCH)) await run(batch);
+  for (let start = 0; start < items.length; start += BATCH) {
+    await run(items.slice(start, start + BATCH));
+  }
 }

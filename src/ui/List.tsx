@@ -7,7 +7,7 @@ interface ListProps<Item> {
   /** Undefined while loading, when neither rows nor `empty` are shown. */
   items: readonly Item[] | undefined;
   render: (item: Item) => ReactElement;
-  empty: ReactElement;
+  empty?: ReactElement;
   header?: ReactElement;
   onEndReached?: () => void;
 }

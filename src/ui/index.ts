@@ -8,6 +8,7 @@ export { OverlayView } from './dialogs/OverlayView';
 export { Sheet } from './dialogs/Sheet';
 export { useDialogs } from './dialogs/useDialogs';
 export { Field, FieldBox, Input, SearchBox, TextField } from './fields';
+export { Highlighted } from './Highlighted';
 export { Icon, IconBadge, type Glyph } from './Icon';
 export { Card, Center, Column, Row } from './layout';
 export { List } from './List';

@@ -1,3 +1,4 @@
+import { AboutScreen } from '../../features/about/screens/AboutScreen';
 import type { Feature } from '../feature';
 
-export const about: Feature = {};
+export const about: Feature = { screens: { About: AboutScreen } };
