@@ -1,3 +1,10 @@
+import type { AssistantPorts } from '../../src/device/assistant';
+import { assistantStandIns } from '../stand-ins/node/assistant';
+import { llamaInference } from '../stand-ins/node/llama-inference';
 import type { Tracked } from './connection';
 
-export const assistantHost = (tracked: Tracked) => ({ name: tracked.name });
+export function assistantHost(tracked: Tracked): AssistantPorts {
+  const modelFile = process.env.PREVIEW_MODEL;
+  const { load } = modelFile ? llamaInference(modelFile) : assistantStandIns.inference;
+  return { ...assistantStandIns, inference: { load: tracked(load) } };
+}

@@ -1,0 +1,3 @@
+export { assistantOf } from './assistant';
+export { isModelReady } from './model/state';
+export { suggestTranslations } from './tasks/translations';
