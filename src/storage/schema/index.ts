@@ -7,6 +7,7 @@ import * as insights from './insights';
 import * as intruders from './intruders';
 import * as notes from './notes';
 import * as reminders from './reminders';
+import * as scanner from './scanner';
 import * as vault from './vault';
 
 /** Every table of a space. */
@@ -19,6 +20,7 @@ export const tables: SQLiteTable[] = [
   reminders,
   insights,
   intruders,
+  scanner,
 ]
   .flatMap((schema): unknown[] => Object.values(schema))
   .filter((value) => is(value, SQLiteTable));
