@@ -5,6 +5,7 @@ import type { PreviewPhone } from './stand-ins/browser/device';
 declare const phone: PreviewPhone;
 
 export const PIN = '4821';
+export const DURESS_PIN = '9035';
 
 /** The Chromium on this computer. Playwright's own is used only if there is none. */
 export const chromiumOptions = {
@@ -22,6 +23,12 @@ export const chromiumOptions = {
 };
 
 type Files = string[] | Record<string, string | Buffer>;
+
+interface Protections {
+  duressPin?: string;
+  disguise?: boolean;
+  capture?: boolean;
+}
 
 export type Driver = ReturnType<typeof driverFor>;
 
@@ -42,6 +49,17 @@ export function driverFor(page: Page) {
     await tap(...Array.from(pin), action);
   }
 
+  async function choosePin(pin: string) {
+    await enterPin(pin, 'Continue');
+    await enterPin(pin, 'Continue');
+  }
+
+  async function startSetup(way: string, pin: string) {
+    await role('checkbox', 'I am 18 or older').click();
+    await tap(way);
+    await choosePin(pin);
+  }
+
   return {
     page,
     role,
@@ -49,6 +67,8 @@ export function driverFor(page: Page) {
     heading,
     tap,
     enterPin,
+    /** Enters a new PIN twice. */
+    choosePin,
     field: (label: string) =>
       page
         .getByLabel(label, { exact: true })
@@ -56,13 +76,19 @@ export function driverFor(page: Page) {
         .filter({ visible: true }),
     text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }),
 
-    async setUp(pin = PIN) {
-      await role('checkbox', 'I am 18 or older').click();
-      await tap('Continue');
-      await enterPin(pin, 'Continue');
-      await enterPin(pin, 'Continue');
+    async setUp(pin = PIN, { duressPin, disguise, capture }: Protections = {}) {
+      await startSetup('Continue', pin);
+      if (duressPin) {
+        await role('switch', /^Duress PIN/).click();
+        await choosePin(duressPin);
+      }
+      if (disguise) await role('switch', /^Calculator disguise/).click();
+      if (capture) await role('switch', /^Intruder capture/).click();
+      await tap('Finish');
       await expect(heading('Home')).toBeVisible();
     },
+    /** Sets the app up as far as the screen that restores a backup. */
+    setUpToRestore: (pin = PIN) => startSetup('Restore a backup', pin),
     async unlock(pin = PIN) {
       await enterPin(pin, 'Unlock');
       await expect(heading('Home')).toBeVisible();

@@ -1,15 +1,27 @@
+import { useLayoutEffect } from 'react';
 import { LockActor } from '../features/lock/screens/lock-actor';
+import { useDevice } from '../shell/phone';
 import { Column } from '../ui';
 import { Locked } from './Locked';
 import { Unlocked } from './Unlocked';
 
 /** Mounts the unlocked tree on an open session, and takes all of it down at a lock. */
 export function Gate() {
+  const { display } = useDevice();
   const session = LockActor.useSelector((state) =>
     state.matches('unlocked') ? state.context.session : null,
   );
   const present = LockActor.useSelector((state) => state.context.present);
-  if (!session) return <Locked />;
+  const face = LockActor.useSelector((state) => state.context.face);
+
+  // A recording of the PIN pad would show the PIN. A calculator that refused one would stand out.
+  const secret = session !== null || face !== 'Calculator';
+  useLayoutEffect(
+    () => void display.blockCapture(secret).catch(() => undefined),
+    [display, secret],
+  );
+
+  if (!session) return face && <Locked face={face} />;
   return (
     // Nothing is drawn from the moment the app leaves until its return has been checked.
     <Column grow aria-hidden={!present} style={!present && { opacity: 0 }}>

@@ -15,7 +15,7 @@ const SECRETS_LENGTH = 320;
 const Slot = v.object({
   version: v.literal(SLOT_VERSION),
   id: v.string(),
-  /** Higher in a slot that was made later. */
+  /** Higher in a slot whose PIN was set later. */
   serial: v.number(),
   /** The same in every slot of an install, so that one PBKDF2 run serves them all. */
   pinSalt: HexBytes,
@@ -32,7 +32,7 @@ const Secrets = v.object({
   privateKey: HexBytes,
   child: v.nullable(v.object({ id: v.string(), dataKey: HexBytes })),
 });
-type Secrets = v.InferOutput<typeof Secrets>;
+export type Secrets = v.InferOutput<typeof Secrets>;
 
 /** What opens a space. */
 export interface SpaceKey {
@@ -45,6 +45,11 @@ export interface StretchedPin {
   salt: Bytes;
   secret: Bytes;
 }
+
+export const newSpaceKey = (cipher: Cipher): SpaceKey => ({
+  id: newName(cipher),
+  dataKey: newKey(cipher),
+});
 
 export const newPinSalt = (cipher: Cipher): Bytes => cipher.randomBytes(SALT_BYTES);
 
@@ -91,18 +96,21 @@ export async function openSecrets(cipher: Cipher, key: SpaceKey, slot: Slot): Pr
   return v.parse(Secrets, JSON.parse(fromUtf8(text)));
 }
 
-export async function createSlot(cipher: Cipher, pin: StretchedPin, serial: number) {
-  const key: SpaceKey = { id: newName(cipher), dataKey: newKey(cipher) };
+export async function createSlot(
+  cipher: Cipher,
+  key: SpaceKey,
+  pin: StretchedPin,
+  { serial, child }: { serial: number; child: SpaceKey | null },
+): Promise<Slot> {
   const { publicKey, privateKey } = await cipher.x25519KeyPair();
-  const slot: Slot = {
+  return {
     version: SLOT_VERSION,
     id: key.id,
     serial,
     ...(await wrapDataKey(cipher, key, pin)),
     publicKey,
-    sealedSecrets: await sealSecrets(cipher, key, { privateKey, child: null }),
+    sealedSecrets: await sealSecrets(cipher, key, { privateKey, child }),
   };
-  return { slot, key };
 }
 
 const Versioned = v.pipe(v.string(), v.parseJson(), v.looseObject({ version: v.number() }));

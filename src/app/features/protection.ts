@@ -1,3 +1,14 @@
+import { mendInstall } from '../../features/lock';
+import { IntruderCollector, UnfinishedSetup } from '../../features/lock/screens/arrival';
+import { IntruderLogScreen } from '../../features/lock/screens/settings/IntruderLogScreen';
+import { SecuritySettings } from '../../features/lock/screens/settings/SecuritySettings';
+import '../../features/lock/screens/routes';
 import type { Feature } from '../feature';
 
-export const protection: Feature = {};
+export const protection: Feature = {
+  screens: { IntruderLog: IntruderLogScreen },
+  HomeCard: UnfinishedSetup,
+  SettingsSection: SecuritySettings,
+  Resident: IntruderCollector,
+  start: (device) => void mendInstall(device),
+};

@@ -1,118 +1,187 @@
-import { assertEvent, assign, fromCallback, fromPromise, setup } from 'xstate';
-import type { Device } from '../../device';
-import { openSession, type Session, type SessionPorts } from '../../session/session';
-import { createSpace, findSpace, readSlots } from '../../storage/slots';
-import { watchPresence, type PresenceEvent } from './presence';
-
-type LockPorts = SessionPorts & Pick<Device, 'lifecycle'>;
+import { assertEvent, assign, emit, setup } from 'xstate';
+import type { Session } from '../../session/session';
+import { actors, type LockPorts } from './actors';
+import type { Install, SetupChoices } from './install';
+import type { PresenceEvent } from './presence';
+import { NO_PROTECTIONS, type Protections } from './protections';
 
 interface LockContext {
   ports: LockPorts;
+  install: Install;
+  /** What the app shows while no space is open. Null until the install has been looked at. */
+  face: 'Setup' | 'Lock' | 'Calculator' | null;
   session: Session | null;
   /** False while the app is not in front, when nothing private may be drawn. */
   present: boolean;
+  /** PINs to check, in turn. The calculator never waits, so they can come faster than that. */
+  entries: string[];
+  /** The last wrong PIN and the one before it. They are kept only while a key is lost. */
+  misses: string[];
   wrongPin: boolean;
+  /** Setup was entered in order to restore a backup. */
+  restoring: boolean;
   error: unknown;
 }
 
 type LockEvent =
   | PresenceEvent
-  | { type: 'setUp'; pin: string }
+  | { type: 'setUp'; choices: SetupChoices; restoring: boolean }
   | { type: 'tryPin'; pin: string }
-  | { type: 'lock' };
+  | { type: 'protected'; protections: Protections }
+  | { type: 'lock' | 'explainLoss' | 'lookAgain' | 'restoreShown' };
 
-interface Opening {
-  ports: LockPorts;
-  event: Extract<LockEvent, { pin: string }>;
-}
+const FORGOTTEN = { entries: [], misses: [], wrongPin: false, error: null };
 
 export const lockMachine = setup({
-  types: { input: {} as LockPorts, context: {} as LockContext, events: {} as LockEvent },
-  actors: {
-    presence: fromCallback<LockEvent, LockPorts>(({ input, sendBack }) =>
-      watchPresence(input, sendBack),
-    ),
-    isFresh: fromPromise<boolean, LockPorts>(async ({ input }) => {
-      const { slots, keyless } = await readSlots(input);
-      return slots.length + keyless.length === 0;
+  types: {
+    input: {} as LockPorts,
+    context: {} as LockContext,
+    events: {} as LockEvent,
+    emitted: {} as { type: 'failedToOpen'; error: unknown },
+  },
+  actors,
+  actions: {
+    forget: assign(FORGOTTEN),
+    showLockedFace: assign({
+      face: ({ context }) => (context.install.disguise ? 'Calculator' : 'Lock'),
     }),
-    open: fromPromise<Session | null, Opening>(async ({ input: { ports, event }, signal }) => {
-      const key = await (event.type === 'setUp' ? createSpace : findSpace)(ports, event.pin);
-      if (!key) return null;
-      const session = await openSession(ports, key).finally(() => key.dataKey.fill(0));
-      if (signal.aborted) await session.close();
-      return session;
-    }),
-    close: fromPromise<unknown, Session | null>(async ({ input }) => input?.close()),
+  },
+  guards: {
+    needsSetup: ({ context: { install } }) =>
+      install.keys === 'none' || (install.keys === 'allLost' && !install.disguise),
+    /** The disguise lifts for a lost key only when it has nothing left to hide, or for someone who insists on one PIN. */
+    liftsDisguise: ({ context: { install, misses } }) =>
+      install.disguise &&
+      misses.length > 0 &&
+      (install.keys === 'allLost' || misses[0] === misses[1]),
   },
 }).createMachine({
   context: ({ input }) => ({
     ports: input,
+    install: { ...NO_PROTECTIONS, keys: 'whole', retryAt: null },
+    face: null,
     session: null,
     present: true,
-    wrongPin: false,
-    error: null,
+    restoring: false,
+    ...FORGOTTEN,
   }),
   invoke: { src: 'presence', input: ({ context }) => context.ports },
   on: {
-    left: { actions: assign({ present: false }) },
+    left: { actions: [assign({ present: false }), 'forget'] },
     returned: { actions: assign({ present: true }) },
+    tryPin: {
+      actions: assign({ entries: ({ context, event }) => [...context.entries, event.pin] }),
+    },
+    protected: {
+      actions: assign({
+        install: ({ context, event }) => ({ ...context.install, ...event.protections }),
+      }),
+    },
   },
-  initial: 'starting',
+  initial: 'surveying',
   states: {
-    starting: {
+    surveying: {
+      tags: 'busy',
       invoke: {
-        src: 'isFresh',
+        src: 'survey',
         input: ({ context }) => context.ports,
-        onDone: [{ guard: ({ event }) => event.output, target: 'fresh' }, { target: 'locked' }],
-        onError: { target: 'locked', actions: assign({ error: ({ event }) => event.error }) },
+        onDone: { target: 'surveyed', actions: assign({ install: ({ event }) => event.output }) },
+        onError: { target: 'surveyed', actions: assign({ error: ({ event }) => event.error }) },
       },
     },
-    fresh: { tags: 'setup', on: { setUp: 'creating' } },
+    surveyed: { always: [{ guard: 'needsSetup', target: 'choosing' }, { target: 'locked' }] },
+    choosing: {
+      entry: assign({ face: 'Setup' }),
+      on: { setUp: 'creating', lookAgain: 'surveying', stayedAway: 'surveying' },
+    },
     creating: {
-      tags: ['setup', 'busy'],
+      tags: 'busy',
+      entry: assign({
+        error: null,
+        restoring: ({ event }) => event.type === 'setUp' && event.restoring,
+      }),
       invoke: {
-        src: 'open',
+        src: 'create',
         input: ({ context, event }) => {
           assertEvent(event, 'setUp');
-          return { ports: context.ports, event };
+          return { ports: context.ports, choices: event.choices };
         },
         onDone: { target: 'unlocked', actions: assign({ session: ({ event }) => event.output }) },
-        onError: { target: 'starting', actions: assign({ error: ({ event }) => event.error }) },
+        onError: {
+          target: 'surveying',
+          actions: assign({ restoring: false, error: ({ event }) => event.error }),
+        },
       },
     },
-    locked: { on: { tryPin: 'checking' } },
+    locked: {
+      entry: 'showLockedFace',
+      always: [
+        { guard: 'liftsDisguise', target: 'choosing', actions: 'forget' },
+        { guard: ({ context }) => context.entries.length > 0, target: 'checking' },
+      ],
+      on: {
+        explainLoss: {
+          guard: ({ context }) => context.install.keys === 'someLost',
+          target: 'choosing',
+          actions: 'forget',
+        },
+      },
+    },
     checking: {
       tags: 'busy',
       entry: assign({ wrongPin: false, error: null }),
-      on: { stayedAway: 'locked' },
+      on: { stayedAway: 'surveying' },
       invoke: {
-        src: 'open',
-        input: ({ context, event }) => {
-          assertEvent(event, 'tryPin');
-          return { ports: context.ports, event };
-        },
+        src: 'check',
+        input: ({ context }) => context,
         onDone: [
           {
-            guard: ({ event }) => event.output === null,
-            target: 'locked',
-            actions: assign({ wrongPin: true }),
+            guard: ({ event }) => event.output.match !== null,
+            target: 'unlocked',
+            actions: assign({ session: ({ event }) => event.output.match }),
           },
-          { target: 'unlocked', actions: assign({ session: ({ event }) => event.output }) },
+          {
+            target: 'locked',
+            actions: assign(({ context: { install, entries, misses }, event: { output } }) => ({
+              install: { ...install, retryAt: output.retryAt },
+              entries: entries.slice(1),
+              misses:
+                install.keys === 'whole' ? [] : [...entries.slice(0, 1), ...misses.slice(0, 1)],
+              wrongPin: true,
+            })),
+          },
         ],
-        onError: { target: 'locked', actions: assign({ error: ({ event }) => event.error }) },
+        onError: {
+          target: 'surveying',
+          actions: [
+            'forget',
+            assign({ error: ({ event }) => event.error }),
+            emit(({ event }) => ({ type: 'failedToOpen' as const, error: event.error })),
+          ],
+        },
       },
     },
-    unlocked: { entry: assign({ error: null }), on: { lock: 'locking', stayedAway: 'locking' } },
+    unlocked: {
+      entry: 'forget',
+      invoke: { src: 'idle', input: ({ context }) => context },
+      on: {
+        lock: 'locking',
+        stayedAway: 'locking',
+        restoreShown: { actions: assign({ restoring: false }) },
+        // An entry that waited here would undo the next lock.
+        tryPin: {},
+      },
+    },
     locking: {
       tags: 'busy',
+      entry: 'showLockedFace',
       invoke: {
         src: 'close',
         input: ({ context }) => context.session,
-        onDone: 'locked',
-        onError: 'locked',
+        onDone: 'surveying',
+        onError: 'surveying',
       },
-      exit: assign({ session: null }),
+      exit: assign({ session: null, restoring: false }),
     },
   },
 });

@@ -1,28 +1,59 @@
 import Check from 'lucide-react-native/icons/check';
 import Delete from 'lucide-react-native/icons/delete';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { isPin, PIN_LENGTH } from '..';
 import { counted } from '../../../base/format';
+import { useDevice } from '../../../shell/phone';
 import { Column, Icon, radius, Row, spacing, Text, Touchable, useTheme } from '../../../ui';
-import { isPin, PIN_LENGTH } from '../pin';
+import { KEY_ROW } from './keypad';
+import { useCountdown } from './useCountdown';
 
 const KEY_SIZE = 72;
 
-interface PinPadProps {
+export interface PinPadProps {
   /** The label of the key that sends the PIN. */
   action: string;
   onSubmit: (pin: string) => unknown;
   error?: string | null;
   busy?: boolean;
+  /** The elapsed time until which the pad is shut. */
+  retryAt?: number | null;
 }
 
-export function PinPad({ action, onSubmit, error, busy = false }: PinPadProps) {
+function Dots({ count }: { count: number }) {
   const { color } = useTheme();
+  return (
+    <Row accessible role="img" aria-label={`${counted(count, 'digit')} entered`} gap="sm">
+      {Array.from({ length: Math.max(count, PIN_LENGTH.min) }, (_, index) => (
+        <View
+          key={index}
+          style={[
+            styles.dot,
+            index < count
+              ? { borderColor: color.accent, backgroundColor: color.accent }
+              : { borderColor: color.outline },
+          ]}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function PinPad({ action, onSubmit, error, busy = false, retryAt = null }: PinPadProps) {
+  const { color } = useTheme();
+  const { lifecycle } = useDevice();
   const [pin, setPin] = useState('');
+  const wait = useCountdown(retryAt);
+  const shut = wait !== null;
+
+  // Digits typed before the app was left are not there for the next person.
+  useEffect(() => lifecycle.onChange(() => setPin('')), [lifecycle]);
 
   const digitKey = (digit: string) => (
     <Touchable
       key={digit}
+      disabled={shut}
       onPress={() => setPin((typed) => (typed + digit).slice(0, PIN_LENGTH.max))}
       style={[styles.key, { backgroundColor: color.fill }]}
     >
@@ -39,26 +70,21 @@ export function PinPad({ action, onSubmit, error, busy = false }: PinPadProps) {
 
   return (
     <Column gap="md" style={styles.pad}>
-      <Row accessible role="img" aria-label={`${counted(pin.length, 'digit')} entered`} gap="sm">
-        {Array.from({ length: Math.max(pin.length, PIN_LENGTH.min) }, (_, index) => (
-          <View
-            key={index}
-            style={[
-              styles.dot,
-              index < pin.length
-                ? { borderColor: color.accent, backgroundColor: color.accent }
-                : { borderColor: color.outline },
-            ]}
-          />
-        ))}
-      </Row>
-      <Text aria-live="assertive" variant="small" tone="danger" centered style={styles.error}>
-        {pin === '' && error}
-      </Text>
+      <Dots count={pin.length} />
+      {shut ? (
+        <Text key="wait" role="timer" variant="small" tone="danger" centered figures>
+          Too many wrong PINs. Try again in {wait}.
+        </Text>
+      ) : (
+        <Text aria-live="assertive" variant="small" tone="danger" centered style={styles.error}>
+          {pin === '' && !busy && error}
+        </Text>
+      )}
       <Row wrap style={styles.keys}>
         {Array.from('123456789', digitKey)}
         <Touchable
           aria-label="Delete digit"
+          disabled={shut}
           onPress={() => setPin((typed) => typed.slice(0, -1))}
           style={styles.key}
         >
@@ -67,7 +93,7 @@ export function PinPad({ action, onSubmit, error, busy = false }: PinPadProps) {
         {digitKey('0')}
         <Touchable
           aria-label={action}
-          disabled={busy || !isPin(pin)}
+          disabled={shut || busy || !isPin(pin)}
           onPress={submit}
           style={[styles.key, { backgroundColor: color.accent }]}
         >
@@ -86,7 +112,12 @@ const styles = StyleSheet.create({
   pad: { alignItems: 'center' },
   dot: { width: 14, height: 14, borderRadius: radius.full, borderWidth: 1.5 },
   error: { minHeight: 20 },
-  keys: { width: 3 * KEY_SIZE + 2 * spacing.xl, columnGap: spacing.xl, rowGap: spacing.md },
+  keys: {
+    ...KEY_ROW,
+    width: 3 * KEY_SIZE + 2 * spacing.xl,
+    columnGap: spacing.xl,
+    rowGap: spacing.md,
+  },
   key: {
     width: KEY_SIZE,
     height: KEY_SIZE,

@@ -1,17 +1,21 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { Center, Column, Screen, Text } from '../../../ui';
-import { PinPad } from './PinPad';
+import type { ComponentProps } from 'react';
+import { Button, Center, Column, Screen, Sheet, Text } from '../../../ui';
+import { PinPad, type PinPadProps } from './PinPad';
 
-interface PinPageProps extends ComponentProps<typeof PinPad> {
+export interface PinQuestion extends PinPadProps {
   title: string;
   message?: string;
-  footer?: ReactNode;
 }
 
 /** A whole screen that asks for a PIN. */
-export function PinPage({ title, message, footer, ...pad }: PinPageProps) {
+export function PinPage({
+  title,
+  message,
+  frame,
+  ...pad
+}: PinQuestion & { frame: ComponentProps<typeof Screen> }) {
   return (
-    <Screen footer={footer}>
+    <Screen {...frame}>
       <Center gap="xl">
         <Column gap="sm">
           <Text role="heading" variant="heading" centered>
@@ -26,5 +30,25 @@ export function PinPage({ title, message, footer, ...pad }: PinPageProps) {
         <PinPad key={title} {...pad} />
       </Center>
     </Screen>
+  );
+}
+
+/** The same question, over a screen of the unlocked app. */
+export function PinSheet({
+  title,
+  message,
+  onCancel,
+  ...pad
+}: PinQuestion & { onCancel: () => void }) {
+  return (
+    <Sheet
+      title={title}
+      message={message}
+      buttons={
+        <Button grow kind="secondary" label="Cancel" disabled={pad.busy} onPress={onCancel} />
+      }
+    >
+      <PinPad key={title} {...pad} />
+    </Sheet>
   );
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { nextGuessAt, reenter } from '..';
+import { useLoaded } from '../../../shell/loading';
 import { useDevice } from '../../../shell/phone';
 import { useSpace } from '../../../shell/session';
-import { Button, Sheet, useDialogs } from '../../../ui';
-import { isOwnPin } from '../reentry';
-import { PinPad } from './PinPad';
+import { useDialogs } from '../../../ui';
+import { PinSheet } from './PinPage';
 
 function ConfirmPinSheet({
   reason,
@@ -14,28 +15,28 @@ function ConfirmPinSheet({
 }) {
   const device = useDevice();
   const space = useSpace();
-  const [wrong, setWrong] = useState(false);
+  const { value: shutUntil } = useLoaded(space.id, () => nextGuessAt(device, 'reentry'));
+  const [miss, setMiss] = useState<{ retryAt: number | null }>();
   const [busy, setBusy] = useState(false);
 
   async function check(pin: string) {
     setBusy(true);
-    if (await isOwnPin(device, space.id, pin).finally(() => setBusy(false))) close(true);
-    else setWrong(true);
+    const verdict = await reenter(device, space.id, pin).finally(() => setBusy(false));
+    if (verdict.match) close(true);
+    else setMiss(verdict);
   }
 
   return (
-    <Sheet
+    <PinSheet
       title="Enter your PIN"
       message={reason}
-      buttons={<Button grow kind="secondary" label="Cancel" onPress={() => close(false)} />}
-    >
-      <PinPad
-        action="Confirm"
-        onSubmit={check}
-        busy={busy}
-        error={wrong && !busy ? 'Wrong PIN' : null}
-      />
-    </Sheet>
+      action="Confirm"
+      busy={busy}
+      error={miss?.retryAt === null ? 'Wrong PIN' : null}
+      retryAt={miss ? miss.retryAt : shutUntil}
+      onSubmit={check}
+      onCancel={() => close(false)}
+    />
   );
 }
 

@@ -3,12 +3,33 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import { Button, Center, CheckRow, IconBadge, ListRow, Screen, Section, Text } from '../../../ui';
+import {
+  Button,
+  Center,
+  CheckRow,
+  IconBadge,
+  ListRow,
+  Screen,
+  Section,
+  Text,
+} from '../../../../ui';
 
-export function Welcome({ onContinue }: { onContinue: () => void }) {
+export interface StartProps {
+  onContinue: () => void;
+  onRestore: () => void;
+}
+
+export function Welcome({ onContinue, onRestore }: StartProps) {
   const [adult, setAdult] = useState(false);
   return (
-    <Screen footer={<Button label="Continue" disabled={!adult} onPress={onContinue} />}>
+    <Screen
+      footer={
+        <>
+          <Button label="Continue" disabled={!adult} onPress={onContinue} />
+          <Button kind="plain" label="Restore a backup" disabled={!adult} onPress={onRestore} />
+        </>
+      }
+    >
       <Center gap="lg" padding="lg">
         <IconBadge glyph={ShieldCheck} size={72} />
         <Text role="heading" variant="title" centered>
