@@ -14,7 +14,7 @@ const KIND_TAGS: Record<SearchKind, string> = {
   hint: 'h',
   reminder: 'r',
 };
-const FIELD_TAGS = { title: 't', whole: 'w', passage: 'p' };
+const FIELD_TAGS = { title: 't', whole: 'w', passage: 'p', order: 'o' };
 export type Field = keyof typeof FIELD_TAGS;
 
 export const tagOf = (kind: SearchKind, field: Field): string =>

@@ -4,6 +4,7 @@ import type { Db, Tx } from '../database';
 import { searchEntries } from '../schema/core';
 import { ID_STEP, LONG, tagOf, type Field, type SearchKind } from './layout';
 import { passagesOf, wholeCharacter } from './passages';
+import { sortWord } from './sorted';
 import { indexWords } from './words';
 
 export interface SearchDocument {
@@ -33,7 +34,11 @@ function entriesOf(kind: SearchKind, document: SearchDocument, id: number): Entr
     ...shared,
     id,
     passage: passages[0] ?? '',
-    words: tagged('title', title) + tagged('whole', `${document.title}\n${document.body}`),
+    words: [
+      tagged('title', title),
+      tagged('whole', `${document.title}\n${document.body}`),
+      tagOf(kind, 'order') + sortWord(title),
+    ].join(' '),
   };
   if (passages.length === 1) return [record];
   return [

@@ -1,0 +1,70 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+import { defineFailures } from '../../base/failure';
+import { inBatches } from '../../storage/batches';
+import type { Db, Tx } from '../../storage/database';
+import { contactGroups, contactMembers, contacts } from '../../storage/schema/contacts';
+import type { Space } from '../../storage/space';
+
+export type Group = typeof contactGroups.$inferSelect;
+
+const groupFailure = defineFailures({
+  nameMissing: 'Enter a name.',
+  nameTaken: 'A group already has that name.',
+});
+
+const nameKey = (name: string) => name.normalize().toLowerCase();
+
+export const listGroups = async ({ db }: { db: Db }): Promise<Group[]> =>
+  (await db.select().from(contactGroups)).sort((a, b) => a.name.localeCompare(b.name));
+
+/** Adds a group, or renames the one with this id. Resolves to its id. */
+export const saveGroup = (space: Space, text: string, id = space.newId()): Promise<string> =>
+  space.write(async (tx) => {
+    const name = text.trim();
+    if (!name) throw groupFailure('nameMissing');
+    const others = (await tx.select().from(contactGroups)).filter((group) => group.id !== id);
+    if (others.some((group) => nameKey(group.name) === nameKey(name)))
+      throw groupFailure('nameTaken');
+    await tx
+      .insert(contactGroups)
+      .values({ id, name })
+      .onConflictDoUpdate({ target: contactGroups.id, set: { name } });
+    return id;
+  });
+
+/** Passes over contacts that are members already, or no longer exist. */
+const addMembers = (tx: Tx, groupId: string, contactIds: string[]): Promise<void> =>
+  inBatches(contactIds, (batch) =>
+    tx
+      .insert(contactMembers)
+      .select(sql`select ${groupId}, id from ${contacts} where ${inArray(contacts.id, batch)}`)
+      .onConflictDoNothing(),
+  );
+
+export const addToGroup = (space: Space, groupId: string, contactIds: string[]): Promise<void> =>
+  space.write((tx) => addMembers(tx, groupId, contactIds));
+
+/** Puts contacts into the groups with these names, making those that do not exist. */
+export async function fillGroups(
+  tx: Tx,
+  members: Iterable<[name: string, contactIds: string[]]>,
+  newId: () => string,
+): Promise<void> {
+  const groups = await tx.select().from(contactGroups);
+  const ids = new Map(groups.map(({ id, name }) => [nameKey(name), id]));
+  for (const [name, contactIds] of members) {
+    const id = ids.get(nameKey(name)) ?? newId();
+    if (!ids.has(nameKey(name))) await tx.insert(contactGroups).values({ id, name });
+    ids.set(nameKey(name), id);
+    await addMembers(tx, id, contactIds);
+  }
+}
+
+/** Deletes a group, and none of its contacts. Resolves to an undo. */
+export const deleteGroup = (space: Space, { id, name }: Group): Promise<() => Promise<void>> =>
+  space.write(async (tx) => {
+    const members = await tx.select().from(contactMembers).where(eq(contactMembers.groupId, id));
+    const contactIds = members.map((member) => member.contactId);
+    await tx.delete(contactGroups).where(eq(contactGroups.id, id));
+    return () => space.write((undoing) => fillGroups(undoing, [[name, contactIds]], () => id));
+  });
