@@ -16,7 +16,11 @@ export interface Trashable extends TrashSource {
 }
 
 /** Trash for a searchable table that has a `trashedAt` column, and nothing hidden. */
-export function trashable(table: TrashableTable, title: TextColumn, search: SearchSource): Trashable {
+export function trashable(
+  table: TrashableTable,
+  title: TextColumn,
+  search: SearchSource,
+): Trashable {
   async function mark(tx: Tx, ids: string[], trashedAt: number | null) {
     await inBatches(ids, (batch) =>
       tx.update(table).set({ trashedAt }).where(inArray(table.id, batch)),

@@ -31,7 +31,8 @@ const ORDER = Object.keys(TYPE_NAMES);
 export const typeName = (type: string): string =>
   TYPE_NAMES[type] ?? capitalize(type.replace(/^X-(?:MS-|EVOLUTION-)?/, '').replace(/[-_]/g, ' '));
 
-const rank = ({ type }: ContactField) => (ORDER.includes(type) ? ORDER.indexOf(type) : ORDER.length);
+const rank = ({ type }: ContactField) =>
+  ORDER.includes(type) ? ORDER.indexOf(type) : ORDER.length;
 
 export const inCardOrder = (fields: ContactField[]): ContactField[] =>
   [...fields].sort((a, b) => rank(a) - rank(b));

@@ -61,13 +61,20 @@ function append<Value>(lists: Map<string, Value[]>, key: string, value: Value) {
   if (!lists.get(key)?.push(value)) lists.set(key, [value]);
 }
 
-async function matchCards(db: Db, namesakes: FileImport['namesakes'], cards: Map<string, ReadCard>) {
+async function matchCards(
+  db: Db,
+  namesakes: FileImport['namesakes'],
+  cards: Map<string, ReadCard>,
+) {
   const candidates = (card: ReadCard) => namesakes.get(nameKey(card)) ?? [];
   const rows = new Map<string, Match['known']>();
-  await inBatches([...new Set([...cards.keys(), ...[...cards.values()].flatMap(candidates)])], async (ids) => {
-    for (const row of await db.select().from(contacts).where(inArray(contacts.id, ids)))
-      rows.set(row.id, row);
-  });
+  await inBatches(
+    [...new Set([...cards.keys(), ...[...cards.values()].flatMap(candidates)])],
+    async (ids) => {
+      for (const row of await db.select().from(contacts).where(inArray(contacts.id, ids)))
+        rows.set(row.id, row);
+    },
+  );
   return [...cards].map(([id, card]): Match => {
     const known =
       rows.get(id) ??
@@ -88,7 +95,11 @@ async function storePhotos({ space, images }: FileImport, matches: Match[]) {
     if (jpeg) photos.set(id, await space.blobs.store(sourceOf(jpeg)));
     else card.losses.push(vcardFailure('photoUnreadable'));
   }
-  await pipeline(matches.length, (index) => store(matches[index] as Match), () => undefined);
+  await pipeline(
+    matches.length,
+    (index) => store(matches[index] as Match),
+    () => undefined,
+  );
   return photos;
 }
 
@@ -101,26 +112,36 @@ async function importBatch(run: FileImport, batch: ReadCard[]) {
   const updated: string[] = [];
   const groups = new Map<string, string[]>();
 
-  await space.write(async (tx) => {
-    for (const { card, id, known } of await matchCards(tx, namesakes, cards)) {
-      const { name, nameParts, fields, notes } = card;
-      const stamp = { photoId: photos.get(id)?.id, updatedAt: space.clock.now(), trashedAt: null };
-      const more = known && merged(known, card);
-      if (!known) added.push({ id, name, nameParts, fields, notes, ...stamp });
-      else if (more || stamp.photoId || known.trashedAt !== null) {
-        // Two cards can add to one contact, and the second must see what the first added.
-        Object.assign(known, more);
-        await tx.update(contacts).set({ ...more, ...stamp }).where(eq(contacts.id, id));
-        updated.push(id);
+  await space.write(
+    async (tx) => {
+      for (const { card, id, known } of await matchCards(tx, namesakes, cards)) {
+        const { name, nameParts, fields, notes } = card;
+        const stamp = {
+          photoId: photos.get(id)?.id,
+          updatedAt: space.clock.now(),
+          trashedAt: null,
+        };
+        const more = known && merged(known, card);
+        if (!known) added.push({ id, name, nameParts, fields, notes, ...stamp });
+        else if (more || stamp.photoId || known.trashedAt !== null) {
+          // Two cards can add to one contact, and the second must see what the first added.
+          Object.assign(known, more);
+          await tx
+            .update(contacts)
+            .set({ ...more, ...stamp })
+            .where(eq(contacts.id, id));
+          updated.push(id);
+        }
+        if (id === ME) continue;
+        for (const group of card.groups) append(groups, group, id);
+        if (card.uid) uids.set(card.uid, id);
       }
-      if (id === ME) continue;
-      for (const group of card.groups) append(groups, group, id);
-      if (card.uid) uids.set(card.uid, id);
-    }
-    await inBatches(added, (rows) => tx.insert(contacts).values(rows));
-    await fillGroups(tx, groups, space.newId);
-    await reindex(tx, contactSearch, [...added.map((row) => row.id), ...updated]);
-  }, [...photos.values()]);
+      await inBatches(added, (rows) => tx.insert(contacts).values(rows));
+      await fillGroups(tx, groups, space.newId);
+      await reindex(tx, contactSearch, [...added.map((row) => row.id), ...updated]);
+    },
+    [...photos.values()],
+  );
 
   report.added += added.length;
   report.updated += updated.length;
@@ -169,7 +190,10 @@ export async function importContacts(
   const report: ImportReport = { added: 0, updated: 0, unchanged: 0, failed: [], partial: [] };
   for (const [index, file] of files.entries()) {
     if (signal.aborted) break;
-    const job = { signal, progress: (share: number) => progress((index + share) / files.length, file.name) };
+    const job = {
+      signal,
+      progress: (share: number) => progress((index + share) / files.length, file.name),
+    };
     job.progress(0);
     try {
       await importFile({ space, images, report, namesakes: new Map(), uids: new Map() }, file, job);

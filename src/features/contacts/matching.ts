@@ -12,7 +12,10 @@ export const nameKey = ({ name }: { name: string }): string => fold(name).replac
 
 /** The same for the same card on any phone, so it is known again after the contact has been edited. */
 export const idFor = (card: Person): string =>
-  namedUuid(toUtf8(JSON.stringify([nameKey(card), card.fields.map(fieldKey).sort(), card.notes])), ME);
+  namedUuid(
+    toUtf8(JSON.stringify([nameKey(card), card.fields.map(fieldKey).sort(), card.notes])),
+    ME,
+  );
 
 /** A contact with what a card adds to it, or null if that is nothing. */
 export function merged(contact: Person, card: Person): Omit<Person, 'name'> | null {

@@ -43,7 +43,8 @@ export async function findContacts(
     const items = await findItems(space, itemIds, revealed);
     for (const { id, name, nameParts, fields, notes, photoId, faceItemId } of rows) {
       const groupIds = memberships[id]?.map((member) => member.groupId) ?? [];
-      const faceBlobId = photoId ?? items.find((item) => item.id === faceItemId)?.thumbnailId ?? null;
+      const faceBlobId =
+        photoId ?? items.find((item) => item.id === faceItemId)?.thumbnailId ?? null;
       found.set(id, { id, name, nameParts, fields, notes, groupIds, faceBlobId });
     }
   });
@@ -91,7 +92,9 @@ async function placesOf({ db }: Space, limit: number, filter: ContactFilter): Pr
   const groups = await listGroups({ db });
   for (const { id, name } of groups) await add(inGroup(id), name);
   await add(
-    { where: (id) => and(ne(id, ME), notExists(members().where(eq(contactMembers.contactId, id)))) },
+    {
+      where: (id) => and(ne(id, ME), notExists(members().where(eq(contactMembers.contactId, id)))),
+    },
     groups.length > 0 ? 'No group' : undefined,
   );
   return places;

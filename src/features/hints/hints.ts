@@ -62,7 +62,11 @@ export async function listHints({ db }: Space, page: Page): Promise<Hint[]> {
 }
 
 /** Adds a hint, or changes the one with this id. Resolves to its id. */
-export async function saveHint(space: Space, draft: HintDraft, id = space.newId()): Promise<string> {
+export async function saveHint(
+  space: Space,
+  draft: HintDraft,
+  id = space.newId(),
+): Promise<string> {
   requireValid(checkHint(draft));
   const values = {
     site: draft.site.trim(),

@@ -1,9 +1,9 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Span } from '../../base/spans';
 import type { Db } from '../database';
 import { readEntries, type Entry } from './entries';
-import { ID_STEP, KINDS, recordOf, type SearchKind } from './layout';
+import { ID_STEP, KINDS, recordOf, type Field, type SearchKind } from './layout';
 import { matchAll, matchAny, termsOf, type Term } from './query';
 import { firstMatches, highlight, snippetOf } from './snippets';
 
@@ -16,10 +16,20 @@ export interface SearchHit {
   snippet: Span[];
 }
 
-async function newestMatching(db: Db, match: string, limit: number): Promise<number[]> {
-  const rows = await db.values<[number]>(
-    sql`select rowid from search_words(${match}) order by rowid desc limit ${limit}`,
-  );
+interface SearchOptions {
+  kind?: SearchKind;
+  limit: number;
+  offset?: number;
+  /** A further condition on `searchEntries.recordId`. */
+  where?: SQL;
+}
+
+async function newestMatching(db: Db, match: string, limit: number, where?: SQL) {
+  const narrowed =
+    where && sql`cross join ${searchEntries} on ${searchEntries.id} = found.rowid where ${where}`;
+  const rows = await db.values<[number]>(sql`
+    select found.rowid from search_words(${match}) as found ${narrowed}
+    order by found.rowid desc limit ${limit}`);
   return rows.flat();
 }
 
@@ -65,15 +75,15 @@ async function betterPassages(db: Db, records: Entry[], terms: Term[]) {
 export async function search(
   db: Db,
   query: string,
-  { kind, limit, offset = 0 }: { kind?: SearchKind; limit: number; offset?: number },
+  { kind, limit, offset = 0, where }: SearchOptions,
 ): Promise<SearchHit[]> {
   const terms = termsOf(query);
   if (terms.length === 0) return [];
   const kinds = kind ? [kind] : KINDS;
   const end = offset + limit;
-  const byTitle = await newestMatching(db, matchAll(terms, kinds, 'title'), end);
-  const others =
-    byTitle.length < end ? await newestMatching(db, matchAll(terms, kinds, 'whole'), end) : [];
+  const newest = (field: Field) => newestMatching(db, matchAll(terms, kinds, field), end, where);
+  const byTitle = await newest('title');
+  const others = byTitle.length < end ? await newest('whole') : [];
   const records = await readEntries(db, uniq([...byTitle, ...others]).slice(offset, end));
   const better = await betterPassages(db, records, terms);
   return records.map((record) => ({

@@ -31,7 +31,8 @@ export async function idsByTitle(
   const tag = tagOf(kind, 'order');
   const conditions = [
     sql`term >= ${tag} and term <= ${`${tag}\u{10ffff}`}`,
-    among && sql`doc in (select id from search_entries where kind = ${kind} and record_id in ${among})`,
+    among &&
+      sql`doc in (select id from search_entries where kind = ${kind} and record_id in ${among})`,
     where?.(sql`entry.record_id`),
   ].filter((condition) => condition !== undefined);
   const rows = await db.values<[string]>(sql`

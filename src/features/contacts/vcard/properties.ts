@@ -61,7 +61,9 @@ function propertyOf(line: string, unicode: boolean): Property {
   const [head = '', group = '', name = '', paramText = ''] = HEAD.exec(line) ?? [];
   const { types, params } = paramsOf(decodeOctets(paramText, false));
   const quotedPrintable = QUOTED_PRINTABLE.test(head);
-  const binary = [params.get('ENCODING') ?? '', ...types].some((word) => /^b(?:ase64)?$/i.test(word));
+  const binary = [params.get('ENCODING') ?? '', ...types].some((word) =>
+    /^b(?:ase64)?$/i.test(word),
+  );
   // A file that an editor saved as Unicode still names the charsets that it once had.
   const charset = unicode && !quotedPrintable ? undefined : params.get('CHARSET');
   const octets = line.slice(head.length);

@@ -25,7 +25,8 @@ export interface ReadCard extends Card, Pick<RawCard, 'error' | 'share'> {
 }
 
 /** Properties that are read into something other than a field. */
-const NOT_A_FIELD = /^(?:FN|N|NOTE|CATEGORIES|UID|X-ABLABEL|(?:X-ADDRESSBOOKSERVER-)?(?:KIND|MEMBER))$/;
+const NOT_A_FIELD =
+  /^(?:FN|N|NOTE|CATEGORIES|UID|X-ABLABEL|(?:X-ADDRESSBOOKSERVER-)?(?:KIND|MEMBER))$/;
 /** What programs note for themselves, and says nothing of the person. */
 const BOOKKEEPING =
   /^(?:VERSION|PRODID|REV|CREATED|PROFILE|NAME|CLASS|MAILER|SORT-STRING|CLIENTPIDMAP|X-AB(?:ADR|UID|SHOWAS)|X-IMAGE(?:TYPE|HASH)|X-SHARED-PHOTO.*|X-ADDRESSING-GRAMMAR|VND-63-.*|X-MS-(?:OL-.*|CARDPICTURE)|X-MOZILLA-HTML|X-EVOLUTION-FILE-AS|X-COUCHDB-.*|X-IRMC-.*)$/;
@@ -96,10 +97,13 @@ function cardOf({ properties: all, error, share }: RawCard): ReadCard {
   const uids = (name: string) => values(name).map((uid) => uid.replace(/^urn:uuid:/i, '').trim());
 
   const fields = fieldsOf(properties);
-  const nameParts = values('N').slice(0, 1).flatMap((value) => splitValue(value, ';'));
+  const nameParts = values('N')
+    .slice(0, 1)
+    .flatMap((value) => splitValue(value, ';'));
   const [family, given, middle, prefix, suffix] = nameParts;
   const notes = joined(uniq(values('NOTE').map(unescapeText)), '\n\n');
-  const photo = media.find(({ name }) => name === 'PHOTO') ?? media.find(({ name }) => name === 'LOGO');
+  const photo =
+    media.find(({ name }) => name === 'PHOTO') ?? media.find(({ name }) => name === 'LOGO');
   const names = [
     ...values('FN').map(unescapeText),
     joined([prefix, given, middle, family, suffix], ' '),
@@ -124,7 +128,9 @@ function cardOf({ properties: all, error, share }: RawCard): ReadCard {
     nameParts: nameParts.some(Boolean) ? nameParts : [],
     fields,
     notes,
-    groups: values('CATEGORIES').flatMap((value) => splitValue(value, ',').map(oneLine).filter(Boolean)),
+    groups: values('CATEGORIES').flatMap((value) =>
+      splitValue(value, ',').map(oneLine).filter(Boolean),
+    ),
     photo: photo?.value,
     uid: uids('UID')[0] ?? '',
     members: /^group/i.test(values('KIND')[0] ?? '') ? uids('MEMBER') : undefined,

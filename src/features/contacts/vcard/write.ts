@@ -13,7 +13,7 @@ const escapeText = (text: string) => escapeLines(text).replace(/[,;]/g, '\\$&');
 
 function foldLine(line: string): string {
   const pieces: string[] = [];
-  for (let start = 0; start < line.length; ) {
+  for (let start = 0; start < line.length;) {
     let piece = line.slice(start, start + MAX_LINE_BYTES);
     if (/[\u0080-\uffff]/.test(piece))
       while (toUtf8(piece).length > MAX_LINE_BYTES) piece = piece.replace(/[^]$/u, '');
