@@ -3,5 +3,6 @@ export {};
 declare module '../../../shell/routes' {
   interface Routes {
     IntruderLog: undefined;
+    Restore: undefined;
   }
 }
