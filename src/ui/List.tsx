@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { END_CLEARANCE } from './Screen';
+import { Text } from './Text';
 import { radius, spacing, useTheme } from './theme';
 
 interface ListProps<Item> {
@@ -9,6 +10,8 @@ interface ListProps<Item> {
   render: (item: Item) => ReactElement;
   empty?: ReactElement;
   header?: ReactElement;
+  /** Neighbouring rows with the same heading share a card under it. An empty one is not shown. */
+  headingOf?: (item: Item) => string;
   onEndReached?: () => void;
 }
 
@@ -18,24 +21,49 @@ export function List<Item extends { id: string }>({
   render,
   empty,
   header,
+  headingOf,
   onEndReached,
 }: ListProps<Item>) {
   const { color } = useTheme();
-  const last = (items?.length ?? 0) - 1;
-  return (
-    <FlatList
-      data={items}
-      renderItem={({ item, index }) => (
+
+  function headingAt(index: number) {
+    const item = items?.[index];
+    return item && (headingOf?.(item) ?? '');
+  }
+
+  function renderRow({ item, index }: { item: Item; index: number }) {
+    const heading = headingAt(index);
+    const first = heading !== headingAt(index - 1);
+    const last = heading !== headingAt(index + 1);
+    return (
+      <>
+        {first && heading ? (
+          <Text
+            role="heading"
+            variant="label"
+            tone="muted"
+            style={[styles.heading, index > 0 && { paddingTop: spacing.lg }]}
+          >
+            {heading}
+          </Text>
+        ) : null}
         <View
           style={[
             { backgroundColor: color.surface, borderColor: color.border },
-            index === 0 ? styles.first : styles.later,
-            index === last && styles.last,
+            first ? styles.first : styles.later,
+            last && styles.last,
           ]}
         >
           {render(item)}
         </View>
-      )}
+      </>
+    );
+  }
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderRow}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={items && empty}
@@ -56,6 +84,7 @@ const styles = StyleSheet.create({
     paddingBottom: END_CLEARANCE,
   },
   header: { paddingBottom: spacing.lg },
+  heading: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
   first: { borderTopStartRadius: radius.lg, borderTopEndRadius: radius.lg },
   later: { borderTopWidth: StyleSheet.hairlineWidth },
   last: { borderBottomStartRadius: radius.lg, borderBottomEndRadius: radius.lg },

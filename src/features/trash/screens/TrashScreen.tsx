@@ -68,7 +68,7 @@ export function TrashScreen({ kinds }: { kinds: TrashKind[] }) {
             icon={Trash}
             tint="grey"
             title="Trash is empty"
-            message={`Deleted files and notes wait here for ${TRASH_DAYS} days.`}
+            message={`What you delete waits here for ${TRASH_DAYS} days.`}
           />
         }
         render={(entry) => (
