@@ -2,6 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Span } from '../../base/spans';
 import type { Db } from '../database';
+import { searchEntries } from '../schema/core';
 import { readEntries, type Entry } from './entries';
 import { ID_STEP, KINDS, recordOf, type Field, type SearchKind } from './layout';
 import { matchAll, matchAny, termsOf, type Term } from './query';
