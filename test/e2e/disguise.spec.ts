@@ -22,7 +22,7 @@ test('the calculator calculates, and opens Home for the PIN @check-02', async ({
   await expect(display(app)).toHaveText('0');
 
   await calculate(app, '4821=');
-  await app.tap('Settings');
+  await app.tap('Settings', /^Extra protection/);
   await app.role('switch', /^Calculator disguise/).click();
   await confirm(app);
   await phoneShows(app, { disguised: false });

@@ -1,15 +1,27 @@
 import Check from 'lucide-react-native/icons/check';
 import Delete from 'lucide-react-native/icons/delete';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isPin, PIN_LENGTH } from '..';
 import { counted } from '../../../base/format';
 import { useDevice } from '../../../shell/phone';
-import { Column, Icon, radius, Row, spacing, Text, Touchable, useTheme } from '../../../ui';
+import {
+  Column,
+  Icon,
+  radius,
+  Row,
+  spacing,
+  Text,
+  TOUCH_SIZE,
+  Touchable,
+  useTheme,
+} from '../../../ui';
 import { KEY_ROW } from './keypad';
 import { useCountdown } from './useCountdown';
 
 const KEY_SIZE = 72;
+/** On a short screen the keys flatten, so that the whole pad shows at once. */
+const SHORT = { screen: 680, key: TOUCH_SIZE };
 
 export interface PinPadProps {
   /** The label of the key that sends the PIN. */
@@ -46,6 +58,7 @@ export function PinPad({ action, onSubmit, error, busy = false, retryAt = null }
   const [pin, setPin] = useState('');
   const wait = useCountdown(retryAt);
   const shut = wait !== null;
+  const height = useWindowDimensions().height < SHORT.screen ? SHORT.key : KEY_SIZE;
 
   // Digits typed before the app was left are not there for the next person.
   useEffect(() => lifecycle.onChange(() => setPin('')), [lifecycle]);
@@ -55,7 +68,7 @@ export function PinPad({ action, onSubmit, error, busy = false, retryAt = null }
       key={digit}
       disabled={shut}
       onPress={() => setPin((typed) => (typed + digit).slice(0, PIN_LENGTH.max))}
-      style={[styles.key, { backgroundColor: color.fill }]}
+      style={[styles.key, { height, backgroundColor: color.fill }]}
     >
       <Text variant="heading" maxFontSizeMultiplier={1.5}>
         {digit}
@@ -86,7 +99,7 @@ export function PinPad({ action, onSubmit, error, busy = false, retryAt = null }
           aria-label="Delete digit"
           disabled={shut}
           onPress={() => setPin((typed) => typed.slice(0, -1))}
-          style={styles.key}
+          style={[styles.key, { height }]}
         >
           <Icon glyph={Delete} size={26} />
         </Touchable>
@@ -95,7 +108,7 @@ export function PinPad({ action, onSubmit, error, busy = false, retryAt = null }
           aria-label={action}
           disabled={shut || busy || !isPin(pin)}
           onPress={submit}
-          style={[styles.key, { backgroundColor: color.accent }]}
+          style={[styles.key, { height, backgroundColor: color.accent }]}
         >
           {busy ? (
             <ActivityIndicator aria-hidden color={color.onAccent} />
@@ -120,7 +133,6 @@ const styles = StyleSheet.create({
   },
   key: {
     width: KEY_SIZE,
-    height: KEY_SIZE,
     borderRadius: radius.full,
     alignItems: 'center',
     justifyContent: 'center',

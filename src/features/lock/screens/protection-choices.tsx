@@ -2,7 +2,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import Camera from 'lucide-react-native/icons/camera';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
-import type { ReactNode } from 'react';
 import { usePermission } from '../../../shell/permission';
 import { useDevice } from '../../../shell/phone';
 import { Banner, Section, SwitchRow } from '../../../ui';
@@ -14,7 +13,7 @@ export const DURESS = {
   row: {
     icon: VenetianMask,
     title: 'Duress PIN',
-    detail: 'Opens a decoy if you are made to unlock',
+    detail: 'A second PIN that opens a decoy',
   },
   advice: 'It must differ from your PIN. Unlock with it later to fill the decoy.',
   note:
@@ -45,15 +44,13 @@ export function DisguiseChoice(choice: ChoiceProps) {
   );
 }
 
-/** `onChange` resolves to whether the change was made. `children` are further rows. */
+/** `onChange` resolves to whether the change was made. */
 export function CaptureChoice({
   value,
   onChange,
-  children,
 }: {
   value: boolean;
   onChange: (value: boolean) => boolean | Promise<boolean>;
-  children?: ReactNode;
 }) {
   const { status, request } = usePermission('camera');
 
@@ -67,11 +64,10 @@ export function CaptureChoice({
         <SwitchRow
           icon={Camera}
           title="Intruder capture"
-          detail="Takes a photo after three wrong PINs"
+          detail="A photo after three wrong PINs"
           value={value}
           onChange={change}
         />
-        {children}
       </Section>
       {value && status && status !== 'granted' && (
         <Banner

@@ -3,6 +3,7 @@ export {};
 declare module '../../../shell/routes' {
   interface Routes {
     IntruderLog: undefined;
+    Protection: undefined;
     Restore: undefined;
   }
 }

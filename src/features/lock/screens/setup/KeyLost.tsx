@@ -21,8 +21,14 @@ export function KeyLost({ onContinue, onRestore }: StartProps) {
     <Screen
       footer={
         <>
+          <Text aria-live="polite" variant="small" tone="danger" centered>
+            {looked && !busy && 'The key is still missing.'}
+          </Text>
           <Button label="Restore a backup" onPress={onRestore} />
-          <Button kind="plain" label="Start empty" onPress={onContinue} />
+          <Row wrap gap="sm">
+            <Button grow kind="secondary" label="Try again" disabled={busy} onPress={lookAgain} />
+            <Button grow kind="secondary" label="Start empty" onPress={onContinue} />
+          </Row>
         </>
       }
     >
@@ -53,12 +59,6 @@ export function KeyLost({ onContinue, onRestore }: StartProps) {
           detail="The old data keeps its room until you reinstall the app."
         />
       </Section>
-      <Row gap="md">
-        <Button kind="secondary" label="Try again" busy={busy} onPress={lookAgain} />
-        <Text aria-live="polite" variant="small" tone="muted">
-          {looked && !busy && 'The key is still missing.'}
-        </Text>
-      </Row>
     </Screen>
   );
 }

@@ -25,6 +25,9 @@ export function Welcome({ onContinue, onRestore }: StartProps) {
     <Screen
       footer={
         <>
+          <Section>
+            <CheckRow title="I am 18 or older" value={adult} onChange={setAdult} />
+          </Section>
           <Button label="Continue" disabled={!adult} onPress={onContinue} />
           <Button kind="plain" label="Restore a backup" disabled={!adult} onPress={onRestore} />
         </>
@@ -47,9 +50,6 @@ export function Welcome({ onContinue, onRestore }: StartProps) {
           detail="It takes this phone and your PIN to open."
         />
         <ListRow icon={EyeOff} title="Unwatched" detail="No ads, analytics or crash reports." />
-      </Section>
-      <Section>
-        <CheckRow title="I am 18 or older" value={adult} onChange={setAdult} />
       </Section>
     </Screen>
   );

@@ -1,0 +1,100 @@
+import { onTestFinished } from 'vitest';
+import { nodeCipher } from '../../dev/stand-ins/node/cipher';
+import { unlock } from '../../src/features/lock';
+import { setUp } from '../../src/features/lock/install';
+import { findSpace } from '../../src/storage/slots';
+import { freshPhone, PIN } from './phone';
+import { photo } from './samples';
+
+export const DURESS_PIN = '9035';
+export const WRONG_PIN = '0000';
+export const CHOICES = { pin: PIN, duressPin: DURESS_PIN, disguise: false, capture: false };
+
+/** A fresh install with a camera, whose PBKDF2 runs one round so that a test can try many PINs. */
+export function quickPhone() {
+  const phone = freshPhone();
+  const roundsAsked = [];
+  phone.ports.cipher = {
+    ...nodeCipher,
+    pbkdf2(secret, salt, rounds) {
+      roundsAsked.push(rounds);
+      return nodeCipher.pbkdf2(secret, salt, 1);
+    },
+  };
+  phone.ports.camera = { captureUnseen: async () => new Uint8Array(await photo()) };
+
+  /** Enters a PIN, and locks again at once. Gives the id of the space that opened, if one did. */
+  async function enter(pin, place = 'lock') {
+    const { match } = await unlock(phone.ports, place, pin);
+    await match?.close();
+    return match?.space.id ?? null;
+  }
+
+  return {
+    ...phone,
+    roundsAsked,
+    enter,
+    async miss(times, place = 'lock') {
+      for (let count = 0; count < times; count++) await enter(WRONG_PIN, place);
+    },
+    /** Which space a PIN belongs to, whatever the limits on guessing. */
+    spaceOf: async (pin) => (await findSpace(phone.ports, pin))?.id ?? null,
+    async open(pin) {
+      const session = await phone.unlock(pin);
+      onTestFinished(() => session.close());
+      return session;
+    },
+  };
+}
+
+/** Such an install, set up with a decoy and locked. */
+export async function guardedPhone(choices = {}) {
+  const phone = quickPhone();
+  const real = await setUp(phone.ports, { ...CHOICES, ...choices });
+  return { phone, ports: phone.ports, real, decoy: await findSpace(phone.ports, DURESS_PIN) };
+}
+
+/** From now on no file can be made or grow. Returns a function that frees the room again. */
+export function fillDisk(ports) {
+  const { files } = ports;
+  ports.files = {
+    ...files,
+    freeBytes: async () => 0,
+    async openWrite(path, mode) {
+      let room = mode === 'overwrite' ? ((await files.size(path)) ?? 0) : 0;
+      const writer = await files.openWrite(path, mode);
+      async function write(bytes) {
+        if ((room -= bytes.length) < 0) throw new Error('ENOSPC');
+        await writer.write(bytes);
+      }
+      return { ...writer, write };
+    },
+  };
+  return () => (ports.files = files);
+}
+
+/** Runs `work` on ports that die at their nth change to the disk. Gives whether it got that far. */
+export async function killedAt(nth, ports, work) {
+  let changes = 0;
+  const mortal = (port, names) => ({
+    ...port,
+    ...Object.fromEntries(
+      names.map((name) => [
+        name,
+        async (...args) => {
+          if (++changes >= nth) throw new Error('killed');
+          const result = await port[name](...args);
+          return name === 'openWrite' ? mortal(result, ['write']) : result;
+        },
+      ]),
+    ),
+  });
+  await work({
+    ...ports,
+    files: mortal(ports.files, ['openWrite', 'makeFolder', 'syncFolder', 'rename', 'remove']),
+    keyStore: mortal(ports.keyStore, ['get', 'set', 'remove']),
+  }).catch((error) => {
+    if (changes < nth) throw error;
+  });
+  return changes >= nth;
+}
