@@ -1,13 +1,17 @@
 import { spawn, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
 
+interface Options {
+  stdio?: StdioOptions;
+  env?: Record<string, string>;
+  cwd?: string;
+}
+
 /** Starts Expo's command line, offline and with its telemetry off. */
-export function startExpo(
-  args: string[],
-  { stdio = 'inherit', env }: { stdio?: StdioOptions; env?: Record<string, string> } = {},
-) {
+export function startExpo(args: string[], { stdio = 'inherit', env, cwd }: Options = {}) {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     stdio,
+    cwd,
     env: {
       ...process.env,
       EXPO_NO_TELEMETRY: '1',

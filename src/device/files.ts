@@ -17,7 +17,7 @@ export interface FileReader extends ByteSource {
 }
 
 export interface FileWriter extends ByteSink {
-  /** Resolves once everything written would survive a power cut. */
+  /** Resolves once all that was written before would survive a power cut. Writes may go on meanwhile. */
   sync(): Promise<void>;
   close(): Promise<void>;
 }

@@ -25,6 +25,7 @@ export type Connection = 'wifi' | 'cellular' | 'none';
 /** What the phone knows about its network without sending anything. */
 export interface Network {
   connection(): Promise<Connection>;
+  /** Also fires when nothing that this port reports has changed. */
   onChange(listener: () => void): Unsubscribe;
   /** The Wi-Fi interface's own IPv4 address, never a VPN's; null without Wi-Fi. */
   wifiAddress(): Promise<string | null>;
@@ -39,6 +40,7 @@ export interface Display {
 export interface Launcher {
   /** False on iOS, which lets an app change its icon but not its label. */
   canChangeLabel: boolean;
+  /** Does nothing if the launcher already shows that face. */
   setDisguised(disguised: boolean): Promise<void>;
 }
 

@@ -1,0 +1,44 @@
+import { useEffect, useImperativeHandle, useState, useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera, usePhotoOutput } from 'react-native-vision-camera';
+import type { ViewfinderProps } from '../../device/views';
+import { createFrames } from '../frames';
+import { lifecycle } from '../system';
+
+export function Viewfinder({ ref, facing, onReady, onError }: ViewfinderProps) {
+  const photos = usePhotoOutput({ containerFormat: 'jpeg' });
+  const [frames] = useState(createFrames);
+  const appState = useSyncExternalStore(lifecycle.onChange, lifecycle.state);
+
+  useEffect(() => frames.watch(), [frames]);
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      const photo = await photos.capturePhoto({ enableShutterSound: false }, {});
+      try {
+        // On Android this is the camera's own memory, which it takes back below.
+        return new Uint8Array(await photo.getFileDataAsync()).slice();
+      } finally {
+        photo.dispose();
+      }
+    },
+    grabFrame: frames.next,
+  }));
+
+  return (
+    <Camera
+      // On Android the library would keep the camera running behind another app.
+      isActive={appState !== 'background'}
+      device={facing}
+      outputs={[photos, frames.output]}
+      resizeMode="contain"
+      // Android's faster surface would ignore its parent's corners and opacity.
+      implementationMode="compatible"
+      enableNativeTapToFocusGesture
+      enableNativeZoomGesture
+      onStarted={onReady}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
