@@ -1,6 +1,5 @@
 import { useNavigation, type RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { SearchKind } from '../storage/search';
 
 /** Every screen of the unlocked app, with its parameters: ids and choices, never content. */
 export interface Routes {
@@ -37,7 +36,10 @@ const RECORD_ROUTES = {
 } as const;
 
 /** Opens whatever search has found. */
-export function useOpenRecord(): (record: { kind: SearchKind; id: string }) => void {
+export function useOpenRecord(): (record: {
+  kind: keyof typeof RECORD_ROUTES;
+  id: string;
+}) => void {
   const navigation = useAppNavigation();
   return ({ kind, id }) => navigation.push(RECORD_ROUTES[kind], { id });
 }
