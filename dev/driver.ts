@@ -46,7 +46,10 @@ export function driverFor(page: Page) {
 
   async function enterPin(pin: string, action: string) {
     await expect(button(action)).toBeVisible();
-    await tap(...Array.from(pin), action);
+    // Once the first key has been reached, the pad stands still and the others need no waiting for.
+    for (const [index, digit] of Array.from(pin).entries())
+      await button(digit).click({ force: index > 0 });
+    await tap(action);
   }
 
   async function choosePin(pin: string) {
