@@ -48,14 +48,19 @@ export function CalculatorScreen() {
   const screen = useWindowDimensions();
   const { sum, number, onPress } = useCalculator();
 
-  const width = Math.min(screen.width, MAX_WIDTH) - 2 * MARGIN;
-  const keyHeight = Math.min((width - 3 * KEY_GAP) / 4, screen.height / 9);
+  // On a phone that lies on its side, the display stands beside the keys.
+  const beside = screen.width > screen.height && screen.height < MAX_WIDTH;
+  const room = beside ? screen.width * 0.4 : screen.width;
+  const width = Math.min(room, MAX_WIDTH) - 2 * MARGIN;
+  const keyHeight = Math.min((width - 3 * KEY_GAP) / 4, screen.height / (beside ? 7 : 9));
   const numberSize = Math.min(keyHeight, width / (number.length * CHARACTER_WIDTH));
   const sumLength = Math.floor(width / (SUM_SIZE * CHARACTER_WIDTH));
 
   return (
-    <SafeAreaView style={[styles.page, { backgroundColor: palette.background }]}>
-      <View style={styles.body}>
+    <SafeAreaView
+      style={[styles.page, beside && styles.beside, { backgroundColor: palette.background }]}
+    >
+      <View style={[styles.part, { width }]}>
         <View style={styles.line}>
           <Text
             allowFontScaling={false}
@@ -73,6 +78,8 @@ export function CalculatorScreen() {
             {number}
           </Text>
         </View>
+      </View>
+      <View style={[styles.part, { width }]}>
         <Keys height={keyHeight} onPress={onPress} />
       </View>
     </SafeAreaView>
@@ -81,7 +88,8 @@ export function CalculatorScreen() {
 
 const styles = StyleSheet.create({
   page: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  body: { width: '100%', maxWidth: MAX_WIDTH, gap: KEY_GAP, padding: MARGIN },
+  beside: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-evenly' },
+  part: { gap: KEY_GAP, marginBottom: MARGIN },
   line: { ...KEY_ROW, alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: 4 },
   text: { fontWeight: '300', fontVariant: ['tabular-nums'], writingDirection: 'ltr' },
 });

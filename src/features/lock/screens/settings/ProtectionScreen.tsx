@@ -1,9 +1,8 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { changeProtections, type Protections } from '../..';
 import { useDevice } from '../../../../shell/phone';
 import { useServices } from '../../../../shell/services';
 import { useSession } from '../../../../shell/session';
-import { Icon, ListRow, Screen, Section } from '../../../../ui';
+import { ListRow, Screen, Section } from '../../../../ui';
 import { LockActor } from '../lock-actor';
 import { CaptureChoice, DisguiseChoice, DURESS } from '../protection-choices';
 import { usePinChanges } from './usePinChanges';
@@ -26,11 +25,7 @@ export function ProtectionScreen() {
   return (
     <Screen title="Extra protection">
       <Section note={DURESS.note}>
-        <ListRow
-          {...DURESS.row}
-          trailing={<Icon glyph={ChevronRight} tone="muted" />}
-          onPress={editDuressPin}
-        />
+        <ListRow {...DURESS.row} onPress={editDuressPin} />
       </Section>
       <DisguiseChoice value={disguise} onChange={turn('disguise', 'the disguise')} />
       <CaptureChoice value={capture} onChange={turn('capture', 'intruder capture')} />
