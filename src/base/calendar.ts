@@ -82,3 +82,10 @@ export function monthOf(day: Day): DayRange {
   const from = `${day.slice(0, 8)}01`;
   return { from, to: addDays(addMonths(from, 1), -1) };
 }
+
+/** The shortest range that holds all these days. */
+export const enclosing = (first: Day, ...others: Day[]): DayRange =>
+  others.reduce(
+    ({ from, to }, day) => ({ from: day < from ? day : from, to: day > to ? day : to }),
+    { from: first, to: first },
+  );

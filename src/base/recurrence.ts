@@ -29,6 +29,18 @@ export interface Schedule {
   after: number;
 }
 
+/** The first day of a rule that has no start. */
+export const EVER: Day = '1970-01-01';
+
+/** The same rule, as if it had always run. */
+export function withoutStart(rule: Rule): Rule {
+  if (rule.repeat === 'none') return rule;
+  if (rule.repeat === 'hourly')
+    return { ...rule, firstAt: rule.firstAt % (rule.everyHours * HOUR) };
+  const firstDay = rule.repeat === 'monthly' ? EVER.slice(0, 8) + rule.firstDay.slice(8) : EVER;
+  return { ...rule, firstDay };
+}
+
 /** The rule's days, from some day that is no later than its first on or after `from`. */
 function* daysOf(rule: WallRule, from: Day): Generator<Day, void> {
   const passed = Math.max(0, daysBetween(rule.firstDay, from));

@@ -1,1 +1,5 @@
-export type RemindersPorts = object;
+import type { Alarms } from './alarms';
+
+export interface RemindersPorts {
+  alarms: Alarms;
+}

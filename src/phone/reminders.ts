@@ -1,3 +1,4 @@
 import type { RemindersPorts } from '../device/reminders';
+import { alarms } from './alarms';
 
-export const remindersPorts: RemindersPorts = {};
+export const remindersPorts: RemindersPorts = { alarms };

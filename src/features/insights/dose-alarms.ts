@@ -1,5 +1,5 @@
 import { daysUpTo, instantOf, today } from '../../base/calendar';
-import type { Schedule } from '../../base/recurrence';
+import { EVER, type Schedule } from '../../base/recurrence';
 import type { Space } from '../../storage/space';
 import { planDoses } from './dose-plan';
 import { listProfiles, type Profile } from './profiles';
@@ -14,7 +14,7 @@ export async function doseSchedules(space: Space): Promise<Schedule[]> {
       .filter((dose) => dose.medicationId === medicationId && dose.status === 'upcoming')
       .map(({ time }) => time);
     return (current?.active ? current.times : []).map((time) => ({
-      rule: { repeat: 'daily', firstDay: '1970-01-01', time },
+      rule: { repeat: 'daily', firstDay: EVER, time },
       // A dose that was logged ahead of its time must not ring, or it may be given twice.
       after: awaited.includes(time) ? 0 : instantOf(space.clock, day, time),
     }));

@@ -5,13 +5,15 @@ import type { Space } from '../../storage/space';
 import { grouped } from './lists';
 import { REGIMEN_ORDER, type Regimen } from './medications';
 
-export type DoseLog = typeof doseLogs.$inferSelect;
-export type DoseStatus = DoseLog['status'] | 'due' | 'upcoming';
+type DoseLog = typeof doseLogs.$inferSelect;
+type DoseStatus = DoseLog['status'] | 'due' | 'upcoming';
 /** A dose that was logged or that a regimen calls for. It holds nothing sealed. */
-export type PlannedDose = Omit<DoseLog, 'status'> & { status: DoseStatus };
+export type PlannedDose = Omit<DoseLog, 'status'> & { status: DoseStatus; logged: boolean };
 
 type Timing = Omit<Regimen, 'dose' | 'revision'>;
 type Slot = Pick<DoseLog, 'regimenId' | 'time'>;
+
+export const UNLOGGED = { logged: false, takenAt: null };
 
 /** A dose that is not logged is due for this long, and then counts as missed. */
 const DUE_FOR = 2 * HOUR;
@@ -35,10 +37,15 @@ function slotsOn(day: Day, history: Timing[], logs: DoseLog[]): Slot[] {
     );
     const moved = slots.length === before.length;
     const has = (list: Slot[], time: string) => list.some((slot) => slot.time === time);
-    const rest = slots
-      .slice(past.length)
-      .filter(({ time }) => !has(past, time) && (time >= sinceTime || moved || has(before, time)));
-    slots = [...past, ...rest];
+    // Of as many times as before, each stands for the one in its place. Otherwise the first are past.
+    const rest = slots.filter(({ time }, index) =>
+      moved
+        ? !past.some((slot) => slot === before[index])
+        : has(before, time) || (time >= sinceTime && index >= past.length),
+    );
+    slots = [...past, ...rest.filter(({ time }) => !has(past, time))].sort((a, b) =>
+      a.time < b.time ? -1 : 1,
+    );
   }
   return slots;
 }
@@ -81,7 +88,7 @@ export async function planDoses(space: Space, range: DayRange, profileId?: strin
   const wall = wallClock(space.clock, space.clock.now());
   const now = asUtc(wall.day, wall.time);
 
-  const doses: PlannedDose[] = [...logs];
+  const doses: PlannedDose[] = logs.map((log) => ({ ...log, logged: true }));
   for (const day of daysIn(range)) {
     for (const [medicationId, history] of timings) {
       const logged = scheduledLogs.get(`${medicationId}/${day}`) ?? [];
@@ -90,7 +97,7 @@ export async function planDoses(space: Space, range: DayRange, profileId?: strin
         const late = now - asUtc(day, slot.time);
         const status = late < 0 ? 'upcoming' : late < DUE_FOR ? 'due' : 'missed';
         const id = `${medicationId}/${day}/${slot.time}`;
-        doses.push({ ...slot, id, medicationId, day, scheduled: true, status, takenAt: null });
+        doses.push({ ...slot, ...UNLOGGED, id, medicationId, day, scheduled: true, status });
       }
     }
   }

@@ -1,11 +1,11 @@
 import { and, between, eq, inArray, ne, or } from 'drizzle-orm';
-import { asUtc, DAY, daysIn, HOUR, wallClock, type DayRange, type Time } from '../../base/calendar';
+import { asUtc, DAY, HOUR, today, wallClock, type DayRange, type Time } from '../../base/calendar';
 import { requireValid } from '../../base/fields';
+import type { Clock } from '../../device/clock';
 import { doseLogs, medications, regimens } from '../../storage/schema/insights';
 import type { Space } from '../../storage/space';
-import { planDoses, type PlannedDose } from './dose-plan';
-import type { Undo } from './entry';
-import { grouped } from './lists';
+import { planDoses, UNLOGGED, type PlannedDose } from './dose-plan';
+import { checkDay, type Undo } from './entry';
 import type { Medication } from './medications';
 
 export interface Dose extends PlannedDose {
@@ -39,9 +39,14 @@ export function extraDose(space: Space, medication: Medication, at: number): Dos
   const { id: regimenId, dose } = history.reduce((found, regimen) =>
     regimen.sinceDay + regimen.sinceTime <= day + time ? regimen : found,
   );
-  const unlogged = { scheduled: false, status: 'due', takenAt: null } as const;
+  const unlogged = { ...UNLOGGED, scheduled: false, status: 'due' } as const;
   return { id: space.newId(), medicationId, regimenId, name, dose, day, time, ...unlogged };
 }
+
+export const checkTakenAt = (at: number, clock: Clock): string | undefined =>
+  at > clock.now()
+    ? 'That time has not come yet.'
+    : checkDay(wallClock(clock, at).day, today(clock));
 
 /** Records what became of a dose, or with null takes the record away. */
 export async function logDose(
@@ -49,8 +54,8 @@ export async function logDose(
   { id, medicationId, regimenId, day, time, scheduled }: PlannedDose,
   outcome: Outcome | null,
 ): Promise<Undo> {
-  if (outcome?.status === 'taken' && outcome.takenAt > space.clock.now())
-    requireValid({ time: 'That time has not come yet.' });
+  if (outcome?.status === 'taken')
+    requireValid({ time: checkTakenAt(outcome.takenAt, space.clock) });
   const put = (log: typeof doseLogs.$inferInsert | null | undefined) =>
     space.write(async (tx) => {
       const [before] = await tx.delete(doseLogs).where(eq(doseLogs.id, id)).returning();
@@ -109,26 +114,4 @@ export async function doubledDose(
   const thatDay = others.filter(({ day }) => day === dose.day).length;
   const dayIsFull = times.length > 0 && thatDay >= times.length;
   return dayIsFull || Math.abs(nearest - at) < gap ? nearest : null;
-}
-
-export interface Adherence {
-  taken: number;
-  skipped: number;
-  missed: number;
-  /** Their sum. Extra doses are not counted, nor those still to come. */
-  total: number;
-}
-
-export function adherenceOf(doses: readonly PlannedDose[]): Adherence {
-  const count = (wanted: string) =>
-    doses.filter(({ scheduled, status }) => scheduled && status === wanted).length;
-  const [taken, skipped, missed] = [count('taken'), count('skipped'), count('missed')];
-  return { taken, skipped, missed, total: taken + skipped + missed };
-}
-
-export async function adherenceIn(space: Space, profileId: string, range: DayRange) {
-  const { doses } = await planDoses(space, range, profileId);
-  const byDay = grouped(doses, ({ day }) => day);
-  const daily = daysIn(range).map((day) => adherenceOf(byDay.get(day) ?? []));
-  return { range, daily, ...adherenceOf(doses) };
 }

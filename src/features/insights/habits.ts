@@ -1,5 +1,5 @@
 import { and, between, eq, sql } from 'drizzle-orm';
-import { today, weekOf, type Day, type DayRange } from '../../base/calendar';
+import { daysIn, today, weekOf, type Day, type DayRange } from '../../base/calendar';
 import { requireValid, type FieldErrors } from '../../base/fields';
 import { habitLogs, habits } from '../../storage/schema/insights';
 import type { Space } from '../../storage/space';
@@ -80,6 +80,16 @@ export async function habitsIn({ db }: Space, profileId: string, range: DayRange
     ...habit,
     days: (byHabit.get(habit.id) ?? []).map(({ day }) => day),
   }));
+}
+
+/** The names of the habits ticked on each day of a range, and what the targets come to over it. */
+export async function ticksIn(space: Space, profileId: string, range: DayRange) {
+  const all = await habitsIn(space, profileId, range);
+  const ticks = all.flatMap(({ name, days }) => days.map((day) => ({ name, day })));
+  const byDay = grouped(ticks, ({ day }) => day);
+  const daily = daysIn(range).map((day) => byDay.get(day)?.map(({ name }) => name) ?? null);
+  const perWeek = all.reduce((total, habit) => total + habit.targetPerWeek, 0);
+  return { range, daily, total: ticks.length, target: Math.round((perWeek * daily.length) / 7) };
 }
 
 /** How many periods in a row, back from `start`, have enough ticks. It reads no further than the first gap. */

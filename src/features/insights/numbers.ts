@@ -28,7 +28,8 @@ function latinDigit(digit: string): string {
 
 const plain = (text: string) =>
   text
-    .replace(/[\p{Cf}\p{Sc}]/gu, '')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/^(\D*)\p{Sc}|\p{Sc}\s*$/u, '$1')
     .replace(/[\uff0b-\uff19]/g, (wide) => wide.normalize('NFKC'))
     .replace(/\p{Nd}/gu, latinDigit)
     .replace(/[\u2212\u2013]/g, '-')

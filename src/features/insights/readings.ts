@@ -1,4 +1,4 @@
-import { and, between, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { daysIn, today, type Day, type DayRange, type Time } from '../../base/calendar';
 import { requireValid } from '../../base/fields';
 import type { Db } from '../../storage/database';
@@ -7,7 +7,14 @@ import { readings, type Measure } from '../../storage/schema/insights';
 import type { Space } from '../../storage/space';
 import type { Target, Undo } from './entry';
 import { grouped } from './lists';
-import { checkReading, measureOf, valuesIn, type ReadingDraft, type ReadingType } from './measures';
+import {
+  checkReading,
+  measureOf,
+  READING_TYPES,
+  valuesIn,
+  type ReadingDraft,
+  type ReadingType,
+} from './measures';
 import { editableNumber, rounded, type NumberLocale } from './numbers';
 import { writeRecords } from './profiles';
 
@@ -82,6 +89,13 @@ export const readingsIn = async (
   { from, to }: DayRange,
 ) =>
   flat(await select(db, and(ofType(profileId, type), between(readings.day, from, to)))).reverse();
+
+/** Of every type, oldest first. */
+export async function allReadingsIn({ db }: Space, profileId: string, { from, to }: DayRange) {
+  // Naming every type lets the index find the days.
+  const anyType = and(eq(readings.profileId, profileId), inArray(readings.type, READING_TYPES));
+  return flat(await select(db, and(anyType, between(readings.day, from, to)))).reverse();
+}
 
 export interface ReadingSummary {
   count: number;

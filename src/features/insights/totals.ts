@@ -1,11 +1,19 @@
-import { daysIn, isIn, monthOf, weekOf, type Day, type DayRange } from '../../base/calendar';
+import {
+  daysIn,
+  enclosing,
+  isIn,
+  monthOf,
+  weekOf,
+  type Day,
+  type DayRange,
+} from '../../base/calendar';
 import { expenses, type Spending } from '../../storage/schema/insights';
 import type { Space } from '../../storage/space';
 import { sum, type Decimal } from './decimal';
 import { spentIn } from './expenses';
 import { grouped, nameKey } from './lists';
 
-interface Total {
+export interface Total {
   /** Refunds are taken off. */
   total: Decimal;
   count: number;
@@ -45,11 +53,11 @@ async function spendingIn({ db }: Space, profileId: string, range: DayRange) {
 export const expenseTotals = async (space: Space, profileId: string, range: DayRange) =>
   totalsOf(await spendingIn(space, profileId, range));
 
-function dailyTotals(items: (Spending & { day: Day })[], range: DayRange): (Decimal | null)[] {
+function dailyTotals(items: (Spending & { day: Day })[], range: DayRange): (Total | null)[] {
   const byDay = grouped(items, ({ day }) => day);
   return daysIn(range).map((day) => {
     const spent = byDay.get(day);
-    return spent ? totalOf(spent).total : null;
+    return spent ? totalOf(spent) : null;
   });
 }
 
@@ -64,14 +72,8 @@ export async function spendingOverview(
 ) {
   const week = weekOf(range.to, firstWeekday);
   const month = monthOf(range.to);
-  const all = await spendingIn(
-    space,
-    profileId,
-    [range, week, month].reduce((a, b) => ({
-      from: a.from < b.from ? a.from : b.from,
-      to: a.to > b.to ? a.to : b.to,
-    })),
-  );
+  const widest = enclosing(range.from, week.from, week.to, month.from, month.to);
+  const all = await spendingIn(space, profileId, widest);
   const within = (days: DayRange) => all.filter(({ day }) => isIn(days, day));
   return {
     range,

@@ -1,4 +1,13 @@
+export { followSpace, keepAlarmsToppedUp } from './alarms/arming';
+export { alarmOutlook } from './alarms/schedules';
 export { deleteReminder, markDone, saveReminder, setPaused, snoozeReminder } from './changes';
 export { blankReminder, checkReminder, reminderDraft, type ReminderDraft } from './drafts';
-export { dueReminders, findReminder, listReminders, remindersIn, type Reminder } from './lists';
+export {
+  dueReminders,
+  findReminder,
+  listReminders,
+  noteUnlock,
+  remindersIn,
+  type Reminder,
+} from './lists';
 export { reminderSearch } from './search';

@@ -1,7 +1,7 @@
 import { desc, eq, inArray } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import * as v from 'valibot';
-import { addDays, instantOf, type DayRange } from '../../base/calendar';
+import { addDays, instantOf, today, type DayRange } from '../../base/calendar';
 import { occurrencesBetween } from '../../base/recurrence';
 import { inBatches } from '../../storage/batches';
 import type { Db } from '../../storage/database';
@@ -74,8 +74,9 @@ export async function listReminders(space: Space, limit: number): Promise<Remind
   return withWords(space.db, [...active, ...(await placed(space, resting))]);
 }
 
-/** The first few of those that are due, or will be before `until`, and how many there are in all. */
-export async function dueReminders(space: Space, until: number, limit: number) {
+/** The first few of those that are due, or will be today, and how many there are in all. */
+export async function dueReminders(space: Space, limit: number) {
+  const until = instantOf(space.clock, addDays(today(space.clock), 1), '00:00');
   const due = (await activeInOrder(space)).filter(
     ({ dueAt, nextAt }) => (dueAt ?? nextAt ?? Infinity) < until,
   );

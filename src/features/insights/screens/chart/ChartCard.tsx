@@ -1,0 +1,97 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { daysIn, type Day, type DayRange } from '../../../../base/calendar';
+import { useCalendar } from '../../../../shell/time';
+import { Card, Center, Column, radius, Row, spacing, Text } from '../../../../ui';
+import { Segments } from '../../../../ui/Segments';
+import type { ChartData } from '../../chart/layout';
+import { Plot, PLOT_HEIGHT } from './Plot';
+
+/** How many days the charts cover, shared by the tabs. */
+export interface Span {
+  days: number;
+  range: DayRange;
+  onChange: (days: number) => void;
+}
+
+export const SPANS = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
+
+export interface Readout {
+  figure: string;
+  detail: string;
+}
+
+interface ChartCardProps {
+  title: string;
+  span: Span;
+  /** The days of `data`, which lag behind `span` while it is read. */
+  range: DayRange;
+  /** Null when those days have nothing to draw. */
+  chart: {
+    data: ChartData;
+    whole: Readout;
+    /** Asked only of a day that has a value. */
+    ofDay: (index: number) => Readout | null | undefined;
+  } | null;
+  /** One for each series. Those with a label make a legend. */
+  keys: { color: string; label?: string }[];
+  children?: ReactNode;
+}
+
+export function ChartCard({ title, span, range, chart, keys, children }: ChartCardProps) {
+  const calendar = useCalendar();
+  const [picked, setPicked] = useState<Day>();
+  const days = daysIn(range);
+  const index = picked ? days.indexOf(picked) : -1;
+  const ofDay = index < 0 ? null : chart?.ofDay(index);
+  const { figure = '–', detail = ' ' } = ofDay ?? chart?.whole ?? {};
+
+  return (
+    <Card>
+      <Column accessible aria-live="polite">
+        <Text variant="label" tone="muted">
+          {title} · {picked && ofDay ? calendar.day(picked) : calendar.range(range)}
+        </Text>
+        <Text variant="heading" figures>
+          {figure}
+        </Text>
+        <Text variant="small" tone="muted" figures>
+          {detail}
+        </Text>
+      </Column>
+      {chart ? (
+        <Plot
+          data={chart.data}
+          days={days}
+          colors={keys.map(({ color }) => color)}
+          summary={`Chart. ${title}, last ${days.length} days: ${chart.whole.figure}. ${chart.whole.detail}.`}
+          selected={ofDay ? index : null}
+          onSelect={(day) => setPicked(days[day ?? -1])}
+        />
+      ) : (
+        <Center style={{ minHeight: PLOT_HEIGHT }}>
+          <Text tone="muted">Nothing in these {days.length} days</Text>
+        </Center>
+      )}
+      {keys.length > 1 && (
+        <Row wrap style={styles.legend}>
+          {keys.map(({ color, label }) => (
+            <Row key={label} gap="xs">
+              <View style={[styles.swatch, { backgroundColor: color }]} />
+              <Text variant="caption" tone="muted">
+                {label}
+              </Text>
+            </Row>
+          ))}
+        </Row>
+      )}
+      <Segments label="Period" options={SPANS} value={span.days} onChange={span.onChange} />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { justifyContent: 'center', columnGap: spacing.lg },
+  swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radius.full },
+});

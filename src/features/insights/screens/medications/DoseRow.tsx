@@ -1,0 +1,79 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Clock from 'lucide-react-native/icons/clock';
+import { StyleSheet, View } from 'react-native';
+import { wallClock } from '../../../../base/calendar';
+import { useDevice } from '../../../../shell/phone';
+import { useCalendar } from '../../../../shell/time';
+import {
+  Icon,
+  ListRow,
+  radius,
+  spacing,
+  Text,
+  TOUCH_SIZE,
+  Touchable,
+  useTheme,
+} from '../../../../ui';
+import type { Dose } from '../../doses';
+import type { DoseLog } from './useDoseLog';
+
+const STATUSES = {
+  taken: { word: 'Taken', glyph: CircleCheck, tone: 'success' },
+  skipped: { word: 'Skipped', glyph: CircleSlash, tone: 'muted' },
+  missed: { word: 'Missed', glyph: CircleX, tone: 'danger' },
+  due: { word: 'Due now', glyph: Clock, tone: 'warning' },
+  upcoming: { word: 'Later', glyph: CircleDashed, tone: 'muted' },
+} as const;
+
+export function DoseRow({ dose, log }: { dose: Dose; log: DoseLog }) {
+  const { clock } = useDevice();
+  const { color } = useTheme();
+  const calendar = useCalendar();
+  const { word, glyph, tone } = STATUSES[dose.status];
+  const planned = dose.scheduled ? calendar.time(dose.time) : 'Unscheduled';
+  const due = dose.status === 'due';
+
+  function when(at: number) {
+    const { day, time } = wallClock(clock, at);
+    return day === dose.day ? ` at ${calendar.time(time)}` : `: ${calendar.moment(at)}`;
+  }
+
+  return (
+    <ListRow
+      leading={<Icon glyph={glyph} tone={tone} />}
+      title={`${dose.name} · ${dose.dose}`}
+      detail={
+        <>
+          {planned} ·{' '}
+          <Text variant={tone === 'muted' ? 'small' : 'label'} tone={tone}>
+            {dose.takenAt === null ? word : word + when(dose.takenAt)}
+          </Text>
+        </>
+      }
+      onPress={() => log.menu(dose)}
+      actions={
+        (due || dose.status === 'upcoming') && (
+          <Touchable
+            aria-label={`Take ${dose.name}, ${planned}`}
+            onPress={() => log.take(dose)}
+            style={styles.target}
+          >
+            <View style={[styles.take, { backgroundColor: due ? color.accent : color.fill }]}>
+              <Text variant="label" tone={due ? 'onAccent' : 'text'}>
+                Take
+              </Text>
+            </View>
+          </Touchable>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingEnd: spacing.lg },
+  take: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderRadius: radius.full },
+});

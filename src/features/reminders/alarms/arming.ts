@@ -1,0 +1,98 @@
+import { isEqual } from 'es-toolkit';
+import { MINUTE } from '../../../base/calendar';
+import { defineFailures } from '../../../base/failure';
+import { createQueue } from '../../../base/queue';
+import { occurrencesBetween, type Schedule } from '../../../base/recurrence';
+import type { Device } from '../../../device';
+import type { Unsubscribe } from '../../../device/system';
+import type { Session } from '../../../session/session';
+import { idOf, planAlarms } from './plan';
+import { lastSchedules, MOST_DELAY, readSchedules } from './schedules';
+
+type AlarmPorts = Pick<Device, 'alarms' | 'clock' | 'files' | 'lifecycle' | 'permissions'>;
+
+const alarmFailure = defineFailures({
+  alarmRefused: 'The phone refused to set an alarm, so a reminder may not ring.',
+});
+
+/** The phone has one set of alarms, so changes to it take turns. */
+const inTurn = createQueue();
+
+/** Makes the system's alarms match the schedules. With `renew`, it sets even those that are pending. */
+async function arm({ alarms, clock, permissions }: AlarmPorts, all: Schedule[], renew: boolean) {
+  const pending = new Set(await alarms.pending());
+  const now = clock.now();
+  const { triggers } = planAlarms(all, clock, now, alarms);
+  // One that the system is still holding back must not be cancelled for being past.
+  const late = all.flatMap(({ rule }) => occurrencesBetween(rule, clock, now - MOST_DELAY, now));
+  const kept = new Set([...triggers.map(idOf), ...late.map((at) => idOf({ kind: 'once', at }))]);
+  for (const id of pending) if (!kept.has(id)) await alarms.cancel(id);
+
+  const refused: string[] = [];
+  for (const trigger of triggers) {
+    const id = idOf(trigger);
+    if (pending.has(id) && !renew) continue;
+    await alarms.set(id, trigger).catch(() => {
+      if (trigger.kind !== 'once' || trigger.at > clock.now()) refused.push(id);
+    });
+  }
+  // Without the permission a refusal is expected, and the screens already say what to do.
+  if (refused.length > 0 && (await permissions.status('notifications')) === 'granted')
+    throw alarmFailure('alarmRefused');
+}
+
+/** What the system took into account when it armed an alarm. Once that changes, all are set anew. */
+const circumstances = async ({ clock, permissions }: AlarmPorts) => [
+  await permissions.status('notifications'),
+  await permissions.status('exactAlarms'),
+  clock.utcOffsetMinutes(clock.now()),
+  Math.round((clock.now() - clock.elapsed()) / MINUTE),
+];
+
+/** Tops the alarms up at launch and at each return to the front, locked or not. */
+export function keepAlarmsToppedUp(ports: AlarmPorts): Unsubscribe {
+  let armedUnder: unknown;
+  function topUp() {
+    // Nothing may be shown while locked. The next unlock tries again, and reports what fails.
+    inTurn(async () => {
+      const now = await circumstances(ports);
+      await arm(ports, await lastSchedules.read(ports.files), !isEqual(now, armedUnder));
+      armedUnder = now;
+    }).catch(() => undefined);
+  }
+  topUp();
+  return ports.lifecycle.onChange((state) => state === 'active' && topUp());
+}
+
+/** Gives the alarms to this space, and keeps them in step with whatever is written to it. */
+export function followSpace(
+  ports: AlarmPorts,
+  { space, beforeClose }: Pick<Session, 'space' | 'beforeClose'>,
+  attempt: (work: () => Promise<void>) => void,
+): Unsubscribe {
+  let armed: Schedule[] | undefined;
+  let waiting: Promise<void> | undefined;
+
+  async function apply() {
+    waiting = undefined;
+    const schedules = await readSchedules(space);
+    if (isEqual(schedules, armed)) return;
+    armed = undefined;
+    try {
+      if (!isEqual(schedules, await lastSchedules.read(ports.files)))
+        await lastSchedules.update(ports.files, () => schedules);
+    } finally {
+      // Even on a full disk, another space's alarms must stop and this one's must ring.
+      await arm(ports, schedules, false);
+    }
+    armed = schedules;
+  }
+
+  /** Any number of writes during one run cause one more. */
+  const follow = () => (waiting ??= inTurn(apply));
+
+  attempt(ports.alarms.clearDelivered);
+  attempt(follow);
+  beforeClose(follow);
+  return space.onWrite(() => attempt(follow));
+}
