@@ -26,6 +26,8 @@ export function installDocument<Value>(
 
   return {
     read: (files: Files) => inTurn(() => read(files)),
+    /** Unlike `update`, this works on a full disk. */
+    clear: (files: Files) => inTurn(() => files.remove(path)),
     update: (files: Files, change: (current: Value) => Value) =>
       inTurn(async () => {
         const value = change(await read(files));
