@@ -14,6 +14,8 @@ export const notes = sqliteTable(
     updatedAt: integer('updated_at').notNull(),
     /** Counts changes to the title and the body, so that an open editor notices those of others. */
     revision: integer('revision').notNull().default(0),
+    /** True from an edit until the search index has taken it in. */
+    unindexed: integer('unindexed', { mode: 'boolean' }).notNull().default(false),
     /** The space's age when the note went to Trash. */
     trashedAt: integer('trashed_at'),
     title: sealedText('title').notNull(),
@@ -22,6 +24,7 @@ export const notes = sqliteTable(
     body: sealedJson<RichText>('body').notNull(),
   },
   (table) => [
+    index('notes_unindexed').on(table.unindexed),
     index('notes_by_date').on(table.trashedAt, table.pinned, table.updatedAt),
     index('notes_by_color').on(table.trashedAt, table.color, table.pinned, table.updatedAt),
   ],
