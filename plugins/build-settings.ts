@@ -1,22 +1,19 @@
 /** The environment variables of a phone build. docs/phone-builds.md lists them. */
 import * as v from 'valibot';
 
-const DEFAULT_MODEL = {
-  size: 1_280_835_840,
-  sha256: 'aaf42c8b7c3cab2bf3d69c355048d4a0ee9973d48f16c731c0520ee914699223',
-};
+/** Each variant has its own application id, so a test build cannot access a release's data. */
+const APP_ID_SUFFIXES = { development: '.dev', 'self-test': '.selftest', release: '' };
 
-/** Each variant installs beside the others, so a test build never touches real data. */
-const ID_ENDINGS = { development: '.dev', 'self-test': '.selftest', release: '' };
+const MODEL_VARIABLES = ['MODEL_URL', 'MODEL_SIZE', 'MODEL_SHA256'] as const;
 
-const count = (name: string) =>
+const createPositiveIntegerSchema = (variableName: string) =>
   v.pipe(
     v.string(),
-    v.regex(/^[1-9]\d*$/, `${name} must be a whole number above zero`),
+    v.regex(/^[1-9]\d*$/, `${variableName} must be a positive integer`),
     v.transform(Number),
   );
 
-const Environment = v.pipe(
+const EnvironmentSchema = v.pipe(
   v.object({
     APP_VARIANT: v.optional(
       v.picklist(
@@ -26,11 +23,11 @@ const Environment = v.pipe(
       'development',
     ),
     APP_ID: v.optional(v.string(), 'app.toolkit.mobile'),
-    BUILD_NUMBER: v.optional(count('BUILD_NUMBER'), '1'),
+    BUILD_NUMBER: v.optional(createPositiveIntegerSchema('BUILD_NUMBER'), '1'),
     MODEL_URL: v.optional(
-      v.pipe(v.string(), v.regex(/^https:\/\/\S+$/, 'MODEL_URL must be an https address')),
+      v.pipe(v.string(), v.regex(/^https:\/\/\S+$/, 'MODEL_URL must be an https URL')),
     ),
-    MODEL_SIZE: v.optional(count('MODEL_SIZE')),
+    MODEL_SIZE: v.optional(createPositiveIntegerSchema('MODEL_SIZE')),
     MODEL_SHA256: v.optional(
       v.pipe(
         v.string(),
@@ -40,25 +37,24 @@ const Environment = v.pipe(
     ),
   }),
   v.check(
-    (given) => (given.MODEL_SIZE === undefined) === (given.MODEL_SHA256 === undefined),
-    'Set both MODEL_SIZE and MODEL_SHA256, or neither',
+    (variables) =>
+      MODEL_VARIABLES.every((name) => variables[name] !== undefined) ||
+      MODEL_VARIABLES.every((name) => variables[name] === undefined),
+    'MODEL_URL, MODEL_SIZE and MODEL_SHA256 must be set together',
   ),
   v.check(
-    (given) => given.APP_VARIANT !== 'release' || given.MODEL_URL !== undefined,
-    'A release needs MODEL_URL',
+    (variables) => variables.APP_VARIANT !== 'release' || variables.MODEL_URL !== undefined,
+    'APP_VARIANT=release requires MODEL_URL, MODEL_SIZE and MODEL_SHA256',
   ),
 );
 
 export function readBuildSettings(environment: Record<string, string | undefined>) {
-  const given = v.parse(Environment, { ...environment });
+  const variables = v.parse(EnvironmentSchema, { ...environment });
+  const { MODEL_URL: url, MODEL_SIZE: size, MODEL_SHA256: sha256 } = variables;
   return {
-    variant: given.APP_VARIANT,
-    appId: given.APP_ID + ID_ENDINGS[given.APP_VARIANT],
-    buildNumber: given.BUILD_NUMBER,
-    model: given.MODEL_URL && {
-      url: given.MODEL_URL,
-      size: given.MODEL_SIZE ?? DEFAULT_MODEL.size,
-      sha256: given.MODEL_SHA256 ?? DEFAULT_MODEL.sha256,
-    },
+    variant: variables.APP_VARIANT,
+    appId: variables.APP_ID + APP_ID_SUFFIXES[variables.APP_VARIANT],
+    buildNumber: variables.BUILD_NUMBER,
+    model: url ? { url, size, sha256 } : undefined,
   };
 }
