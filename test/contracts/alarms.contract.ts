@@ -1,7 +1,7 @@
 import { DAY, HOUR, SECOND, wallClock } from '../../src/base/calendar';
 import type { Alarms, Trigger } from '../../src/device/alarms';
 import { defineContract } from './contract';
-import { eventually, same } from './expect';
+import { waitUntil, assertEqual } from './assertions';
 
 const ID = 'contract-08:00';
 
@@ -11,9 +11,9 @@ const timesPending = async (alarms: Alarms) =>
 export default defineContract('Alarms', ['alarms', 'clock', 'permissions'], {
   async 'takes each kind of trigger, keeps one for an id, and cancels it'(
     { alarms, clock, permissions },
-    bench,
+    context,
   ) {
-    bench.afterwards(() => alarms.cancel(ID));
+    context.addCleanup(() => alarms.cancel(ID));
     await permissions.request('notifications');
     const { time } = wallClock(clock, clock.now() + HOUR);
     const triggers: Trigger[] = [
@@ -27,30 +27,30 @@ export default defineContract('Alarms', ['alarms', 'clock', 'permissions'], {
     for (const trigger of triggers) {
       await alarms.set(ID, trigger);
       await alarms.set(ID, trigger);
-      same(await timesPending(alarms), 1);
+      assertEqual(await timesPending(alarms), 1);
       await alarms.cancel(ID);
-      same(await timesPending(alarms), 0);
+      assertEqual(await timesPending(alarms), 0);
     }
   },
 
-  async 'rings a single alarm, and then forgets it'({ alarms, clock, permissions }, bench) {
-    bench.afterwards(() => alarms.clearDelivered());
+  async 'rings a single alarm, and then forgets it'({ alarms, clock, permissions }, context) {
+    context.addCleanup(() => alarms.clearDelivered());
     await permissions.request('notifications');
     await alarms.set(ID, { kind: 'once', at: clock.now() + 3 * SECOND });
-    same(await timesPending(alarms), 1);
-    await bench.pass(3 * SECOND);
-    await eventually(async () => (await timesPending(alarms)) === 0, 'the alarm has rung');
+    assertEqual(await timesPending(alarms), 1);
+    await context.advanceTime(3 * SECOND);
+    await waitUntil(async () => (await timesPending(alarms)) === 0, 'the alarm has rung');
   },
 
   async 'leaves pending alarms alone when it clears the tray or cancels an unknown id'(
     { alarms, clock, permissions },
-    bench,
+    context,
   ) {
-    bench.afterwards(() => alarms.cancel(ID));
+    context.addCleanup(() => alarms.cancel(ID));
     await permissions.request('notifications');
     await alarms.set(ID, { kind: 'once', at: clock.now() + DAY });
     await alarms.clearDelivered();
     await alarms.cancel('contract-unknown');
-    same(await timesPending(alarms), 1);
+    assertEqual(await timesPending(alarms), 1);
   },
 });

@@ -1,50 +1,62 @@
 /**
- * The form of a port's contract. Each `*.contract.ts` file in this folder default-exports one, and
- * three runners find it by that name: vitest, a browser test, and the self-test on a real phone.
- * So a contract imports no runner, and nothing that only Node or only a browser has.
+ * Each `*.contract.ts` file in this directory default-exports the contract of a port. Three runners
+ * load them: vitest, a browser test, and the self-test on a phone. A contract therefore imports no
+ * test runner and no Node module.
  */
 import type { ComponentType } from 'react';
 import type { PreviewPhone } from '../../dev/stand-ins/browser/device';
 import type { Device } from '../../src/device';
 
-/** What a check can ask of whoever runs it. */
-export interface Bench {
-  /** Runs once the check has ended, last first, whether it passed or not. */
-  afterwards(cleanUp: () => unknown): void;
-  /** Lets time pass. A phone waits, and a stand-in's clock jumps. */
-  pass(milliseconds: number): Promise<void>;
-  /** A phone shows the instruction until its owner taps Continue. A stand-in runs `act` instead. */
-  ask(instruction: string, act?: (phone: PreviewPhone) => unknown): Promise<void>;
-  /** Puts a view on the screen until the check ends. */
-  show<Props extends object>(View: ComponentType<Props>, props: Props): void;
-  /** A figure that the self-test shows beside the result. It never decides the result. */
-  note(text: string): void;
+export interface TcpRequest {
+  port: number;
+  text: string;
+  /** Connects over TLS, without verifying the certificate. */
+  useTls?: boolean;
+  /** The client closes the connection after sending, without waiting for a response. */
+  closeAfterSend?: boolean;
 }
 
-export type Check<Ports = Device> = (ports: Ports, bench: Bench) => unknown;
+/** What a runner provides to each test. */
+export interface TestContext {
+  /** Cleanups run in reverse order after the test, whether it passed or failed. */
+  addCleanup(cleanup: () => unknown): void;
+  /** Sleeps on a phone, and advances the simulated clock on a stand-in. */
+  advanceTime(milliseconds: number): Promise<void>;
+  /** Shows `instruction` on a phone until the tester confirms. A stand-in runs `simulate` instead. */
+  promptTester(instruction: string, simulate?: (phone: PreviewPhone) => unknown): Promise<void>;
+  /** Renders a view until the test ends. */
+  renderView<Props extends object>(View: ComponentType<Props>, props: Props): void;
+  /** Sends text to a loopback port. Resolves to the response once the connection has closed. */
+  sendTcpRequest(request: TcpRequest): Promise<string>;
+  hasBackButton: boolean;
+  /** Shown beside the result in the self-test. It never affects the result. */
+  logMessage(message: string): void;
+}
+
+export type ContractTest<Ports = Device> = (ports: Ports, context: TestContext) => unknown;
 
 export interface Contract {
   name: string;
   ports: (keyof Device)[];
-  checks: Record<string, Check>;
+  tests: Record<string, ContractTest>;
 }
 
-/** `ports` are all that the checks use. vitest runs a contract if Node has a stand-in for each. */
+/** `ports` lists every port that `tests` use. vitest runs a contract if Node has all of them. */
 export const defineContract = <Port extends keyof Device>(
   name: string,
   ports: Port[],
-  checks: Record<string, Check<Pick<Device, Port>>>,
-): Contract => ({ name, ports, checks });
+  tests: Record<string, ContractTest<Pick<Device, Port>>>,
+): Contract => ({ name, ports, tests });
 
-export async function runCheck(
-  check: Check,
+export async function runContractTest(
+  test: ContractTest,
   device: Device,
-  bench: Omit<Bench, 'afterwards'>,
+  context: Omit<TestContext, 'addCleanup'>,
 ): Promise<void> {
-  const cleanUps: (() => unknown)[] = [];
+  const cleanups: (() => unknown)[] = [];
   try {
-    await check(device, { ...bench, afterwards: (cleanUp) => void cleanUps.unshift(cleanUp) });
+    await test(device, { ...context, addCleanup: (cleanup) => void cleanups.unshift(cleanup) });
   } finally {
-    for (const cleanUp of cleanUps) await cleanUp();
+    for (const cleanup of cleanups) await cleanup();
   }
 }

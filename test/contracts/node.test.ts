@@ -1,21 +1,24 @@
 import { describe, test } from 'vitest';
 import { createNodePhone } from '../../dev/stand-ins/node/phone';
 import { freshPhone } from '../support/phone';
-import { runCheck } from './contract';
+import { runContractTest } from './contract';
+import { sendTcpRequest } from './node-tcp-client';
 
 const contracts = import.meta.glob('./*.contract.ts', { eager: true, import: 'default' });
-const { ports: standIns } = createNodePhone('build/contracts');
+const { ports: nodePorts } = createNodePhone('build/contracts');
 
-for (const { name, ports, checks } of Object.values(contracts)) {
-  if (!ports.every((port) => port in standIns)) continue;
+for (const { name, ports, tests } of Object.values(contracts)) {
+  if (!ports.every((port) => port in nodePorts)) continue;
 
   describe(name, () => {
-    test.each(Object.entries(checks))('%s', async (_title, check) => {
+    test.each(Object.entries(tests))('%s', async (_title, contractTest) => {
       const phone = freshPhone();
-      await runCheck(check, phone.ports, {
-        pass: async (milliseconds) => phone.advance(milliseconds),
-        ask: async (_instruction, act) => act?.(phone),
-        note() {},
+      await runContractTest(contractTest, phone.ports, {
+        advanceTime: async (milliseconds) => phone.advance(milliseconds),
+        promptTester: async (_instruction, simulate) => simulate?.(phone),
+        sendTcpRequest,
+        hasBackButton: true,
+        logMessage() {},
       });
     });
   });
