@@ -1,34 +1,36 @@
-import { daysUpTo, today } from '../../base/calendar';
+import { asUtc, daysUpTo, wallClock } from '../../base/calendar';
 import type { Space } from '../../storage/space';
-import { waitingDoses } from './dose-alarms';
-import { dosesIn } from './doses';
+import { listDoseSummaries } from './dose-alarms';
+import { DUE_WINDOW_MS } from './dose-plan';
+import { dosesIn, type Dose } from './doses';
 import { habitsIn } from './habits';
 import { activeProfile } from './profiles';
 
-const URGENCY = ['due', 'missed', 'upcoming', 'taken', 'skipped'];
-const MOST_PRESSING = 4;
+/** Above this count, `visibleDoses` holds only the doses within `DUE_WINDOW_MS` of now. */
+const MAX_UNFILTERED_DOSES = 4;
 
-/** What today holds for the active profile, and who else has a dose waiting. */
-export async function agenda(space: Space) {
-  const day = today(space.clock);
+/** Today's doses and habits of the active profile, and other profiles with due or missed doses. */
+export async function getAgenda(space: Space) {
+  const { day, time } = wallClock(space.clock, space.clock.now());
   const profile = await activeProfile(space);
-  const [recent, habits, waiting] = await Promise.all([
+  const [recentDoses, habits, summaries] = await Promise.all([
     dosesIn(space, profile.id, daysUpTo(day, 2)),
     habitsIn(space, profile.id, daysUpTo(day, 1)),
-    waitingDoses(space),
+    listDoseSummaries(space),
   ]);
-  // A dose of late last night can still be due.
-  const doses = recent.filter((dose) => dose.day === day || dose.status === 'due');
-  const urgent = [...doses]
-    .sort((a, b) => URGENCY.indexOf(a.status) - URGENCY.indexOf(b.status))
-    .slice(0, MOST_PRESSING);
+  const isInWindow = (dose: Dose) =>
+    Math.abs(asUtc(dose.day, dose.time) - asUtc(day, time)) < DUE_WINDOW_MS;
+  const doses = recentDoses.filter((dose) => dose.day === day || isInWindow(dose));
   return {
     profile,
     day,
     doses,
-    /** The few that most need a look, in order of time. */
-    pressing: doses.filter((dose) => urgent.includes(dose)),
+    /** Filtered by time and not by status, so that logging a dose never reorders the rows. */
+    visibleDoses: doses.length > MAX_UNFILTERED_DOSES ? doses.filter(isInWindow) : doses,
     habits,
-    others: waiting.filter((other) => other.profile.id !== profile.id),
+    summary: summaries.find((summary) => summary.profile.id === profile.id),
+    otherSummaries: summaries.filter(
+      (summary) => summary.profile.id !== profile.id && summary.dueCount + summary.missedCount > 0,
+    ),
   };
 }

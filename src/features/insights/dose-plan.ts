@@ -16,7 +16,7 @@ type Slot = Pick<DoseLog, 'regimenId' | 'time'>;
 export const UNLOGGED = { logged: false, takenAt: null };
 
 /** A dose that is not logged is due for this long, and then counts as missed. */
-const DUE_FOR = 2 * HOUR;
+export const DUE_WINDOW_MS = 2 * HOUR;
 
 /**
  * What one medication calls for on a day. Where its times change during the day, the doses that
@@ -32,7 +32,7 @@ function slotsOn(day: Day, history: Timing[], logs: DoseLog[]): Slot[] {
 
     const past = before.filter(
       ({ regimenId, time }) =>
-        asUtc(day, time) + DUE_FOR <= asUtc(day, sinceTime) ||
+        asUtc(day, time) + DUE_WINDOW_MS <= asUtc(day, sinceTime) ||
         logs.some((log) => log.regimenId === regimenId && log.time === time),
     );
     const moved = slots.length === before.length;
@@ -95,7 +95,7 @@ export async function planDoses(space: Space, range: DayRange, profileId?: strin
       for (const slot of slotsOn(day, history, logged)) {
         if (logged.some(({ time }) => time === slot.time)) continue;
         const late = now - asUtc(day, slot.time);
-        const status = late < 0 ? 'upcoming' : late < DUE_FOR ? 'due' : 'missed';
+        const status = late < 0 ? 'upcoming' : late < DUE_WINDOW_MS ? 'due' : 'missed';
         const id = `${medicationId}/${day}/${slot.time}`;
         doses.push({ ...slot, ...UNLOGGED, id, medicationId, day, scheduled: true, status });
       }

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { insightsPhone } from '../../../test/support/insights';
 import { DAY, daysUpTo, HOUR, MINUTE, today } from '../../base/calendar';
 import { adherenceIn } from './adherence';
-import { agenda } from './agenda';
+import { getAgenda } from './agenda';
 import { dosesIn, doubledDose, extraDose, logDose } from './doses';
 import { findMedication, setMedicationActive } from './medications';
 
@@ -38,7 +38,10 @@ test('a dose is due for two hours, then missed, and none is owed from before it 
 test('a late dose is still on Home after midnight', async () => {
   await prescribe({ times: ['23:30'] });
   phone.advance(15 * HOUR + 10 * MINUTE);
-  expect((await agenda(space)).pressing.map(({ status }) => status)).toEqual(['due', 'upcoming']);
+  expect((await getAgenda(space)).visibleDoses.map(({ status }) => status)).toEqual([
+    'due',
+    'upcoming',
+  ]);
 });
 
 test('a new dose keeps the history, and a stop leaves no missed doses', async () => {

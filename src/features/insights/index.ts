@@ -1,5 +1,5 @@
 export { adherenceOf } from './adherence';
-export { doseSchedules, waitingDoses } from './dose-alarms';
+export { listDoseSummaries, listDoseSchedules, type DoseSummary } from './dose-alarms';
 export { dosesIn, logDose, type Dose } from './doses';
 export { expensesIn, saveExpense, type Expense } from './expenses';
 export { habitProgress, habitsIn, saveHabit, tickHabit } from './habits';
@@ -9,4 +9,4 @@ export { readNumber } from './numbers';
 export { activeProfile, listProfiles, saveProfile, switchProfile, type Profile } from './profiles';
 export { listReadings, readingsIn, readingSummary, saveReading, type Reading } from './readings';
 export { expenseTotals, totalsOf, type CurrencyTotal } from './totals';
-export { READING_NAMES, writeMeasure, writeMoney, writeWaiting } from './wording';
+export { READING_NAMES, writeMeasure, writeMoney, formatDoseSummary } from './wording';

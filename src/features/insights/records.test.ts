@@ -1,10 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { insightsPhone, recorderFor } from '../../../test/support/insights';
+import { recorderFor } from '../../../test/support/insight-records';
+import { insightsPhone } from '../../../test/support/insights';
 import { ALL } from '../../../test/support/phone';
 import { addDays, daysUpTo, HOUR } from '../../base/calendar';
 import { search } from '../../storage/search';
-import { agenda } from './agenda';
-import { doseSchedules } from './dose-alarms';
+import { getAgenda } from './agenda';
+import { listDoseSchedules } from './dose-alarms';
 import { logDose } from './doses';
 import { deleteExpense, expenseChoices, expenseDraft, findExpense, listExpenses } from './expenses';
 import { habitProgress, tickHabit, ticksIn } from './habits';
@@ -148,18 +149,18 @@ describe('profiles', () => {
     expect(await search(space.db, 'ramipril', { limit: 5 })).toEqual([]);
 
     phone.advance(HOUR);
-    expect(await agenda(space)).toMatchObject({
+    expect(await getAgenda(space)).toMatchObject({
       doses: [],
       habits: [],
       others: [{ profile: { name: 'Mum' }, due: 1 }],
     });
     await switchProfile(space, mumId);
-    await logDose(space, (await agenda(space)).doses[0], { status: 'skipped' });
+    await logDose(space, (await getAgenda(space)).doses[0], { status: 'skipped' });
     expect(Object.values(await profileContents(space, mumId))).toEqual([1, 1, 1, 1, 1]);
 
     await deleteProfile(space, mumId);
     expect(Object.values(await profileContents(space, mumId))).toEqual([0, 0, 0, 0, 0]);
-    expect(await doseSchedules(space)).toEqual([]);
+    expect(await listDoseSchedules(space)).toEqual([]);
     expect((await activeProfile(space)).id).toBe(profileId);
     expect(await listExpenses(space, ALL, profileId)).toHaveLength(1);
   });

@@ -3,7 +3,7 @@ import { counted } from '../../base/format';
 import type { Measure } from '../../storage/schema/insights';
 import type { Adherence } from './adherence';
 import type { Decimal } from './decimal';
-import type { WaitingDoses } from './dose-alarms';
+import type { DoseSummary } from './dose-alarms';
 import type { HabitProgress } from './habits';
 import type { ReadingType } from './measures';
 import type { Regimen } from './medications';
@@ -54,10 +54,14 @@ export const writeMeasure = (measure: Measure, locale: NumberLocale): string =>
 export const percentTaken = ({ taken, total }: Adherence): string =>
   `${Math.floor((100 * taken) / total)}%`;
 
-export const writeWaiting = ({ due, missed }: WaitingDoses): string =>
+export const formatDoseSummary = (
+  { dueCount, missedCount, nextAt }: DoseSummary,
+  formatInstant: (at: number) => string,
+): string =>
   dotted(
-    due > 0 && `${counted(due, 'dose')} due`,
-    missed > 0 && `${counted(missed, 'dose')} missed today`,
+    dueCount > 0 && `${counted(dueCount, 'dose')} due`,
+    missedCount > 0 && `${counted(missedCount, 'dose')} missed today`,
+    nextAt !== null && `Next: ${formatInstant(nextAt)}`,
   );
 
 export const writeRegimen = (

@@ -1,5 +1,5 @@
 export { followSpace, keepAlarmsToppedUp } from './alarms/arming';
-export { alarmOutlook } from './alarms/schedules';
+export { getScheduledUntil } from './alarms/schedules';
 export { deleteReminder, markDone, saveReminder, setPaused, snoozeReminder } from './changes';
 export { blankReminder, checkReminder, reminderDraft, type ReminderDraft } from './drafts';
 export {

@@ -1,5 +1,5 @@
 import { band, bar, curve, dot, type Point } from './paths';
-import { ticksFor } from './scale';
+import { computeAxis } from './scale';
 
 export interface ChartData {
   /** Bars stack. Two lines get a band between them. */
@@ -17,6 +17,8 @@ export interface Shapes {
   width: number;
   height: number;
   gridLines: number[];
+  /** The y coordinate of the grid line at which bars start. */
+  baseline: number;
   area: string;
   /** `marks` are the bars, or the dots on a line. */
   series: { line: string; marks: string }[];
@@ -40,29 +42,28 @@ function stacks(series: ChartData['series']) {
 export function layOutChart(data: ChartData, width: number, height: number) {
   const { kind, series, including = [], smallestStep } = data;
   const slot = width / (series[0]?.length ?? 1);
-  const piles = kind === 'bars' ? stacks(series) : [];
-  const reached =
+  const segments = kind === 'bars' ? stacks(series) : [];
+  const axisValues =
     kind === 'bars'
-      ? [0, ...including, ...piles.flat().map(({ to }) => to)]
+      ? [0, ...including, ...segments.flat().map(({ to }) => to)]
       : [...including, ...series.flat().filter((value) => value !== null)];
-  const ticks =
-    reached.length > 0 ? ticksFor(Math.min(...reached), Math.max(...reached), smallestStep) : [];
-  const [least = 0, most = 1] = [ticks[0], ticks.at(-1)];
+  const { ticks, min, max } = computeAxis(axisValues.length > 0 ? axisValues : [0], smallestStep);
   const xOf = (day: number) => (day + 0.5) * slot;
-  const yOf = (value: number) => INSET + ((most - value) / (most - least)) * (height - 2 * INSET);
+  const yOf = (value: number) => INSET + ((max - value) / (max - min)) * (height - 2 * INSET);
 
-  function barOf({ day, from, to }: { day: number; from: number; to: number }) {
+  function layOutBar({ day, from, to }: { day: number; from: number; to: number }) {
     const base = yOf(from) - (from > 0 ? 1 : 0);
     const length = Math.max(Math.abs(base - yOf(to)), THINNEST_BAR);
     const top = to > 0 ? base - length : base;
     return bar(xOf(day), Math.min(slot * 0.66, 26), top, top + length);
   }
 
-  function lines() {
+  function layOutLines() {
     const points = series.map((values): Point[] =>
       values.flatMap((value, day) => (value === null ? [] : { x: xOf(day), y: yOf(value) })),
     );
-    const [upper = [], lower = upper.map(({ x }) => ({ x, y: yOf(least) }))] = points;
+    const upper = points[0] ?? [];
+    const lower = points[1] ?? upper.map(({ x }) => ({ x, y: yOf(min) }));
     const radius = upper.length <= 14 ? 4 : upper.length <= 31 ? 2.5 : 1;
     return {
       area: band(upper, lower),
@@ -75,9 +76,18 @@ export function layOutChart(data: ChartData, width: number, height: number) {
 
   const drawn =
     kind === 'lines'
-      ? lines()
-      : { area: '', series: piles.map((pile) => ({ line: '', marks: pile.map(barOf).join('') })) };
-  const shapes: Shapes = { width, height, gridLines: ticks.map(yOf), ...drawn };
+      ? layOutLines()
+      : {
+          area: '',
+          series: segments.map((bars) => ({ line: '', marks: bars.map(layOutBar).join('') })),
+        };
+  const shapes: Shapes = {
+    width,
+    height,
+    gridLines: ticks.map(yOf),
+    baseline: yOf(Math.max(min, 0)),
+    ...drawn,
+  };
   return { shapes, slot, xOf, ticks: ticks.map((value) => ({ value, y: yOf(value) })) };
 }
 

@@ -1,6 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
-import { insightsPhone, recorderFor } from '../../../../test/support/insights';
+import { recorderFor } from '../../../../test/support/insight-records';
+import { insightsPhone } from '../../../../test/support/insights';
 import { quietJob } from '../../../../test/support/phone';
 import { addDays, DAY, daysUpTo, HOUR } from '../../../base/calendar';
 import { dateFormats } from '../../../base/format';
@@ -8,7 +9,7 @@ import { dosesIn, logDose } from '../doses';
 import { tickHabit } from '../habits';
 import { saveProfile } from '../profiles';
 import { csvLines } from './csv';
-import { doctorsReport } from './report';
+import { renderHealthReport } from './report';
 import { writeCsv } from './tables';
 
 async function exported({ space, profileId }, topic) {
@@ -89,7 +90,7 @@ test('the report gives doses, their changes and readings, and keeps all text as 
   await measure({ value1: '120/80' });
 
   const formats = dateFormats(locale, space.clock);
-  const page = await doctorsReport(space, { ...profile, name }, range, { locale, formats });
+  const page = await renderHealthReport(space, { ...profile, name }, range, { locale, formats });
   for (const fact of ['1 of 3 (33%)', 'Before: 5 mg · 10:00, 22:00', '130/85 mmHg', '<svg'])
     expect(page).toContain(fact);
   expect(page).not.toMatch(/<script|NaN|undefined/);

@@ -4,50 +4,52 @@ import Pill from 'lucide-react-native/icons/pill';
 import { counted } from '../../../base/format';
 import { useAppNavigation } from '../../../shell/routes';
 import { useSpace } from '../../../shell/session';
-import { useLiveNow } from '../../../shell/time';
+import { useCalendar, useLiveNow } from '../../../shell/time';
 import { Chip, Icon, ListRow, Row, Section, spacing } from '../../../ui';
-import { agenda } from '../agenda';
+import { getAgenda } from '../agenda';
 import { tickHabit } from '../habits';
 import { switchProfile } from '../profiles';
-import { writeWaiting } from '../wording';
+import { formatDoseSummary } from '../wording';
 import { DoseRow } from './medications/DoseRow';
 import { useDoseLog } from './medications/useDoseLog';
 
-/** Home's card: the active profile's doses and habits, and whoever else has a dose waiting. */
+/** Home's card: the active profile's doses and habits, and other profiles' due or missed doses. */
 export function Today() {
   const space = useSpace();
   const navigation = useAppNavigation();
-  const found = useLiveNow(agenda);
-  const log = useDoseLog(found?.profile.name ?? '');
-  if (!found) return null;
+  const { moment } = useCalendar();
+  const agenda = useLiveNow(getAgenda);
+  const log = useDoseLog(agenda?.profile.name ?? '');
+  if (!agenda) return null;
 
-  const { profile, day, doses, pressing, habits, others } = found;
+  const { profile, day, doses, visibleDoses, habits, summary, otherSummaries } = agenda;
   const taken = doses.filter(({ status }) => status === 'taken').length;
   const openLog = () => navigation.navigate('Insights', { tab: 'medications' });
   return (
     <>
-      {others.length > 0 && (
+      {otherSummaries.length > 0 && (
         <Section title="In other profiles">
-          {others.map((waiting) => (
+          {otherSummaries.map((other) => (
             <ListRow
-              key={waiting.profile.id}
+              key={other.profile.id}
               leading={<Icon glyph={Pill} tone="danger" />}
-              title={`${waiting.profile.name}: ${writeWaiting(waiting)}`}
-              onPress={() => switchProfile(space, waiting.profile.id)}
+              title={other.profile.name}
+              detail={formatDoseSummary({ ...other, nextAt: null }, moment)}
+              onPress={() => switchProfile(space, other.profile.id)}
             />
           ))}
         </Section>
       )}
       {doses.length + habits.length > 0 && (
         <Section title={profile.isSelf ? 'Today' : `Today for ${profile.name}`}>
-          {pressing.map((dose) => (
+          {visibleDoses.map((dose) => (
             <DoseRow key={dose.id} dose={dose} log={log} />
           ))}
-          {doses.length > pressing.length && (
+          {doses.length > visibleDoses.length && (
             <ListRow
-              icon={Pill}
-              tone="accent"
-              title={`${taken} of ${counted(doses.length, 'dose')} taken · Show all`}
+              leading={<Icon glyph={Pill} tone={summary?.missedCount ? 'danger' : 'accent'} />}
+              title={`${taken} of ${counted(doses.length, 'dose')} taken`}
+              detail={summary && formatDoseSummary({ ...summary, dueCount: 0 }, moment)}
               onPress={openLog}
             />
           )}

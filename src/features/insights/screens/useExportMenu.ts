@@ -8,7 +8,7 @@ import { useDevice, useFormats } from '../../../shell/phone';
 import { useSession } from '../../../shell/session';
 import { openOutbox } from '../../../storage/outbox';
 import { useDialogs } from '../../../ui';
-import { doctorsReport } from '../export/report';
+import { renderHealthReport } from '../export/report';
 import { writeCsv } from '../export/tables';
 import type { Profile } from '../profiles';
 import type { Topic } from '../topics';
@@ -44,13 +44,13 @@ export function useExportMenu() {
     const days = await dialogs.choose({ title: 'Report on the last', options: SPANS });
     if (!days) return;
     const range = daysUpTo(today(clock), days);
-    await save(`Health report ${profile.name} ${range.to}.html`, 'text/html', async (sink) =>
-      sink.write(toUtf8(await doctorsReport(space, profile, range, { locale, formats }))),
+    await save(`Health report ${range.to} ${profile.name}.html`, 'text/html', async (sink) =>
+      sink.write(toUtf8(await renderHealthReport(space, profile, range, { locale, formats }))),
     );
   }
 
   const table = (profile: Profile, topic: Topic, name: string) =>
-    save(`${name} ${profile.name} ${today(clock)}.csv`, 'text/csv', (sink, job) =>
+    save(`${name} ${today(clock)} ${profile.name}.csv`, 'text/csv', (sink, job) =>
       writeCsv(space, profile.id, topic, sink, job),
     );
 

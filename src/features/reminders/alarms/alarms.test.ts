@@ -2,7 +2,7 @@ import { Temporal } from '@js-temporal/polyfill';
 import { range } from 'es-toolkit';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import {
-  alarmOutlook,
+  getScheduledUntil,
   blankReminder,
   followSpace,
   keepAlarmsToppedUp,
@@ -12,6 +12,7 @@ import {
 } from '..';
 import { simulateAlarms } from '../../../../dev/stand-ins/simulation/alarms';
 import { filesHolding, MARKER } from '../../../../test/support/disk';
+import { fillDisk } from '../../../../test/support/guarded-phone';
 import { freshPhone, PIN } from '../../../../test/support/phone';
 import { DAY, daysUpTo, HOUR, MINUTE } from '../../../base/calendar';
 import { reminders } from '../../../storage/schema/reminders';
@@ -71,7 +72,7 @@ async function ringingPhone(limits = SYSTEMS.iOS, timeZone = 'UTC') {
         { profileId: (await activeProfile(space)).id },
         { name: MARKER, dose: MARKER, times },
       ),
-    reach: async () => (await alarmOutlook(space, limits)).reach,
+    reach: () => getScheduledUntil(space, limits),
     pending: () => tray.getState().pending,
     rung: () => tray.getState().delivered.map((notification) => notification.at),
   };
@@ -213,6 +214,25 @@ test('the decoy clears what has rung and hears nothing more, until the real spac
   await phone.unlock(PIN);
   phone.advance(DAY);
   expect(phone.rung()).toEqual([at('03-12T10:00')]);
+});
+
+test.each([
+  { name: 'adds no real alarm to the decoy', pin: '1111', expectedCount: 0 },
+  { name: 'keeps the alarms of the real space', pin: PIN, expectedCount: 1 },
+])('a launch on a full disk $name', async ({ pin, expectedCount }) => {
+  const phone = await ringingPhone();
+  await setDuressPin(phone.ports, phone.space.key, '1111');
+  await phone.add({ repeat: 'daily' });
+  await phone.lock();
+  fillDisk(phone.ports);
+  await (await phone.unlock('1111')).close();
+
+  const session = await phone.unlock(pin);
+  phone.heard.length = 0;
+  phone.launch();
+  await session.close();
+  expect(phone.heard).toEqual([]);
+  expect(phone.pending()).toHaveLength(expectedCount);
 });
 
 test('inexact alarms still ring, and become exact once that is allowed', async () => {

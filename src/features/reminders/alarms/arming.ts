@@ -56,12 +56,32 @@ export function keepAlarmsToppedUp(ports: AlarmPorts): Unsubscribe {
     // Nothing may be shown while locked. The next unlock tries again, and reports what fails.
     inTurn(async () => {
       const now = await circumstances(ports);
-      await arm(ports, await lastSchedules.read(ports.files), !isEqual(now, armedUnder));
+      const schedules = await lastSchedules.read(ports.files);
+      if (schedules) await arm(ports, schedules, !isEqual(now, armedUnder));
       armedUnder = now;
     }).catch(() => undefined);
   }
   topUp();
   return ports.lifecycle.onChange((state) => state === 'active' && topUp());
+}
+
+/**
+ * Writes `schedules` to `lastSchedules`, and resolves to whether that succeeded. On failure it clears
+ * the document, so that a locked launch cannot restore another space's alarms. The error is
+ * suppressed, because it would reveal that another space has alarms.
+ */
+async function persistSchedules(
+  files: AlarmPorts['files'],
+  schedules: Schedule[],
+): Promise<boolean> {
+  try {
+    if (!isEqual(schedules, await lastSchedules.read(files)))
+      await lastSchedules.update(files, () => schedules);
+    return true;
+  } catch {
+    await lastSchedules.clear(files).catch(() => undefined);
+    return false;
+  }
 }
 
 /** Gives the alarms to this space, and keeps them in step with whatever is written to it. */
@@ -78,14 +98,9 @@ export function followSpace(
     const schedules = await readSchedules(space);
     if (isEqual(schedules, armed)) return;
     armed = undefined;
-    try {
-      if (!isEqual(schedules, await lastSchedules.read(ports.files)))
-        await lastSchedules.update(ports.files, () => schedules);
-    } finally {
-      // Even on a full disk, another space's alarms must stop and this one's must ring.
-      await arm(ports, schedules, false);
-    }
-    armed = schedules;
+    const persisted = await persistSchedules(ports.files, schedules);
+    await arm(ports, schedules, false);
+    if (persisted) armed = schedules;
   }
 
   /** Any number of writes during one run cause one more. */
@@ -93,6 +108,10 @@ export function followSpace(
 
   attempt(ports.alarms.clearDelivered);
   attempt(follow);
-  beforeClose(follow);
+  beforeClose(() => {
+    // Equal schedules can need different triggers once time has passed or the time zone has changed.
+    armed = undefined;
+    return follow();
+  });
   return space.onWrite(() => attempt(follow));
 }

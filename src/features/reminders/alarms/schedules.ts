@@ -4,7 +4,7 @@ import { HOUR } from '../../../base/calendar';
 import { nextOccurrence, withoutStart, type Schedule } from '../../../base/recurrence';
 import { installDocument } from '../../../storage/install-document';
 import type { Space } from '../../../storage/space';
-import { doseSchedules } from '../../insights';
+import { listDoseSchedules } from '../../insights';
 import { activeTimings, schedulesOf } from '../timing';
 import { planAlarms, type AlarmLimits } from './plan';
 
@@ -21,16 +21,16 @@ const rule = v.variant('repeat', [
 ]);
 
 /** The schedules of the space last opened, from which alarms are topped up while it is locked. */
-export const lastSchedules = installDocument<Schedule[]>(
+export const lastSchedules = installDocument<Schedule[] | null>(
   'alarms',
   v.array(v.object({ rule, after: v.number() })),
-  [],
+  null,
 );
 
 /** The times at which a space has still to ring. They tell neither its past nor a dose from a reminder. */
 export async function readSchedules(space: Space): Promise<Schedule[]> {
   const { clock, db } = space;
-  const [timings, doses] = await Promise.all([activeTimings(db), doseSchedules(space)]);
+  const [timings, doses] = await Promise.all([activeTimings(db), listDoseSchedules(space)]);
   const now = clock.now();
   const bare = [...timings.flatMap((timing) => schedulesOf(timing, now)), ...doses].flatMap(
     ({ rule, after }) => {
@@ -44,15 +44,9 @@ export async function readSchedules(space: Space): Promise<Schedule[]> {
   return sortBy(uniqBy(bare, text), [text]);
 }
 
-/** How far the alarms reach if the app is never opened again, and when a medicine next rings. */
-export async function alarmOutlook(space: Space, limits: AlarmLimits) {
-  const { clock } = space;
-  const now = clock.now();
-  const doseTimes = (await doseSchedules(space)).flatMap(
-    ({ rule, after }) => nextOccurrence(rule, clock, Math.max(after, now)) ?? [],
-  );
-  return {
-    reach: planAlarms(await readSchedules(space), clock, now, limits).reach,
-    nextDoseAt: doseTimes.length > 0 ? Math.min(...doseTimes) : null,
-  };
-}
+/** The instant up to which every alarm is scheduled, or null if all of them repeat indefinitely. */
+export const getScheduledUntil = async (
+  space: Space,
+  limits: AlarmLimits,
+): Promise<number | null> =>
+  planAlarms(await readSchedules(space), space.clock, space.clock.now(), limits).reach;

@@ -1,34 +1,37 @@
 import Pill from 'lucide-react-native/icons/pill';
 import { useAppNavigation } from '../../../shell/routes';
 import { useSpace } from '../../../shell/session';
-import { useCalendar, useLiveNow } from '../../../shell/time';
+import { useCalendar } from '../../../shell/time';
 import { Icon, ListRow, Section } from '../../../ui';
-import { switchProfile, waitingDoses, writeWaiting } from '../../insights';
+import { switchProfile, formatDoseSummary, type DoseSummary } from '../../insights';
 
-/** A dose rings as "Reminder" too, so this is where its owner may come to look for it. */
-export function MedicineTimes({ nextAt }: { nextAt: number }) {
+/** Dose notifications also read "Reminder", so the Reminders screen links to the dose logs. */
+export function MedicineTimes({ summaries }: { summaries: DoseSummary[] }) {
   const space = useSpace();
   const navigation = useAppNavigation();
   const calendar = useCalendar();
-  const waiting = useLiveNow(waitingDoses);
-  const open = () => navigation.navigate('Insights', { tab: 'medications' });
+
+  async function openMedications(profileId: string) {
+    await switchProfile(space, profileId);
+    navigation.navigate('Insights', { tab: 'medications' });
+  }
+
   return (
     <Section title="Medications">
-      {waiting?.map((doses) => (
+      {summaries.map((summary) => (
         <ListRow
-          key={doses.profile.id}
-          leading={<Icon glyph={Pill} tone="danger" />}
-          title={doses.profile.name}
-          detail={writeWaiting(doses)}
-          onPress={() => switchProfile(space, doses.profile.id).then(open)}
+          key={summary.profile.id}
+          leading={
+            <Icon
+              glyph={Pill}
+              tone={summary.dueCount + summary.missedCount > 0 ? 'danger' : 'muted'}
+            />
+          }
+          title={`Doses for ${summary.profile.name}`}
+          detail={formatDoseSummary(summary, calendar.moment)}
+          onPress={() => openMedications(summary.profile.id)}
         />
       ))}
-      <ListRow
-        icon={Pill}
-        title="Dose times"
-        detail={`Next: ${calendar.moment(nextAt)}`}
-        onPress={open}
-      />
     </Section>
   );
 }

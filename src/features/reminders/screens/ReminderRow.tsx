@@ -4,6 +4,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Repeat from 'lucide-react-native/icons/repeat';
+import { useWindowDimensions } from 'react-native';
 import type { Reminder } from '..';
 import { useDevice } from '../../../shell/phone';
 import { useAppNavigation } from '../../../shell/routes';
@@ -11,6 +12,8 @@ import { useCalendar } from '../../../shell/time';
 import { Icon, IconButton, ListRow, Text, useDialogs } from '../../../ui';
 import { useCommands } from './useCommands';
 import { nextText, repeatText } from './wording';
+
+const MIN_WIDTH_FOR_ICON = 360;
 
 /** When it was due, when it rings next and how it repeats. A `brief` one says only the first of these. */
 export function ReminderTimes({ reminder, brief }: { reminder: Reminder; brief?: boolean }) {
@@ -38,6 +41,8 @@ export function ReminderRow({ reminder, brief }: { reminder: Reminder; brief?: b
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
   const { done, snooze, remove, available } = useCommands(reminder);
+  const { width, fontScale } = useWindowDimensions();
+  const showIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
   const due = dueAt !== null;
   const glyphs = { active: repeat === 'none' ? Bell : Repeat, paused: BellOff, done: CircleCheck };
 
@@ -45,7 +50,9 @@ export function ReminderRow({ reminder, brief }: { reminder: Reminder; brief?: b
     <ListRow
       title={title}
       detail={<ReminderTimes reminder={reminder} brief={brief} />}
-      leading={<Icon glyph={due ? BellRing : glyphs[status]} tone={due ? 'danger' : 'muted'} />}
+      leading={
+        showIcon && <Icon glyph={due ? BellRing : glyphs[status]} tone={due ? 'danger' : 'muted'} />
+      }
       lines={brief ? 2 : 4}
       onPress={() => navigation.navigate('Reminder', { id })}
       actions={

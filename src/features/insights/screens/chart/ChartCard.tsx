@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { daysIn, type Day, type DayRange } from '../../../../base/calendar';
+import { daysIn, type DayRange } from '../../../../base/calendar';
 import { useCalendar } from '../../../../shell/time';
 import { Card, Center, Column, radius, Row, spacing, Text } from '../../../../ui';
 import { Segments } from '../../../../ui/Segments';
 import type { ChartData } from '../../chart/layout';
+import type { Paint } from './Drawing';
 import { Plot, PLOT_HEIGHT } from './Plot';
 
 /** How many days the charts cover, shared by the tabs. */
@@ -16,7 +17,7 @@ export interface Span {
 
 export const SPANS = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
 
-export interface Readout {
+interface Readout {
   figure: string;
   detail: string;
 }
@@ -30,27 +31,29 @@ interface ChartCardProps {
   chart: {
     data: ChartData;
     whole: Readout;
-    /** Asked only of a day that has a value. */
+    /** Nullish for a day without a value. */
     ofDay: (index: number) => Readout | null | undefined;
   } | null;
   /** One for each series. Those with a label make a legend. */
-  keys: { color: string; label?: string }[];
+  keys: (Paint & { label?: string })[];
   children?: ReactNode;
 }
 
 export function ChartCard({ title, span, range, chart, keys, children }: ChartCardProps) {
   const calendar = useCalendar();
-  const [picked, setPicked] = useState<Day>();
+  const [selection, setSelection] = useState<{ chartKey: string; index: number | null }>();
   const days = daysIn(range);
-  const index = picked ? days.indexOf(picked) : -1;
-  const ofDay = index < 0 ? null : chart?.ofDay(index);
+  const chartKey = `${title} ${range.from}`;
+  const index = selection?.chartKey === chartKey ? selection.index : null;
+  const day = days[index ?? -1];
+  const ofDay = index === null ? null : chart?.ofDay(index);
   const { figure = '–', detail = ' ' } = ofDay ?? chart?.whole ?? {};
 
   return (
     <Card>
       <Column accessible aria-live="polite">
         <Text variant="label" tone="muted">
-          {title} · {picked && ofDay ? calendar.day(picked) : calendar.range(range)}
+          {title} · {day && ofDay ? calendar.day(day) : calendar.range(range)}
         </Text>
         <Text variant="heading" figures>
           {figure}
@@ -63,10 +66,10 @@ export function ChartCard({ title, span, range, chart, keys, children }: ChartCa
         <Plot
           data={chart.data}
           days={days}
-          colors={keys.map(({ color }) => color)}
+          paints={keys}
           summary={`Chart. ${title}, last ${days.length} days: ${chart.whole.figure}. ${chart.whole.detail}.`}
           selected={ofDay ? index : null}
-          onSelect={(day) => setPicked(days[day ?? -1])}
+          onSelect={(next) => setSelection({ chartKey, index: next })}
         />
       ) : (
         <Center style={{ minHeight: PLOT_HEIGHT }}>
@@ -75,9 +78,9 @@ export function ChartCard({ title, span, range, chart, keys, children }: ChartCa
       )}
       {keys.length > 1 && (
         <Row wrap style={styles.legend}>
-          {keys.map(({ color, label }) => (
+          {keys.map(({ color, fill = color, label }) => (
             <Row key={label} gap="xs">
-              <View style={[styles.swatch, { backgroundColor: color }]} />
+              <View style={[styles.swatch, { backgroundColor: fill, borderColor: color }]} />
               <Text variant="caption" tone="muted">
                 {label}
               </Text>
@@ -93,5 +96,5 @@ export function ChartCard({ title, span, range, chart, keys, children }: ChartCa
 
 const styles = StyleSheet.create({
   legend: { justifyContent: 'center', columnGap: spacing.lg },
-  swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radius.full },
+  swatch: { width: 10, height: 10, borderWidth: 1, borderRadius: radius.full },
 });

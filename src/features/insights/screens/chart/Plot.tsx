@@ -6,12 +6,12 @@ import { useCalendar } from '../../../../shell/time';
 import { spacing, Text, type } from '../../../../ui';
 import { dayNear, layOutChart, type ChartData } from '../../chart/layout';
 import { writeNumber } from '../../numbers';
-import { Drawing } from './Drawing';
+import { Drawing, type Paint } from './Drawing';
 
 interface PlotProps {
   data: ChartData;
   days: Day[];
-  colors: string[];
+  paints: Paint[];
   /** What a screen reader says in place of the picture. */
   summary: string;
   selected: number | null;
@@ -34,7 +34,7 @@ const axisText = {
 } as const;
 
 /** The picture with its two axes. A tap picks the nearest day, and a second tap lets it go. */
-export function Plot({ data, days, colors, summary, selected, onSelect }: PlotProps) {
+export function Plot({ data, days, paints, summary, selected, onSelect }: PlotProps) {
   const { locale } = useDevice();
   const calendar = useCalendar();
   const scale = Math.min(useWindowDimensions().fontScale, MAX_SCALE);
@@ -63,7 +63,7 @@ export function Plot({ data, days, colors, summary, selected, onSelect }: PlotPr
           <View style={styles.untouchable}>
             <Drawing
               shapes={shapes}
-              colors={colors}
+              paints={paints}
               highlight={selected === null ? null : { x: xOf(selected), width: Math.max(slot, 6) }}
             />
             {days.map(

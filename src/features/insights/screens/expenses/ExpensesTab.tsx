@@ -14,7 +14,7 @@ import type { TabProps } from '../parts';
 import { Categories } from './Categories';
 import { PeriodTotals } from './PeriodTotals';
 
-const TOP_CATEGORIES = 4;
+const TOP_CATEGORIES = 3;
 
 function SpendingChart({ overview, span }: { overview: SpendingOverview; span: Span }) {
   const { locale } = useDevice();
@@ -68,7 +68,7 @@ export function ExpensesTab({ profileId, span }: TabProps) {
     <List
       items={items}
       onEndReached={loadMore}
-      empty={<Column />}
+      headingOf={({ day }) => calendar.day(day)}
       header={
         <Column gap="lg">
           <Row wrap gap="md" style={{ alignItems: 'stretch' }}>
@@ -78,10 +78,10 @@ export function ExpensesTab({ profileId, span }: TabProps) {
           <SpendingChart overview={overview} span={span} />
         </Column>
       }
-      render={({ id, amount, currency, category, day, note }) => (
+      render={({ id, amount, currency, category, note }) => (
         <ListRow
           title={category}
-          detail={dotted(calendar.day(day), isNegative(amount) && 'Refund', note)}
+          detail={dotted(isNegative(amount) && 'Refund', note)}
           lines={2}
           trailing={
             <Text variant="label" tone={isNegative(amount) ? 'success' : 'text'} figures>

@@ -29,7 +29,7 @@ function TicksChart({ profileId, span }: TabProps) {
           ? null
           : {
               data: { kind: 'bars', series, smallestStep: 1 },
-              whole: { figure: counted(total, 'tick'), detail: `The targets come to ${target}` },
+              whole: { figure: counted(total, 'tick'), detail: `Against a target of ${target}` },
               ofDay: (index) =>
                 daily[index] && {
                   figure: counted(daily[index].length, 'tick'),

@@ -59,7 +59,6 @@ export function HealthTab({ profileId, span, type }: TabProps & { type: ReadingT
     <List
       items={items}
       onEndReached={loadMore}
-      empty={<Column />}
       header={
         <Column gap="lg">
           <TypeChoice value={type} onChange={(next) => navigation.setParams({ type: next })} />

@@ -67,7 +67,7 @@ function AdherenceChart({ profileId, span }: TabProps) {
       keys={[
         { color: color.accent, label: 'Taken' },
         { color: color.outline, label: 'Skipped' },
-        { color: color.danger, label: 'Missed' },
+        { color: color.danger, fill: color.dangerSoft, label: 'Missed' },
       ]}
       chart={
         adherence.total === 0
