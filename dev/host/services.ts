@@ -1,5 +1,6 @@
 import { join } from 'node:path';
-import { nodeAssets, nodeFiles } from '../stand-ins/node/files';
+import { createBundledAssets } from '../stand-ins/node/assets';
+import { nodeFiles } from '../stand-ins/node/files';
 import { fileKeyStore } from '../stand-ins/node/key-store';
 import { nodeSockets } from '../stand-ins/node/sockets';
 import { nodeSql } from '../stand-ins/node/sql';
@@ -8,7 +9,7 @@ import { nodeSql } from '../stand-ins/node/sql';
 export function nodePorts(dataFolder: string) {
   const appFolder = join(dataFolder, 'app');
   return {
-    assets: nodeAssets('build/assets'),
+    assets: createBundledAssets(),
     files: nodeFiles(appFolder),
     keyStore: fileKeyStore(join(dataFolder, 'key-store')),
     sockets: nodeSockets,
