@@ -12,8 +12,8 @@ export const scanPages = sqliteTable('scan_pages', {
   width: integer('width').notNull(),
   height: integer('height').notNull(),
   corners: sealedJson<[Corner, Corner, Corner, Corner]>('corners').notNull(),
-  turns: integer('turns').notNull(),
-  cleaned: integer('cleaned', { mode: 'boolean' }).notNull(),
+  quarterTurns: integer('quarter_turns').notNull(),
+  shadowsRemoved: integer('shadows_removed', { mode: 'boolean' }).notNull(),
   previewId: ownedBlob('preview_id').notNull(),
   /** The photo came from a hidden folder, so the page shows only while those do. */
   hidden: integer('hidden', { mode: 'boolean' }).notNull(),
