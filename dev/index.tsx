@@ -1,5 +1,6 @@
 /** The preview's entry: the same `App`, handed stand-ins. */
 import '@expo/metro-runtime';
+import { createElement, type ComponentType } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/app/App';
 import { Panel } from './panel/Panel';
@@ -15,10 +16,14 @@ const showStopped = () =>
     </p>,
   );
 
+/** Replaces the app with a single view, for the contract tests. */
+const renderView = (View: ComponentType | null, props: object) =>
+  root.render(<main>{View && createElement(View, props)}</main>);
+
 connectToHost(showStopped).then((host) => {
   const phone = createPreviewPhone(host);
   // The browser tests play the phone's part through this, as a person does through the panel.
-  Object.assign(window, { phone });
+  Object.assign(window, { phone, renderView });
   root.render(
     <>
       <main>
