@@ -152,7 +152,7 @@ describe('profiles', () => {
     expect(await getAgenda(space)).toMatchObject({
       doses: [],
       habits: [],
-      others: [{ profile: { name: 'Mum' }, due: 1 }],
+      otherSummaries: [{ profile: { name: 'Mum' }, dueCount: 1 }],
     });
     await switchProfile(space, mumId);
     await logDose(space, (await getAgenda(space)).doses[0], { status: 'skipped' });
