@@ -1,1 +1,9 @@
-export type NotesPorts = object;
+import type { EditorView } from './editor-view';
+import type { Microphone } from './microphone';
+import type { Speaker } from './speaker';
+
+export interface NotesPorts {
+  EditorView: EditorView;
+  microphone: Microphone;
+  speaker: Speaker;
+}

@@ -1,3 +1,6 @@
 import type { NotesPorts } from '../device/notes';
+import { EditorView } from './EditorView';
+import { microphone } from './microphone';
+import { speaker } from './speaker';
 
-export const notesPorts: NotesPorts = {};
+export const notesPorts: NotesPorts = { EditorView, microphone, speaker };

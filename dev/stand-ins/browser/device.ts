@@ -5,7 +5,7 @@ import { assistantPorts } from './assistant';
 import { createCamera } from './camera';
 import { webCipher } from './cipher';
 import { createImages } from './images';
-import { notesPorts } from './notes';
+import { createNotesPorts } from './notes';
 import { browserPickers } from './pickers';
 import { createPicture } from './Picture';
 import { createNotifications } from './reminders';
@@ -48,7 +48,7 @@ export function createPreviewPhone(host: Host) {
     ...host.ports,
     ...simulation.ports,
     ...assistantPorts(host, simulation),
-    ...notesPorts(simulation),
+    ...createNotesPorts(simulation),
     ...notifications.ports,
     camera,
     cipher: webCipher,
