@@ -2,7 +2,7 @@ import { failure } from '../../base/failure';
 import type { RichNode, RichText } from '../../base/rich-text';
 import type { Space } from '../../storage/space';
 import { noteFailure } from './failures';
-import { changeContent, findNote } from './notes';
+import { findNote, indexEditedNotes, updateContent } from './notes';
 import { plainText, textBlocksOf, textOf } from './plain-text';
 
 /** Puts `replacement` in the place of `text.slice(start, end)`. */
@@ -72,19 +72,21 @@ function applyCorrections(body: RichText, text: string, corrections: Correction[
 }
 
 /**
- * Applies corrections that do not overlap to a note whose plain text is still `text`. Formatting,
- * line breaks and pictures stay as they are.
+ * Applies non-overlapping `corrections` to note `id`, preserving marks, line breaks and images.
+ * Throws `noteChanged` if the note's plain text no longer equals `expectedText`.
  */
-export const correctNote = (
+export async function correctNote(
   space: Space,
   id: string,
-  text: string,
+  expectedText: string,
   corrections: Correction[],
-): Promise<void> =>
-  space.write(async (tx) => {
+): Promise<void> {
+  await space.write(async (tx) => {
     const note = await findNote(tx, id);
     if (!note) throw failure('gone');
-    if (plainText(note.body) !== text) throw noteFailure('noteChanged');
-    applyCorrections(note.body, text, corrections);
-    await changeContent(tx, id, { body: note.body }, space.clock.now());
+    if (plainText(note.body) !== expectedText) throw noteFailure('noteChanged');
+    applyCorrections(note.body, expectedText, corrections);
+    await updateContent(tx, id, { body: note.body }, space.clock.now());
   });
+  await indexEditedNotes(space);
+}

@@ -1,73 +1,100 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { keyBy, omit } from 'es-toolkit';
 import { inBatches } from '../../storage/batches';
 import type { Db } from '../../storage/database';
 import type { Page } from '../../storage/paging';
+import { searchEntries } from '../../storage/schema/core';
 import { notes, voiceClips } from '../../storage/schema/notes';
-import { search } from '../../storage/search';
+import { search, type SearchHit } from '../../storage/search';
 import type { Space } from '../../storage/space';
 import type { Note, NoteColor } from './notes';
 import { untrashed } from './search';
 
-/** A note as a list shows it. Its title is never empty. */
-export interface NoteSummary extends Pick<
-  Note,
-  'id' | 'title' | 'preview' | 'color' | 'pinned' | 'updatedAt'
-> {
-  clips: number;
+/** A note without its body. */
+export interface NoteSummary extends Omit<Note, 'body'> {
+  clipCount: number;
+  /** Set only in search results. */
+  hit?: SearchHit;
 }
 
-type Heading = Pick<Note, 'title' | 'preview'>;
-
-/** A note with no title goes by its first line. */
-export function headingOf({ title, preview }: Heading): Heading {
-  const lines = preview.split('\n');
-  return {
-    title: title.trim() || (lines.shift() ?? '') || 'Untitled note',
-    preview: lines.join(' '),
-  };
-}
-
-const summaries = (db: Db) =>
+export const selectSummaryRows = (db: Db) =>
   db
     .select({
-      id: notes.id,
-      title: notes.title,
-      preview: notes.preview,
-      color: notes.color,
-      pinned: notes.pinned,
-      updatedAt: notes.updatedAt,
-      clips: db.$count(voiceClips, eq(voiceClips.noteId, notes.id)),
+      ...omit(getTableColumns(notes), ['body']),
+      clipCount: db.$count(voiceClips, eq(voiceClips.noteId, notes.id)),
     })
     .from(notes);
 
-const ofColor = (color?: NoteColor | null) => (color ? eq(notes.color, color) : undefined);
-const listed = (color?: NoteColor | null) => and(isNull(notes.trashedAt), ofColor(color));
+/** Returns the stored values of note `id`, even if it is in Trash. */
+export async function findSummaryRow(db: Db, id: string): Promise<NoteSummary | null> {
+  const [row] = await selectSummaryRows(db).where(eq(notes.id, id));
+  return row ?? null;
+}
 
-/** Pinned notes first, then the last edited. */
+/** Prepares `row` for display. An empty title is replaced by the first line of the preview. */
+export function formatSummary(row: NoteSummary): NoteSummary {
+  const lines = row.preview.split('\n');
+  const defaultTitle = row.clipCount > 0 ? 'Voice note' : 'Untitled note';
+  const title = row.title.trim() || (lines.shift() ?? '') || defaultTitle;
+  return { ...row, title, preview: lines.join(' · ') };
+}
+
+/** Returns the summaries in the order of `ids`, without the notes in Trash. */
+export async function findSummaries(db: Db, ids: string[]): Promise<NoteSummary[]> {
+  const summariesById = new Map<string, NoteSummary>();
+  await inBatches(ids, async (batch) => {
+    for (const row of await selectSummaryRows(db).where(untrashed(batch)))
+      summariesById.set(row.id, formatSummary(row));
+  });
+  return ids.flatMap((id) => summariesById.get(id) ?? []);
+}
+
+const buildListFilter = (color?: NoteColor) =>
+  and(isNull(notes.trashedAt), color && eq(notes.color, color));
+
+/** Orders pinned notes first, then by `updatedAt` descending. */
 export async function listNotes(
   { db }: Space,
   { offset, limit }: Page,
-  color?: NoteColor | null,
+  color?: NoteColor,
 ): Promise<NoteSummary[]> {
-  const rows = await summaries(db)
-    .where(listed(color))
+  const rows = await selectSummaryRows(db)
+    .where(buildListFilter(color))
     .orderBy(desc(notes.pinned), desc(notes.updatedAt), desc(sql`${notes}.rowid`))
     .limit(limit)
     .offset(offset);
-  return rows.map((row) => ({ ...row, ...headingOf(row) }));
+  return rows.map(formatSummary);
+}
+
+function findHits(db: Db, page: Page, query: string, color?: NoteColor): Promise<SearchHit[]> {
+  const where =
+    color &&
+    exists(
+      db
+        .select({ id: notes.id })
+        .from(notes)
+        .where(and(eq(notes.id, searchEntries.recordId), eq(notes.color, color))),
+    );
+  return search(db, query, { ...page, kind: 'note', where });
 }
 
 export async function searchNotes(
   { db }: Space,
-  { offset, limit }: Page,
+  page: Page,
   query: string,
+  color?: NoteColor,
 ): Promise<NoteSummary[]> {
-  const hits = await search(db, query, { kind: 'note', limit: offset + limit });
-  const ids = hits.slice(offset).map((hit) => hit.id);
-  const found = new Map<string, NoteSummary>();
-  await inBatches(ids, async (batch) => {
-    for (const row of await summaries(db).where(untrashed(batch)))
-      found.set(row.id, { ...row, ...headingOf(row) });
-  });
-  return ids.flatMap((id) => found.get(id) ?? []);
+  const hits = await findHits(db, page, query, color);
+  const hitsById = keyBy(hits, (hit) => hit.id);
+  const ids = hits.map((hit) => hit.id);
+  const summaries = await findSummaries(db, ids);
+  return summaries.map((summary) => ({ ...summary, hit: hitsById[summary.id] }));
+}
+
+/** Returns the id of every note that matches `query` and `color`, without paging. */
+export async function listNoteIds({ db }: Space, query = '', color?: NoteColor): Promise<string[]> {
+  const rows = query
+    ? await findHits(db, { offset: 0, limit: await db.$count(notes) }, query, color)
+    : await db.select({ id: notes.id }).from(notes).where(buildListFilter(color));
+  return rows.map((row) => row.id);
 }

@@ -5,13 +5,15 @@ import type { Db, Tx } from '../../storage/database';
 import { notes } from '../../storage/schema/notes';
 import { reindex } from '../../storage/search';
 import type { Space } from '../../storage/space';
-import { fromPlainText, previewOf } from './plain-text';
+import { buildPreview, fromPlainText } from './plain-text';
 import { noteSearch } from './search';
 
 export type Note = typeof notes.$inferSelect;
 export type NoteColor = Note['color'];
 export type NoteContent = Pick<Note, 'title' | 'body'>;
 export type NoteLabels = Pick<Note, 'color' | 'pinned'>;
+
+export const EMPTY_CONTENT: NoteContent = { title: '', body: fromPlainText('') };
 
 /** Finds a note in Trash too. */
 export async function findNote(db: Db, id: string): Promise<Note | null> {
@@ -30,19 +32,21 @@ export async function readNoteText(
 
 export async function insertNotes(
   tx: Tx,
-  added: (NoteContent & { id: string })[],
+  newNotes: (NoteContent & { id: string })[],
   updatedAt: number,
 ): Promise<void> {
-  await inBatches(added, (batch) =>
-    tx
-      .insert(notes)
-      .values(batch.map((note) => ({ ...note, updatedAt, preview: previewOf(note.body) }))),
-  );
-  await reindex(
-    tx,
-    noteSearch,
-    added.map((note) => note.id),
-  );
+  const rows = newNotes.map((note) => ({ ...note, updatedAt, preview: buildPreview(note.body) }));
+  const ids = newNotes.map((note) => note.id);
+  await inBatches(rows, (batch) => tx.insert(notes).values(batch));
+  await reindex(tx, noteSearch, ids);
+}
+
+/** Inserts an empty note with this `id`, unless one exists. */
+export async function ensureNote(tx: Tx, id: string, updatedAt: number): Promise<void> {
+  await tx
+    .insert(notes)
+    .values({ ...EMPTY_CONTENT, id, preview: '', updatedAt })
+    .onConflictDoNothing();
 }
 
 /** Makes a note of text that stays text, whatever it looks like. Resolves to its id. */
@@ -55,27 +59,45 @@ export async function createTextNote(
   return note.id;
 }
 
-/** Resolves to the note's new revision. */
-export async function changeContent(
+/** Resolves to the note's new revision. The search index is updated later, by `indexEditedNotes`. */
+export async function updateContent(
   tx: Tx,
   id: string,
   { title, body }: Partial<NoteContent>,
   updatedAt: number,
 ): Promise<number> {
-  const [changed] = await tx
+  const [updatedRow] = await tx
     .update(notes)
     .set({
       title,
       body,
-      preview: body && previewOf(body),
+      preview: body && buildPreview(body),
       updatedAt,
+      unindexed: true,
       revision: sql`${notes.revision} + 1`,
     })
     .where(eq(notes.id, id))
     .returning({ revision: notes.revision });
-  if (!changed) throw failure('gone');
-  await reindex(tx, noteSearch, [id]);
-  return changed.revision;
+  if (!updatedRow) throw failure('gone');
+  return updatedRow.revision;
+}
+
+/**
+ * Reindexes the notes that are flagged `unindexed`. Indexing a long note is much slower than saving
+ * it, so this runs when a draft closes and at unlock, not on every autosave.
+ */
+export async function indexEditedNotes(space: Space): Promise<void> {
+  const isUnindexed = eq(notes.unindexed, true);
+  if ((await space.db.$count(notes, isUnindexed)) === 0) return;
+  await space.write(async (tx) => {
+    const rows = await tx
+      .update(notes)
+      .set({ unindexed: false })
+      .where(isUnindexed)
+      .returning({ id: notes.id });
+    const ids = rows.map((row) => row.id);
+    await reindex(tx, noteSearch, ids);
+  });
 }
 
 /** Pins or colours notes. That does not count as editing them. */

@@ -25,11 +25,19 @@ export const textContent = (text: string): RichNode[] => (text ? [{ type: 'text'
 export const fromPlainText = (text: string): RichText =>
   text.split(/\r\n|[\r\n]/).map((line) => ({ type: 'paragraph', content: textContent(line) }));
 
-/** The first lines that say something, without front matter and the like unless that is all there is. */
-export function previewOf(body: RichText): string {
-  const prose = body.filter((block) => block.type !== 'sourceBlock');
-  return (plainText(prose).trim() || plainText(body).trim())
-    .slice(0, PREVIEW_LENGTH)
-    .replace(/[\ud800-\udbff]$/, '')
-    .replace(/\s*\n\s*/g, '\n');
+function joinFirstLines(body: RichText): string {
+  let text = '';
+  for (const block of body) {
+    if (text.length > PREVIEW_LENGTH) break;
+    for (const textBlock of textBlocksOf([block])) {
+      const line = textOf(textBlock).trim().slice(0, PREVIEW_LENGTH);
+      if (line) text += `${line.replace(/\s+/g, ' ')}\n`;
+    }
+  }
+  // Removes a trailing newline, or the first half of a surrogate pair that the slice has split.
+  return text.slice(0, PREVIEW_LENGTH).replace(/[\n\ud800-\udbff]$/, '');
 }
+
+/** Returns the first non-empty lines of `body`. Source blocks are used only if there is no other text. */
+export const buildPreview = (body: RichText): string =>
+  joinFirstLines(body.filter((block) => block.type !== 'sourceBlock')) || joinFirstLines(body);

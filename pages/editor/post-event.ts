@@ -1,0 +1,5 @@
+import type { EditorEvent } from '../../src/engines/editor-messages';
+
+export function postEvent(event: EditorEvent): void {
+  window.ReactNativeWebView.postMessage(JSON.stringify(event));
+}
