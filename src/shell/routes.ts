@@ -11,6 +11,7 @@ export interface Routes {
   VaultCamera: { folderId: string | null };
   Viewer: { id: string };
   Note: { id: string };
+  Assistant: { task: 'summarize' | 'grammar' | 'email'; noteId: string } | undefined;
   Contact: { id: string };
   Hint: { id: string } | undefined;
   Reminder: { id: string } | undefined;
