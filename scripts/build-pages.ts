@@ -8,6 +8,7 @@
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { buildSync } from 'esbuild';
+import { buildNotices } from './build-notices';
 
 const OUTPUT = 'build/assets/pages';
 
@@ -30,37 +31,43 @@ function makeSelfContained(folder: string) {
   writeFileSync(`${folder}/index.html`, html);
 }
 
-function buildPage(page: string) {
-  const source = `pages/${page}`;
-  const entries = readdirSync(source).filter(
-    (name) => name === 'main.ts' || name.endsWith('.worker.ts'),
-  );
+function bundleEntry(entry: string, outdir: string) {
   buildSync({
-    entryPoints: entries.map((name) => `${source}/${name}`),
-    outdir: `${OUTPUT}/${page}`,
+    entryPoints: [entry],
+    outdir,
     bundle: true,
     minify: true,
-    format: 'esm',
+    // Only a classic worker can call `importScripts`.
+    format: entry.endsWith('.worker.ts') ? 'iife' : 'esm',
     target: ['chrome110', 'safari16.4', 'firefox115'],
     // tentap probes for this module inside a try, to learn whether it runs in the app or in a page.
     external: ['expo-constants'],
     logLevel: 'error',
   });
+}
 
-  const list = `${source}/files.json`;
-  const files = existsSync(list)
-    ? (JSON.parse(readFileSync(list, 'utf8')) as Record<string, string>)
+function buildPage(pageName: string) {
+  const sourceDirectory = `pages/${pageName}`;
+  const outputDirectory = `${OUTPUT}/${pageName}`;
+  for (const name of readdirSync(sourceDirectory))
+    if (name === 'main.ts' || name.endsWith('.worker.ts'))
+      bundleEntry(`${sourceDirectory}/${name}`, outputDirectory);
+
+  const manifestPath = `${sourceDirectory}/files.json`;
+  const extraFiles = existsSync(manifestPath)
+    ? (JSON.parse(readFileSync(manifestPath, 'utf8')) as Record<string, string>)
     : {};
-  for (const [name, from] of Object.entries({ 'index.html': `${source}/index.html`, ...files })) {
-    cpSync(from, `${OUTPUT}/${page}/${name}`, { recursive: true });
-  }
-  makeSelfContained(`${OUTPUT}/${page}`);
+  const staticFiles = { 'index.html': `${sourceDirectory}/index.html`, ...extraFiles };
+  for (const [name, sourcePath] of Object.entries(staticFiles))
+    cpSync(sourcePath, `${outputDirectory}/${name}`, { recursive: true });
+  makeSelfContained(outputDirectory);
 }
 
 export function buildPages(): void {
   rmSync(OUTPUT, { recursive: true, force: true });
   for (const name of readdirSync('pages'))
     if (existsSync(`pages/${name}/index.html`)) buildPage(name);
+  buildNotices();
 }
 
 if (require.main === module) buildPages();
