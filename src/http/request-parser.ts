@@ -26,6 +26,9 @@ export class BadRequest extends Error {
   }
 }
 
+/** The largest buffer allocated from Content-Length alone. It grows only as the body arrives. */
+const MAX_PREALLOCATED_BYTES = 2 * 1024 * 1024;
+
 const CR = 13;
 const LF = 10;
 const REQUEST_LINE = /^([A-Z]+) (\/[!->@-~]*)(?:\?[!-~]*)? HTTP\/1\.[01]$/;
@@ -40,57 +43,70 @@ function headLength(bytes: Bytes): number {
   return at;
 }
 
-function parseHead(text: string, limits: SizeLimits): Request {
-  const [first = '', ...lines] = text.split('\r\n');
-  const [, method, path] = REQUEST_LINE.exec(first) ?? [];
+function parseHead(text: string, limits: SizeLimits): { request: Request; contentLength: number } {
+  const [requestLine = '', ...headerLines] = text.split('\r\n');
+  const [, method, path] = REQUEST_LINE.exec(requestLine) ?? [];
   if (!method || !path) throw new BadRequest(400);
 
   const headers = new Map<string, string>();
-  for (const line of lines) {
+  for (const line of headerLines) {
     const [, field, value = ''] = HEADER_LINE.exec(line) ?? [];
     if (!field) throw new BadRequest(400);
     const name = field.toLowerCase();
-    const earlier = headers.get(name);
-    headers.set(name, earlier === undefined ? value.trim() : `${earlier}, ${value.trim()}`);
+    const previous = headers.get(name);
+    headers.set(name, previous === undefined ? value.trim() : `${previous}, ${value.trim()}`);
   }
 
   if (headers.has('transfer-encoding')) throw new BadRequest(411);
-  const length = headers.get('content-length') ?? '0';
-  if (!/^\d+$/.test(length)) throw new BadRequest(400);
-  if (Number(length) > limits.bodyBytes) throw new BadRequest(413);
-  return { method, path, headers, body: new Uint8Array(Number(length)) };
+  const lengthHeader = headers.get('content-length') ?? '0';
+  if (!/^\d+$/.test(lengthHeader)) throw new BadRequest(400);
+  const contentLength = Number(lengthHeader);
+  if (contentLength > limits.bodyBytes) throw new BadRequest(413);
+  const body = new Uint8Array(Math.min(contentLength, MAX_PREALLOCATED_BYTES));
+  return { request: { method, path, headers, body }, contentLength };
 }
 
-/** Returns a function to feed a connection's bytes to. It returns the requests that they complete. */
+/** Returns an incremental parser. Each call takes more bytes, and returns the requests they complete. */
 export function createRequestParser(limits: SizeLimits): (bytes: Bytes) => Request[] {
-  let unread = NO_BYTES;
-  let request: Request | null = null;
-  let filled = 0;
+  let buffer = NO_BYTES;
+  let current: ReturnType<typeof parseHead> | null = null;
+  let receivedBytes = 0;
 
-  function readHead(): Request | null {
-    const length = headLength(unread.subarray(0, limits.headerBytes));
+  function readHead() {
+    const length = headLength(buffer.subarray(0, limits.headerBytes));
     if (length < 0) {
-      if (unread.length >= limits.headerBytes) throw new BadRequest(431);
+      if (buffer.length >= limits.headerBytes) throw new BadRequest(431);
       return null;
     }
-    const head = fromUtf8(unread.subarray(0, length));
-    unread = unread.subarray(length + 4);
-    filled = 0;
+    const head = fromUtf8(buffer.subarray(0, length));
+    buffer = buffer.subarray(length + 4);
+    receivedBytes = 0;
     return parseHead(head, limits);
   }
 
-  return (bytes) => {
-    unread = unread.length > 0 ? concatBytes([unread, bytes]) : bytes;
-    const complete: Request[] = [];
-    while ((request ??= readHead())) {
-      const part = unread.subarray(0, request.body.length - filled);
-      request.body.set(part, filled);
-      filled += part.length;
-      unread = unread.subarray(part.length);
-      if (filled < request.body.length) break;
-      complete.push(request);
-      request = null;
+  /** Moves buffered bytes into the body of `request`, up to `contentLength`. */
+  function readBody(request: Request, contentLength: number) {
+    const bytes = buffer.subarray(0, contentLength - receivedBytes);
+    const end = receivedBytes + bytes.length;
+    if (end > request.body.length) {
+      const resized = new Uint8Array(Math.min(contentLength, 2 * end));
+      resized.set(request.body);
+      request.body = resized;
     }
-    return complete;
+    request.body.set(bytes, receivedBytes);
+    receivedBytes = end;
+    buffer = buffer.subarray(bytes.length);
+  }
+
+  return (bytes) => {
+    buffer = buffer.length > 0 ? concatBytes([buffer, bytes]) : bytes;
+    const requests: Request[] = [];
+    while ((current ??= readHead())) {
+      readBody(current.request, current.contentLength);
+      if (receivedBytes < current.contentLength) break;
+      requests.push(current.request);
+      current = null;
+    }
+    return requests;
   };
 }

@@ -18,6 +18,8 @@ export interface Response {
   status: number;
   headers?: Record<string, string>;
   body?: Bytes | FilePart;
+  /** Called after the response was written, or after writing it failed. */
+  onSettled?: () => void;
 }
 
 const ALWAYS = {

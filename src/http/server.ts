@@ -8,7 +8,7 @@ import { sendResponse, type Response } from './response';
 
 export interface Limits extends SizeLimits {
   connections: number;
-  /** How long a connection may take to bring a whole request, idle time included. */
+  /** The idle timeout, and separately the timeout from a request's first byte to its last. */
   requestMs: number;
   /** How long a client may take to accept one write, of at most a chunk. */
   writeMs: number;
@@ -22,48 +22,66 @@ export interface Server {
   close(): Promise<void>;
 }
 
-/** Browsers wait for each answer. More requests than this at once would only fill memory. */
-const MAX_UNANSWERED = 2;
+/** Browsers do not pipeline, so more pending requests on one connection would only use memory. */
+const MAX_PENDING_REQUESTS = 2;
 
-function openConnection(socket: Socket, clock: Clock, limits: Limits, handle: Handler) {
-  const parse = createRequestParser(limits);
-  const inTurn = createQueue();
-  let unanswered = 0;
-  let reading = true;
-  let cancelDeadline = clock.after(limits.requestMs, drop);
+function openConnection(socket: Socket, clock: Clock, limits: Limits, handler: Handler) {
+  const parseRequests = createRequestParser(limits);
+  const enqueue = createQueue();
+  let pendingCount = 0;
+  let isReading = true;
+  let isIdle = true;
+  let cancelTimeout = clock.after(limits.requestMs, drop);
+
+  function restartTimeout() {
+    cancelTimeout();
+    cancelTimeout = clock.after(limits.requestMs, drop);
+  }
 
   function drop() {
-    reading = false;
-    cancelDeadline();
+    isReading = false;
+    cancelTimeout();
     socket.close().catch(() => undefined);
   }
 
   const sink = {
-    write: (bytes: Bytes) => socket.write(bytes).finally(clock.after(limits.writeMs, drop)),
+    write(bytes: Bytes) {
+      const cancelWriteTimeout = clock.after(limits.writeMs, drop);
+      return socket.write(bytes).finally(cancelWriteTimeout);
+    },
   };
 
-  async function answer(request: Request) {
-    const response = await handle(request).catch(() => ({ status: 500 }));
-    await sendResponse(sink, response, request.method === 'HEAD');
+  async function handleRequest(request: Request) {
+    const response = await handler(request).catch((): Response => ({ status: 500 }));
+    await sendResponse(sink, response, request.method === 'HEAD').finally(response.onSettled);
+    pendingCount--;
     if (request.headers.get('connection')?.toLowerCase() === 'close') drop();
-    else if (--unanswered === 0 && reading) cancelDeadline = clock.after(limits.requestMs, drop);
+    if (pendingCount === 0 && isReading) {
+      isIdle = true;
+      restartTimeout();
+    }
+  }
+
+  function rejectRequest(status: number) {
+    isReading = false;
+    const response = { status, headers: { connection: 'close' } };
+    enqueue(() => sendResponse(sink, response)).then(drop, drop);
   }
 
   function receive(bytes: Bytes) {
-    if (!reading) return;
+    if (!isReading) return;
+    // Only the first byte of a request restarts the timeout, so a slow client cannot extend it.
+    if (isIdle) restartTimeout();
+    isIdle = false;
     try {
-      for (const request of parse(bytes)) {
-        if (++unanswered > MAX_UNANSWERED) throw new BadRequest(429);
-        cancelDeadline();
-        inTurn(() => answer(request)).catch(drop);
+      for (const request of parseRequests(bytes)) {
+        pendingCount++;
+        if (pendingCount > MAX_PENDING_REQUESTS) throw new BadRequest(429);
+        cancelTimeout();
+        enqueue(() => handleRequest(request)).catch(drop);
       }
     } catch (error) {
-      reading = false;
-      const status = error instanceof BadRequest ? error.status : 500;
-      inTurn(() => sendResponse(sink, { status, headers: { connection: 'close' } })).then(
-        drop,
-        drop,
-      );
+      rejectRequest(error instanceof BadRequest ? error.status : 500);
     }
   }
 
