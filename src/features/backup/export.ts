@@ -1,0 +1,129 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { closing } from '../../base/closing';
+import { failure, wasStopped } from '../../base/failure';
+import { requireValid } from '../../base/fields';
+import { datedName } from '../../base/file-names';
+import type { Cipher } from '../../device/cipher';
+import type { ByteSink } from '../../device/files';
+import type { PickedFolder } from '../../device/pickers';
+import type { Job } from '../../session/jobs';
+import type { Session } from '../../session/session';
+import { inBatches } from '../../storage/batches';
+import { openOutbox } from '../../storage/outbox';
+import { blobs } from '../../storage/schema/core';
+import { folders, vaultItems } from '../../storage/schema/vault';
+import type { Space } from '../../storage/space';
+import { inPlainSight } from '../vault';
+import { backupFailure } from './failures';
+import { createBackupKey } from './file/header';
+import { createBackupWriter } from './file/writer';
+import { checkPassphrase, type PassphraseDraft } from './passphrase';
+import { recordBackup, runTrackedJob } from './status';
+import { verifyBackup } from './verify';
+import { writeSpace } from './write-space';
+
+interface ExportRequest extends PassphraseDraft {
+  outputDirectory: PickedFolder;
+}
+
+export interface BackupReport {
+  fileName: string;
+  size: number;
+  /** Blobs omitted because they are corrupt on this phone. `names` lists only visible vault files. */
+  skipped: { count: number; names: string[] };
+}
+
+/**
+ * Makes a pending write reject as soon as `signal` aborts. Rows are written inside a transaction,
+ * so a stalled output directory would otherwise keep a lock from closing the database.
+ */
+const createAbortableSink = (sink: ByteSink, signal: AbortSignal): ByteSink => ({
+  write: (bytes) =>
+    new Promise((resolve, reject) => {
+      const onAbort = () => reject(failure('cancelled'));
+      if (signal.aborted) return onAbort();
+      signal.addEventListener('abort', onAbort);
+      sink
+        .write(bytes)
+        .finally(() => signal.removeEventListener('abort', onAbort))
+        .then(resolve, reject);
+    }),
+});
+
+/** Writes one file and reads it back. On any failure, the file is deleted. */
+async function writeAndVerify(
+  cipher: Cipher,
+  space: Space,
+  { outputDirectory, passphrase }: ExportRequest,
+  skippedBlobIds: Set<string>,
+  job: Job,
+) {
+  const [backupKey, writeFile] = await Promise.all([
+    createBackupKey(cipher, passphrase),
+    openOutbox(outputDirectory),
+  ]);
+  const fileName = `${datedName('Backup', space.clock)}.ptkb`;
+  const file = await writeFile(fileName, 'application/octet-stream', async (sink) => {
+    const writer = await createBackupWriter(
+      cipher,
+      backupKey,
+      createAbortableSink(sink, job.signal),
+    );
+    await writeSpace(space, writer, skippedBlobIds, job);
+  });
+  try {
+    return await closing(file.open(), async (source) => ({
+      file,
+      size: source.size,
+      corruptBlobIds: await verifyBackup(cipher, space, backupKey, source, job),
+    }));
+  } catch (error) {
+    await file.remove().catch(() => undefined);
+    throw wasStopped(error) ? error : backupFailure('verificationFailed');
+  }
+}
+
+/** A blob that was deleted during the export has no row any more, so it is not reported. */
+async function describeSkippedBlobs({ db }: Space, blobIds: string[]) {
+  const skipped: BackupReport['skipped'] = { count: 0, names: [] };
+  await inBatches(blobIds, async (batch) => {
+    skipped.count += await db.$count(blobs, inArray(blobs.id, batch));
+    const items = await db
+      .select({ name: vaultItems.name })
+      .from(vaultItems)
+      .leftJoin(folders, eq(folders.id, vaultItems.folderId))
+      .where(and(inArray(vaultItems.blobId, batch), inPlainSight));
+    skipped.names.push(...items.map((item) => item.name));
+  });
+  return skipped;
+}
+
+/** Writes the whole space to one file, and resolves only after every byte has been read back. */
+export async function exportBackup(
+  cipher: Cipher,
+  session: Session,
+  request: ExportRequest,
+  job: Job,
+): Promise<BackupReport> {
+  requireValid(checkPassphrase(request));
+  const { space } = session;
+  const createdAt = space.clock.now();
+
+  return runTrackedJob(session, 'backup', async () => {
+    const skippedBlobIds = new Set<string>();
+    let output = await writeAndVerify(cipher, space, request, skippedBlobIds, job);
+    // A restore rejects a file with any corrupt chunk, so the export is repeated without those blobs.
+    while (output.corruptBlobIds.length > 0) {
+      for (const id of output.corruptBlobIds) skippedBlobIds.add(id);
+      await output.file.remove();
+      output = await writeAndVerify(cipher, space, request, skippedBlobIds, job);
+    }
+    // The backup is valid even if the disk is too full to record its date.
+    await space.write((tx) => recordBackup(tx, createdAt)).catch(() => undefined);
+    return {
+      fileName: output.file.name,
+      size: output.size,
+      skipped: await describeSkippedBlobs(space, [...skippedBlobIds]),
+    };
+  });
+}

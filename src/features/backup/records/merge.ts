@@ -1,0 +1,150 @@
+import { and, inArray, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { throwIfCancelled } from '../../../base/failure';
+import { inBatches } from '../../../storage/batches';
+import type { BlobRow } from '../../../storage/blobs';
+import type { Db } from '../../../storage/database';
+import { notes } from '../../../storage/schema/notes';
+import { reindex, type SearchSource } from '../../../storage/search';
+import { MERGE_RULES, repairFolderTree, type RuleContext } from './merge-rules';
+import {
+  backedUpTables,
+  forEachPage,
+  getBlobFields,
+  getFields,
+  getPrimaryKeyFields,
+  type Row,
+} from './tables';
+
+interface MergeContext extends RuleContext {
+  /** The blobs copied into the space, keyed by their id in the backup. */
+  copiedBlobs: Map<string, BlobRow>;
+  /** This space's age minus the exported space's. Added to `trashedAt`, it preserves the days left. */
+  ageOffset: number;
+  searchSources: SearchSource[];
+  signal: AbortSignal;
+}
+
+const isTrashed = (row: Row | undefined) => typeof row?.trashedAt === 'number';
+
+const getBlobProperties = (table: SQLiteTable) =>
+  getBlobFields(table).map(([property]) => property);
+
+const getBlobIds = (table: SQLiteTable, rows: Row[]): string[] =>
+  getBlobProperties(table)
+    .flatMap((property) => rows.map((row) => row[property]))
+    .filter((id) => typeof id === 'string');
+
+/** Splits `backupRows` by whether `db` has a row with the same primary key. */
+async function partitionRows(db: Db, table: SQLiteTable, backupRows: Row[]) {
+  const keyFields = getPrimaryKeyFields(table);
+  const getKey = (row: Row) => JSON.stringify(keyFields.map(([property]) => row[property]));
+  const keyFilters = keyFields.map(([property, column]) =>
+    inArray(column, [...new Set(backupRows.map((row) => row[property]))]),
+  );
+  const trashFields = getFields(table).filter(([property]) => property === 'trashedAt');
+  const candidates: Row[] = await db
+    .select(Object.fromEntries([...keyFields, ...trashFields]))
+    .from(table)
+    .where(and(...keyFilters));
+
+  const localRows = new Map(candidates.map((row) => [getKey(row), row]));
+  const missingRows: Row[] = [];
+  const existingRows: Row[] = [];
+  let hasTrashedRecords = false;
+  for (const row of backupRows) {
+    const localRow = localRows.get(getKey(row));
+    (localRow ? existingRows : missingRows).push(row);
+    hasTrashedRecords ||= isTrashed(localRow) && !isTrashed(row);
+  }
+  return { missingRows, existingRows, hasTrashedRecords };
+}
+
+/** Resolves to the ids of the blobs that belong to rows of `backupDb` which `db` lacks. */
+export async function findMissingBlobIds(db: Db, backupDb: Db): Promise<Set<string>> {
+  const blobIds = new Set<string>();
+  for (const table of backedUpTables) {
+    const blobFields = getBlobFields(table);
+    if (blobFields.length === 0) continue;
+    const selection = Object.fromEntries([...getPrimaryKeyFields(table), ...blobFields]);
+    await forEachPage(backupDb, table, async (pageFilter) => {
+      const backupRows = await backupDb.select(selection).from(table).where(pageFilter);
+      const { missingRows } = await partitionRows(db, table, backupRows);
+      for (const id of getBlobIds(table, missingRows)) blobIds.add(id);
+    });
+  }
+  return blobIds;
+}
+
+/**
+ * Rewrites the blob ids and `trashedAt` of `backupRows` for this space. A row that was deleted locally
+ * during the restore has no copied blob, and is omitted.
+ */
+function remapRows(
+  { copiedBlobs, ageOffset }: MergeContext,
+  table: SQLiteTable,
+  backupRows: Row[],
+) {
+  const blobProperties = getBlobProperties(table);
+  return backupRows.flatMap((backupRow): Row[] => {
+    const row = { ...backupRow };
+    if (typeof row.trashedAt === 'number') row.trashedAt += ageOffset;
+    for (const property of blobProperties) {
+      const blobId = row[property];
+      if (typeof blobId !== 'string') continue;
+      const copy = copiedBlobs.get(blobId);
+      if (!copy) return [];
+      row[property] = copy.id;
+    }
+    return [row];
+  });
+}
+
+interface AddedRecord {
+  id: string;
+  modifiedAt: number;
+}
+
+/** Search orders hits by indexing order, so the oldest go first. A source ignores ids of other tables. */
+async function indexRecords({ tx, searchSources, signal }: MergeContext, records: AddedRecord[]) {
+  const ids = records.sort((a, b) => a.modifiedAt - b.modifiedAt).map((record) => record.id);
+  await inBatches(ids, async (batch) => {
+    throwIfCancelled(signal);
+    for (const source of searchSources) await reindex(tx, source, batch);
+  });
+}
+
+/** Inserts the rows of `backupDb` that the space lacks, and indexes them. It overwrites no data. */
+export async function mergeRecords(context: MergeContext) {
+  const { tx, backupDb, copiedBlobs, signal } = context;
+  const addedRecords: AddedRecord[] = [];
+  const unusedBlobIds = new Set([...copiedBlobs.values()].map((blob) => blob.id));
+  const outcome = { noteCopyCount: 0, hasTrashedRecords: false };
+
+  async function mergePage(table: SQLiteTable, backupRows: Row[]) {
+    const page = await partitionRows(tx, table, backupRows);
+    const applyRule = MERGE_RULES.get(table);
+    const selectedRows = applyRule ? await applyRule(context, page) : page.missingRows;
+    const rows = remapRows(context, table, selectedRows);
+    if (rows.length > 0) await tx.insert(table).values(rows).onConflictDoNothing();
+
+    if (table === notes) outcome.noteCopyCount += selectedRows.length - page.missingRows.length;
+    outcome.hasTrashedRecords ||= page.hasTrashedRecords;
+    for (const id of getBlobIds(table, rows)) unusedBlobIds.delete(id);
+    for (const { id, updatedAt, createdAt } of rows) {
+      if (typeof id === 'string')
+        addedRecords.push({ id, modifiedAt: Number(updatedAt ?? createdAt ?? 0) });
+    }
+  }
+
+  for (const table of backedUpTables) {
+    await forEachPage(backupDb, table, async (pageFilter) => {
+      throwIfCancelled(signal);
+      const pageQuery = backupDb.select().from(table).where(pageFilter);
+      await mergePage(table, await pageQuery.orderBy(sql`rowid`));
+    });
+  }
+  await repairFolderTree(tx);
+  await indexRecords(context, addedRecords);
+  return { ...outcome, unusedBlobIds: [...unusedBlobIds] };
+}

@@ -1,0 +1,89 @@
+/** The JSON form of rows in a backup. Pages contain insights, so no library validates them. */
+import { hex } from '@scure/base';
+import { getTableName, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { fromUtf8, toUtf8 } from '../../../base/bytes';
+import type { SqlValue } from '../../../device/sql';
+import type { Db } from '../../../storage/database';
+import { backupFailure } from '../failures';
+import { getFields, MAX_PAGE_ROWS } from './tables';
+
+/** `raw` is SQLite's own value. The others are the plaintext of a sealed column, as a string. */
+const ENCODINGS = ['raw', 'text', 'json', 'hex'] as const;
+type Encoding = (typeof ENCODINGS)[number];
+
+type Cell = string | number | null;
+
+interface RowPage {
+  table: string;
+  columns: string[];
+  encodings: Encoding[];
+  rows: Cell[][];
+}
+
+/** All sealed columns have the SQL type `blob`, so they are told apart by how they decode a probe. */
+function getEncoding(column: SQLiteColumn): Encoding {
+  if (column.getSQLType() !== 'blob') return 'raw';
+  const decoded = column.mapFromDriverValue(toUtf8('0'));
+  if (typeof decoded === 'string') return 'text';
+  return typeof decoded === 'number' ? 'json' : 'hex';
+}
+
+function encodeCell(value: SqlValue, encoding: Encoding | undefined): Cell {
+  if (!(value instanceof Uint8Array)) return value;
+  return encoding === 'hex' ? hex.encode(value) : fromUtf8(value);
+}
+
+function decodeCell(cell: Cell, encoding: Encoding | undefined): SqlValue {
+  if (typeof cell !== 'string' || encoding === 'raw') return cell;
+  return encoding === 'hex' ? new Uint8Array(hex.decode(cell)) : toUtf8(cell);
+}
+
+export async function readRowPage(
+  db: Db,
+  table: SQLiteTable,
+  pageFilter: SQL | undefined,
+): Promise<RowPage> {
+  const columns = getFields(table).map(([, column]) => column);
+  const encodings = columns.map(getEncoding);
+  const rows = await db.values<SqlValue[]>(
+    sql`select ${sql.join(columns, sql`, `)} from ${table} where ${pageFilter} order by rowid`,
+  );
+  return {
+    table: getTableName(table),
+    columns: columns.map((column) => column.name),
+    encodings,
+    rows: rows.map((row) => row.map((value, index) => encodeCell(value, encodings[index]))),
+  };
+}
+
+const isIdentifier = (value: unknown) => typeof value === 'string' && /^\w+$/.test(value);
+const isEncoding = (value: unknown) => ENCODINGS.includes(value as Encoding);
+const isCell = (value: unknown) => value === null || ['string', 'number'].includes(typeof value);
+
+function isRowPage(value: unknown): value is RowPage {
+  const { table, columns, encodings, rows } = (value ?? {}) as Record<string, unknown>;
+  if (!Array.isArray(columns) || !Array.isArray(rows) || rows.length > MAX_PAGE_ROWS) return false;
+  const hasItemPerColumn = (list: unknown, isValidItem: (item: unknown) => boolean) =>
+    Array.isArray(list) && list.length === columns.length && list.every(isValidItem);
+  return (
+    isIdentifier(table) &&
+    columns.every(isIdentifier) &&
+    hasItemPerColumn(encodings, isEncoding) &&
+    rows.every((row) => hasItemPerColumn(row, isCell))
+  );
+}
+
+/** Validates an untrusted `page`, and builds the INSERT for its rows. Returns null if it has none. */
+export function buildInsert(page: unknown): { statement: string; params: SqlValue[] } | null {
+  if (!isRowPage(page)) throw backupFailure('corruptBackup');
+  const { table, columns, encodings, rows } = page;
+  if (rows.length === 0) return null;
+  const columnList = columns.map((column) => `"${column}"`).join();
+  const rowPlaceholders = `(${columns.map(() => '?').join()})`;
+  const valueList = rows.map(() => rowPlaceholders).join();
+  return {
+    statement: `insert or replace into "${table}" (${columnList}) values ${valueList}`,
+    params: rows.flatMap((row) => row.map((cell, index) => decodeCell(cell, encodings[index]))),
+  };
+}
