@@ -1,0 +1,54 @@
+import { once } from 'es-toolkit';
+import { onTestFinished } from 'vitest';
+import { waitFor } from 'xstate';
+import { nodeCipher } from '../../dev/stand-ins/node/cipher';
+import { startTransfer } from '../../dev/stand-ins/node/transfer';
+import { createTransport } from '../../dev/stand-ins/node/transfer-transport';
+import { pairWithPhone } from '../../pages/transfer/client';
+import { downloadFile, uploadFile } from '../../pages/transfer/file-transfer';
+import { sourceOf } from '../../src/base/bytes';
+import { createFastPhone } from './backup';
+
+export const CLIENT_ID = 'test client';
+
+/** RSA key generation is slow, so all test sessions share one key pair. */
+const cipher = { ...nodeCipher, rsaKeyPair: once(nodeCipher.rsaKeyPair) };
+
+/**
+ * Starts a transfer session on loopback. `transport` sends through `network.send`, which a test can
+ * replace to inject faults. `directTransport` bypasses it.
+ */
+export async function startTestTransfer() {
+  const unlocked = await createFastPhone();
+  const ports = { ...unlocked.phone.ports, cipher };
+  const transfer = await startTransfer({ ports, session: unlocked.session });
+  onTestFinished(() => void transfer.actor.stop());
+  const directTransport = createTransport(transfer.server);
+  const network = { send: directTransport };
+  const transport = (...request) => network.send(...request);
+  return { ...unlocked, ...transfer, network, transport, directTransport };
+}
+
+export async function startPairedTransfer() {
+  const transfer = await startTestTransfer();
+  const callRpc = await pairWithPhone(transfer.transport, CLIENT_ID, transfer.confirmFingerprint());
+  return { ...transfer, callRpc };
+}
+
+const DEFAULT_OPTIONS = { signal: new AbortController().signal, onProgress() {} };
+
+/** Uploads `content`, with `name` as both the file name and the upload id. */
+export function uploadContent(callRpc, name, content, options = DEFAULT_OPTIONS) {
+  const file = { name, ...sourceOf(new Uint8Array(Buffer.from(content))) };
+  return uploadFile(callRpc, name, file, options);
+}
+
+export async function downloadContent(callRpc, id) {
+  const file = await downloadFile(callRpc, id, DEFAULT_OPTIONS);
+  return Buffer.from(await file.arrayBuffer());
+}
+
+export async function waitForEndReason(actor) {
+  const { context } = await waitFor(actor, (state) => state.matches('closed'));
+  return context.endReason;
+}
