@@ -5,7 +5,7 @@ import type { Db } from '../database';
 import { searchEntries } from '../schema/core';
 import { readEntries, type Entry } from './entries';
 import { ID_STEP, KINDS, recordOf, type Field, type SearchKind } from './layout';
-import { matchAll, matchAny, termsOf, type Term } from './query';
+import { buildMatchAll, buildMatchAny, termsOf, type Term } from './query';
 import { firstMatches, highlight, snippetOf } from './snippets';
 
 export interface SearchHit {
@@ -61,10 +61,10 @@ async function betterPassages(db: Db, records: Entry[], terms: Term[]) {
     for (const { id, passage } of await firstPassages(db, among, match))
       better.set(recordOf(id), passage);
   }
-  await look(lacking, matchAll(terms, kinds, 'passage'));
+  await look(lacking, buildMatchAll(terms, kinds, 'passage'));
   await look(
     lacking.filter(({ id, passage }) => !better.has(id) && held(passage) === 0),
-    matchAny(terms, kinds, 'passage'),
+    buildMatchAny(terms, kinds, 'passage'),
   );
   return better;
 }
@@ -82,7 +82,8 @@ export async function search(
   if (terms.length === 0) return [];
   const kinds = kind ? [kind] : KINDS;
   const end = offset + limit;
-  const newest = (field: Field) => newestMatching(db, matchAll(terms, kinds, field), end, where);
+  const newest = (field: Field) =>
+    newestMatching(db, buildMatchAll(terms, kinds, field), end, where);
   const byTitle = await newest('title');
   const others = byTitle.length < end ? await newest('whole') : [];
   const records = await readEntries(db, uniq([...byTitle, ...others]).slice(offset, end));

@@ -20,6 +20,10 @@ export type Field = keyof typeof FIELD_TAGS;
 export const tagOf = (kind: SearchKind, field: Field): string =>
   KIND_TAGS[kind] + FIELD_TAGS[field];
 
+/** An FTS5 phrase of `tokens`, each prefixed with `tag`. */
+export const quotePhrase = (tag: string, tokens: string[]): string =>
+  `"${tokens.map((token) => tag + token).join(' ')}"`;
+
 /** The one word without a tag. It marks the row of a record whose passages have rows of their own. */
 export const LONG = '0';
 

@@ -1,6 +1,6 @@
 import { uniq, uniqBy } from 'es-toolkit';
 import { fold } from './fold';
-import { tagOf, type Field, type SearchKind } from './layout';
+import { quotePhrase, tagOf, type Field, type SearchKind } from './layout';
 import {
   DIGIT_JOINT,
   digitsOf,
@@ -82,21 +82,22 @@ export function termsOf(query: string): Term[] {
   return uniqBy(terms, (term) => term.pattern.source);
 }
 
-const any = (parts: string[]) => `(${parts.join(' OR ')})`;
-const all = (parts: string[]) => `(${parts.join(' AND ')})`;
+const joinWithOr = (expressions: string[]) => `(${expressions.join(' OR ')})`;
+const joinWithAnd = (expressions: string[]) => `(${expressions.join(' AND ')})`;
 
-/** The full-text expression for rows that hold every term. */
-export function matchAll(terms: Term[], kinds: readonly SearchKind[], field: Field): string {
-  return any(
-    kinds.map((kind) => {
-      const tag = tagOf(kind, field);
-      const phrase = (words: Phrase) => `"${words.map((word) => tag + word).join(' ')}"*`;
-      return all(
-        terms.map((term) => any(term.readings.map((reading) => all(reading.map(phrase))))),
-      );
-    }),
+function buildTermExpression(term: Term, tag: string): string {
+  const buildPrefixPhrase = (phrase: Phrase) => `${quotePhrase(tag, phrase)}*`;
+  return joinWithOr(term.readings.map((phrases) => joinWithAnd(phrases.map(buildPrefixPhrase))));
+}
+
+/** The FTS5 expression for rows of `kinds` whose `field` matches every one of `terms`. */
+export function buildMatchAll(terms: Term[], kinds: readonly SearchKind[], field: Field): string {
+  const tags = kinds.map((kind) => tagOf(kind, field));
+  return joinWithOr(
+    tags.map((tag) => joinWithAnd(terms.map((term) => buildTermExpression(term, tag)))),
   );
 }
 
-export const matchAny = (terms: Term[], kinds: readonly SearchKind[], field: Field): string =>
-  any(terms.map((term) => matchAll([term], kinds, field)));
+/** The FTS5 expression for rows of `kinds` whose `field` matches at least one of `terms`. */
+export const buildMatchAny = (terms: Term[], kinds: readonly SearchKind[], field: Field): string =>
+  joinWithOr(terms.map((term) => buildMatchAll([term], kinds, field)));

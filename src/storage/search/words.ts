@@ -37,12 +37,23 @@ export const wordsIn = (folded: string): string[] => folded.match(WORDS) ?? [];
 export const runsIn = (folded: string): string[][] =>
   (folded.match(RUNS) ?? []).map((run) => run.match(CHARACTERS) ?? []);
 
+/** Surrounds each unspaced run with spaces, so that an adjacent word or number gets a boundary. */
+export const padUnspacedRuns = (folded: string): string => folded.replace(RUNS, ' $& ');
+
 /** Each character with the next one. The last stands alone, so every character begins a word. */
 export const pairsOf = (run: string[]): string[] =>
   run.map((character, index) => character + (run[index + 1] ?? ''));
 
 /** A number's digits. The 0 in "+44 (0)20" is not dialled. */
 export const digitsOf = (number: string): string => number.replace(/\(0\)|\D/g, '');
+
+/** The words and numbers of `folded` that contain separators, with those removed: "wi-fi" gives "wifi". */
+export const getJoinedForms = (folded: string): string[] => [
+  ...wordsIn(folded)
+    .filter((word) => WORD_JOINT.test(word))
+    .map((word) => word.split(WORD_JOINT).join('')),
+  ...(folded.match(NUMBERS) ?? []).filter((number) => DIGIT_JOINT.test(number)).map(digitsOf),
+];
 
 /** Arabic and Hebrew write "and", "in", "for" and "the" as part of the next word. */
 const PARTICLES = [
@@ -60,7 +71,7 @@ export const bareForms = (word: string): string[] =>
     : [];
 
 /** A number this long can be a phone number, and is found by any three or more of its digits. */
-const PHONE_DIGITS = 6;
+export const PHONE_DIGITS = 6;
 const MAX_PHONE_DIGITS = 20;
 
 function addNumber(found: Set<string>, number: string) {
