@@ -1,0 +1,7 @@
+export {};
+
+declare module '../../../shell/routes' {
+  interface Routes {
+    Search: undefined;
+  }
+}
