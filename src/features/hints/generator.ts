@@ -1,3 +1,4 @@
+import { sum, uniq } from 'es-toolkit';
 import { requireValid, type FieldErrors } from '../../base/fields';
 import type { Cipher } from '../../device/cipher';
 
@@ -47,4 +48,18 @@ export function generatePassword(cipher: Pick<Cipher, 'randomBytes'>, recipe: Re
     if (sets.every((set) => characters.some((character) => set.includes(character))))
       return characters.join('');
   }
+}
+
+/** The number of strings of `length` characters that contain each set, by inclusion-exclusion. */
+function countPasswords(length: number, alphabetSize: number, requiredSetSizes: number[]): number {
+  const [setSize, ...otherSizes] = requiredSetSizes;
+  if (setSize === undefined) return alphabetSize ** length;
+  const countWithoutSet = countPasswords(length, alphabetSize - setSize, otherSizes);
+  return countPasswords(length, alphabetSize, otherSizes) - countWithoutSet;
+}
+
+/** The entropy of the output of `generatePassword` for a valid recipe. */
+export function calculateEntropyBits({ length, sets }: Recipe): number {
+  const setSizes = uniq(sets).map((name) => CHARACTER_SETS[name].length);
+  return Math.log2(countPasswords(length, sum(setSizes), setSizes));
 }

@@ -4,7 +4,14 @@ import { requireValid, type FieldErrors } from '../../base/fields';
 import type { Db } from '../../storage/database';
 import type { Page } from '../../storage/paging';
 import { hints } from '../../storage/schema/hints';
-import { fold, idsByTitle, reindex, type SearchSource } from '../../storage/search';
+import {
+  fold,
+  idsByTitle,
+  reindex,
+  search,
+  type SearchHit,
+  type SearchSource,
+} from '../../storage/search';
 import type { Space } from '../../storage/space';
 import { trashable } from '../../storage/trashable';
 
@@ -54,11 +61,18 @@ export const hintTrash = trashable(hints, hints.site, hintSearch);
 export const findHint = async ({ db }: Space, id: string): Promise<Hint | null> =>
   (await readHints(db, [id]))[0] ?? null;
 
-/** From A to Z by site. */
-export async function listHints({ db }: Space, page: Page): Promise<Hint[]> {
-  const ids = await idsByTitle(db, 'hint', page);
-  const byId = keyBy(await readHints(db, ids), (hint) => hint.id);
-  return ids.flatMap((id) => byId[id] ?? []);
+/** `hit` is set on search results. */
+export type ListedHint = Hint & { hit?: SearchHit };
+
+/** The hints that match `query` in search order or, if `query` is empty, all hints sorted by site. */
+export async function listHints({ db }: Space, page: Page, query = ''): Promise<ListedHint[]> {
+  const hits = query ? await search(db, query, { ...page, kind: 'hint' }) : undefined;
+  const ids = hits?.map((hit) => hit.id) ?? (await idsByTitle(db, 'hint', page));
+  const hintsById = keyBy(await readHints(db, ids), (hint) => hint.id);
+  return ids.flatMap((id, index) => {
+    const hint = hintsById[id];
+    return hint ? { ...hint, hit: hits?.[index] } : [];
+  });
 }
 
 /** Adds a hint, or changes the one with this id. Resolves to its id. */

@@ -1,10 +1,12 @@
 export {
+  calculateEntropyBits,
   CHARACTER_SETS,
   checkRecipe,
   generatePassword,
   MAX_LENGTH,
   MIN_LENGTH,
   type CharacterSet,
+  type Recipe,
 } from './generator';
 export {
   checkHint,
@@ -15,4 +17,5 @@ export {
   looksLikePassword,
   saveHint,
   type Hint,
+  type ListedHint,
 } from './hints';

@@ -1,0 +1,8 @@
+export {};
+
+declare module '../../../shell/routes' {
+  interface Routes {
+    Hints: undefined;
+    Generator: undefined;
+  }
+}
