@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { defineFailures } from '../../base/failure';
 import { inBatches } from '../../storage/batches';
 import type { Db, Tx } from '../../storage/database';
@@ -43,6 +43,36 @@ const addMembers = (tx: Tx, groupId: string, contactIds: string[]): Promise<void
 
 export const addToGroup = (space: Space, groupId: string, contactIds: string[]): Promise<void> =>
   space.write((tx) => addMembers(tx, groupId, contactIds));
+
+/** Resolves to an undo function, which restores only the memberships that existed. */
+export async function removeFromGroup(
+  space: Space,
+  groupId: string,
+  contactIds: string[],
+): Promise<() => Promise<void>> {
+  const removedIds: string[] = [];
+  await space.write((tx) =>
+    inBatches(contactIds, async (batch) => {
+      const rows = await tx
+        .delete(contactMembers)
+        .where(and(eq(contactMembers.groupId, groupId), inArray(contactMembers.contactId, batch)))
+        .returning();
+      removedIds.push(...rows.map((row) => row.contactId));
+    }),
+  );
+  return () => addToGroup(space, groupId, removedIds);
+}
+
+/** The number of untrashed members, by group id. An empty group has no entry. */
+export async function countGroupMembers({ db }: Space): Promise<Map<string, number>> {
+  const rows = await db
+    .select({ groupId: contactMembers.groupId, memberCount: count() })
+    .from(contactMembers)
+    .innerJoin(contacts, eq(contacts.id, contactMembers.contactId))
+    .where(isNull(contacts.trashedAt))
+    .groupBy(contactMembers.groupId);
+  return new Map(rows.map((row) => [row.groupId, row.memberCount]));
+}
 
 /** Puts contacts into the groups with these names, making those that do not exist. */
 export async function fillGroups(

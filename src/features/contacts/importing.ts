@@ -19,7 +19,7 @@ import { idFor, merged, nameKey, samePerson } from './matching';
 import { ME } from './reading';
 import { faceFrom } from './saving';
 import { contactSearch } from './search';
-import { MAX_FILE_BYTES, vcardFailure } from './vcard/failures';
+import { MAX_CARD_COUNT, MAX_FILE_BYTES, vcardFailure } from './vcard/failures';
 import { readCards, type ReadCard } from './vcard/read';
 
 interface Problem {
@@ -54,8 +54,9 @@ interface Match {
   known?: typeof contacts.$inferSelect;
 }
 
-/** Cards to a transaction. A lock or a kill keeps the batches that are done. */
-const BATCH = 250;
+/** A batch is one transaction, so a lock or a kill keeps the batches that have committed. */
+const MAX_BATCH_CARD_COUNT = 250;
+const MAX_BATCH_BYTES = 2_000_000;
 
 function append<Value>(lists: Map<string, Value[]>, key: string, value: Value) {
   if (!lists.get(key)?.push(value)) lists.set(key, [value]);
@@ -93,7 +94,7 @@ async function storePhotos({ space, images }: FileImport, matches: Match[]) {
     const base64 = card.photo.replace(/\\n|[\s=]/g, '');
     const [, jpeg] = await attemptAsync(async () => faceFrom(images, fromBase64(base64)));
     if (jpeg) photos.set(id, await space.blobs.store(sourceOf(jpeg)));
-    else card.losses.push(vcardFailure('photoUnreadable'));
+    else card.warnings.push(vcardFailure('photoUnreadable'));
   }
   await pipeline(
     matches.length,
@@ -146,39 +147,53 @@ async function importBatch(run: FileImport, batch: ReadCard[]) {
   report.added += added.length;
   report.updated += updated.length;
   report.unchanged += batch.length - added.length - updated.length;
-  for (const { name, losses } of cards.values())
-    report.partial.push(...losses.map((error) => ({ name, error })));
+  for (const { name, warnings } of cards.values())
+    report.partial.push(...warnings.map((error) => ({ name, error })));
 }
 
-async function importFile(run: FileImport, file: PickedFile, job: Job) {
-  const { space, report, namesakes, uids } = run;
-  const bytes = await closing(file.open(), (reader) => {
+const readVcardFile = (file: PickedFile) =>
+  closing(file.open(), (reader) => {
     if (reader.size > MAX_FILE_BYTES) throw vcardFailure('fileTooLarge');
     return readAll(reader);
   }).catch((error: unknown) => Promise.reject(failureIn(error) ?? failure('unreadable')));
+
+async function importFile(context: FileImport, file: PickedFile, job: Job) {
+  const { space, report, namesakes, uids } = context;
+  const bytes = await readVcardFile(file);
   for (const row of await space.db.select({ id: contacts.id, name: contacts.name }).from(contacts))
     append(namesakes, nameKey(row), row.id);
 
   const batch: ReadCard[] = [];
-  const groupCards: ReadCard[] = [];
-  let count = 0;
+  const groups: { name: string; memberUids: string[] }[] = [];
+  let cardCount = 0;
+  let committedProgress = 0;
   for (const card of readCards(bytes)) {
-    count++;
-    const name = `Card ${count} of ${file.name}${card.name && ` (${card.name.slice(0, 60)})`}`;
-    if (card.error) report.failed.push({ name, error: card.error });
-    else (card.members ? groupCards : batch).push(card);
-    if (count % BATCH > 0) continue;
-    await importBatch(run, batch.splice(0));
-    job.progress(card.share);
-    throwIfCancelled(job.signal);
+    if (++cardCount > MAX_CARD_COUNT) {
+      report.failed.push({ name: file.name, error: vcardFailure('tooManyCards') });
+      break;
+    }
+    const label = `Card ${cardCount} of ${file.name}${card.name && ` (${card.name.slice(0, 60)})`}`;
+    if (card.error) report.failed.push({ name: label, error: card.error });
+    else if (card.members) groups.push({ name: card.name, memberUids: card.members });
+    else batch.push(card);
+
+    const batchBytes = (card.progress - committedProgress) * bytes.length;
+    if (cardCount % MAX_BATCH_CARD_COUNT === 0 || batchBytes > MAX_BATCH_BYTES) {
+      await importBatch(context, batch.splice(0));
+      committedProgress = card.progress;
+      job.progress(committedProgress);
+      throwIfCancelled(job.signal);
+    }
   }
-  if (count === 0) throw vcardFailure('noCards');
-  await importBatch(run, batch);
-  const groups = groupCards.map(({ name, members = [] }): [string, string[]] => [
+  if (cardCount === 0) throw vcardFailure('noCards');
+  await importBatch(context, batch);
+
+  // Group cards are resolved last, since they may precede the cards of their members.
+  const memberships = groups.map(({ name, memberUids }): [string, string[]] => [
     name,
-    members.flatMap((uid) => uids.get(uid) ?? []),
+    memberUids.flatMap((uid) => uids.get(uid) ?? []),
   ]);
-  if (groups.length > 0) await space.write((tx) => fillGroups(tx, groups, space.newId));
+  if (groups.length > 0) await space.write((tx) => fillGroups(tx, memberships, space.newId));
 }
 
 /** Imports vCard files. When it is cancelled, it resolves with what it has done. */

@@ -1,6 +1,15 @@
+export { formatFieldValue, parseFieldDate } from './dates';
 export { exportContacts } from './exporting';
-export { isDateType, linkTo, reachesThem, typeName } from './fields';
-export { addToGroup, deleteGroup, listGroups, saveGroup, type Group } from './groups';
+export { reachesThem, sortFields, typeName } from './fields';
+export {
+  addToGroup,
+  countGroupMembers,
+  deleteGroup,
+  listGroups,
+  removeFromGroup,
+  saveGroup,
+  type Group,
+} from './groups';
 export { importContacts, type ImportReport } from './importing';
 export {
   findContact,
@@ -20,5 +29,7 @@ export {
   saveContact,
   type ContactDraft,
   type DraftField,
+  type FaceUpdate,
 } from './saving';
 export { contactSearch, contactTrash } from './search';
+export { buildContactUri, type UriScheme } from './uris';

@@ -3,7 +3,7 @@ import { differenceBy, isSubset } from 'es-toolkit';
 import { v5 as namedUuid } from 'uuid';
 import { toUtf8 } from '../../base/bytes';
 import { fold } from '../../storage/search';
-import { fieldKey, inCardOrder, reachesThem } from './fields';
+import { fieldKey, sortFields, reachesThem } from './fields';
 import { ME, type Contact } from './reading';
 
 type Person = Pick<Contact, 'name' | 'fields' | 'notes'>;
@@ -23,7 +23,7 @@ export function merged(contact: Person, card: Person): Omit<Person, 'name'> | nu
   const notes = contact.notes.includes(card.notes) ? '' : card.notes;
   if (fields.length === 0 && !notes) return null;
   return {
-    fields: inCardOrder([...contact.fields, ...fields]),
+    fields: sortFields([...contact.fields, ...fields]),
     notes: notes.includes(contact.notes) ? notes : `${contact.notes}\n\n${notes}`.trim(),
   };
 }

@@ -6,7 +6,7 @@ import type { Images } from '../../device/media';
 import { contactMembers, contacts, type ContactField } from '../../storage/schema/contacts';
 import { fold, reindex } from '../../storage/search';
 import type { Space } from '../../storage/space';
-import { inCardOrder } from './fields';
+import { sortFields } from './fields';
 import { ME, type Contact } from './reading';
 import { contactSearch, contactTrash } from './search';
 
@@ -15,10 +15,16 @@ export interface DraftField extends ContactField {
   edited?: boolean;
 }
 
+/** Sets the face to the vault photo `itemId` or to `jpeg` from `faceFrom`. With neither, removes it. */
+export interface FaceUpdate {
+  itemId?: string;
+  jpeg?: Bytes;
+}
+
 export interface ContactDraft extends Pick<Contact, 'name' | 'notes' | 'groupIds'> {
   fields: DraftField[];
-  /** A new face: a vault photo, a JPEG from `faceFrom`, or neither for none. Left out, the face stays. */
-  face?: { itemId?: string; jpeg?: Bytes };
+  /** If omitted, the stored face is unchanged. */
+  face?: FaceUpdate;
 }
 
 export function checkField({ type, value, edited }: DraftField): string | undefined {
@@ -64,7 +70,7 @@ export async function saveContact(
       const values = {
         name,
         nameParts: before?.name === name ? before.nameParts : [],
-        fields: inCardOrder(fields),
+        fields: sortFields(fields),
         notes: draft.notes.trim(),
         updatedAt: space.clock.now(),
         trashedAt: null,

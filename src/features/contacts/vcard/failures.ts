@@ -1,6 +1,7 @@
 import { defineFailures } from '../../../base/failure';
 
 export const MAX_FILE_BYTES = 100_000_000;
+export const MAX_CARD_COUNT = 100_000;
 export const MAX_PROPERTIES = 5000;
 /** Of all of a card's text together. Pictures do not count. */
 export const MAX_CARD_TEXT = 1_000_000;
@@ -9,6 +10,7 @@ const SAVE_AS_UTF8 = 'Save the file as UTF-8 and import it again.';
 
 export const vcardFailure = defineFailures({
   fileTooLarge: 'It is larger than 100 MB. Export the contacts in smaller parts.',
+  tooManyCards: 'Only its first 100,000 cards were read. Export the contacts in smaller parts.',
   noCards: 'It holds no vCard. Export the contacts as a .vcf file.',
   cutOff: 'The card is cut off before its end.',
   emptyCard: 'The card is empty.',

@@ -1,13 +1,7 @@
-/** The syntax of vCard 2.1, 3.0 and 4.0: cards, folded lines, parameters and encodings. */
-import {
-  getBOMEncoding,
-  isomorphicDecode,
-  isomorphicEncode,
-  normalizeEncoding,
-} from '@exodus/bytes/encoding.js';
-import { toUtf8 } from '../../../base/bytes';
+/** The line syntax of vCard 2.1, 3.0 and 4.0: folding, parameters and encodings. */
+import { isomorphicEncode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { decodeText } from '../../../base/decode-text';
-import { MAX_PROPERTIES, vcardFailure } from './failures';
+import { MAX_CARD_TEXT, MAX_PROPERTIES, vcardFailure } from './failures';
 
 export interface Property {
   /** Ties a property to its label, as "item1" does in "item1.TEL". */
@@ -22,19 +16,14 @@ export interface Property {
   value: string;
 }
 
-export interface RawCard {
-  properties: Property[];
-  /** Why the card cannot be imported. */
-  error?: unknown;
-  /** How much of the file has been read, from 0 to 1. */
-  share: number;
-}
+const MAX_HEADER_LENGTH = 4000;
+/** A property's group, name and parameters, up to the colon before its value. */
+const HEADER = /^(?:([\w.-]{1,200})\.)?([\w-]{1,200})(;(?:[^":]|"[^"]*")*)?:/;
+const QUOTED_PRINTABLE_HEADER = /^(?=[^:]*:)[^:]*QUOTED-PRINTABLE/i;
+const DATA_URI_PREFIX = /^data\\?:[^,]{0,200};base64\\?,/i;
+const URL_PREFIX = /^\w+:\/\//;
 
-const HEAD = /^(?:([\w.-]{1,200})\.)?([\w-]{1,200})(;(?:[^":]|"[^"]*"){0,4000})?:/;
-const QUOTED_PRINTABLE = /^[^:]{0,4000}QUOTED-PRINTABLE/i;
-const BEGIN = /^(?:\xef\xbb\xbf|\s)*BEGIN:\s*VCARD\s*$/i;
-/** Files that were joined end to end may have no line break between two cards. */
-const END = /^END:\s*VCARD[ \t]*/i;
+const matchHeader = (line: string) => HEADER.exec(line.slice(0, MAX_HEADER_LENGTH));
 
 function paramsOf(text: string): Pick<Property, 'types' | 'params'> {
   const types: string[] = [];
@@ -57,81 +46,64 @@ export function decodeOctets(octets: string, quotedPrintable: boolean, charset =
   return decodeText(isomorphicEncode(plain), charset).replace(/\r\n?/g, '\n');
 }
 
-function propertyOf(line: string, unicode: boolean): Property {
-  const [head = '', group = '', name = '', paramText = ''] = HEAD.exec(line) ?? [];
+function decodeValue(octets: string, isQuotedPrintable: boolean, charset?: string): string {
+  if (octets.length > MAX_CARD_TEXT) throw vcardFailure('cardTooLarge');
+  const text = decodeOctets(octets, isQuotedPrintable, charset);
+  // Quoted-printable encodes line breaks itself, so the backslash in "C:\new" is a literal.
+  return isQuotedPrintable ? text.replace(/\\(?![;,])/g, '\\\\') : text;
+}
+
+/** Parses one line from `unfoldLines`. `hasBom` is whether the file starts with a byte order mark. */
+export function parseProperty(line: string, hasBom: boolean): Property {
+  const [header = '', group = '', name = '', paramText = ''] = matchHeader(line) ?? [];
   const { types, params } = paramsOf(decodeOctets(paramText, false));
-  const quotedPrintable = QUOTED_PRINTABLE.test(head);
-  const binary = [params.get('ENCODING') ?? '', ...types].some((word) =>
-    /^b(?:ase64)?$/i.test(word),
-  );
-  // A file that an editor saved as Unicode still names the charsets that it once had.
-  const charset = unicode && !quotedPrintable ? undefined : params.get('CHARSET');
-  const octets = line.slice(head.length);
-  const value = binary ? octets : decodeOctets(octets, quotedPrintable, charset);
-  const dataUri = /^data\\?:[^,]{0,200};base64\\?,/i.exec(value)?.[0];
+  const octets = line.slice(header.length);
+  const isQuotedPrintable = QUOTED_PRINTABLE_HEADER.test(header);
+  const isBase64 =
+    DATA_URI_PREFIX.test(octets) ||
+    [params.get('ENCODING') ?? '', ...types].some((encoding) => /^b(?:ase64)?$/i.test(encoding));
+  // A file that an editor converted to Unicode keeps its obsolete CHARSET parameters.
+  const charset = hasBom && !isQuotedPrintable ? undefined : params.get('CHARSET');
   return {
     group: group.toLowerCase(),
     name: name.toUpperCase(),
     types,
     params,
-    binary: binary || dataUri !== undefined,
-    // Quoted-printable writes its own line breaks, so the backslash in "C:\new" is a real one.
-    value: quotedPrintable ? value.replace(/\\(?![;,])/g, '\\\\') : value.slice(dataUri?.length),
+    binary: isBase64,
+    value: isBase64
+      ? octets.replace(DATA_URI_PREFIX, '')
+      : decodeValue(octets, isQuotedPrintable, charset),
   };
 }
 
-/** Joins folded lines, and lines that a careless writer broke without folding. */
-function unfold(lines: string[]): string[] {
-  const unfolded: string[][] = [];
-  let quotedPrintable = false;
-  let softBreak = false;
+/** Joins folded lines and quoted-printable soft line breaks, and drops empty lines. */
+function joinContinuations(lines: string[]): string[] {
+  const segmentLists: string[][] = [];
+  let lineStart = '';
+  let followsSoftBreak = false;
   for (const line of lines) {
-    const folded = !softBreak && /^[ \t]/.test(line);
-    const starts = !softBreak && HEAD.test(line) && !/^\w+:\/\//.test(line);
-    if (starts) {
-      if (unfolded.push([]) > MAX_PROPERTIES) throw vcardFailure('cardTooLarge');
-      quotedPrintable = QUOTED_PRINTABLE.test(line);
+    const isFolded = !followsSoftBreak && /^[ \t]/.test(line);
+    if (line && !isFolded && !followsSoftBreak) {
+      segmentLists.push([]);
+      lineStart = '';
     }
-    const piece: string = folded ? line.slice(1) : starts || softBreak ? line : `\n${line}`;
-    softBreak = quotedPrintable && piece.trimEnd().endsWith('=');
-    if (line) unfolded.at(-1)?.push(softBreak ? piece.trimEnd().slice(0, -1) : piece);
+    const segment: string = isFolded ? line.slice(1) : line;
+    lineStart += segment.slice(0, MAX_HEADER_LENGTH - lineStart.length);
+    followsSoftBreak = segment.trimEnd().endsWith('=') && QUOTED_PRINTABLE_HEADER.test(lineStart);
+    segmentLists.at(-1)?.push(followsSoftBreak ? segment.trimEnd().slice(0, -1) : segment);
   }
-  return unfolded.map((pieces) => pieces.join(''));
+  return segmentLists.map((segments) => segments.join(''));
 }
 
-/** Each card of a file. A card inside another, as 2.1 writes an assistant, comes out by itself. */
-export function* rawCardsOf(file: Uint8Array): Generator<RawCard> {
-  // Each property may name its own charset, and a line may be folded in the middle of a character.
-  // So the file is taken apart as bytes, and each value is decoded alone.
-  const unicode = getBOMEncoding(file) !== null;
-  const octets = isomorphicDecode(unicode ? toUtf8(decodeText(file)) : file);
-  const open: string[][] = [];
-
-  function close(at: number, error?: unknown): RawCard {
-    const card: RawCard = { properties: [], error, share: at / octets.length };
-    try {
-      for (const line of unfold(open.pop() ?? [])) card.properties.push(propertyOf(line, unicode));
-      return card;
-    } catch (reason) {
-      return { ...card, error: reason };
-    }
+/** One line per property. A line without a header continues the previous value after a line break. */
+export function unfoldLines(lines: string[]): string[] {
+  const properties: string[][] = [];
+  for (const line of joinContinuations(lines)) {
+    if (matchHeader(line) && !URL_PREFIX.test(line)) properties.push([]);
+    if (properties.length > MAX_PROPERTIES) throw vcardFailure('cardTooLarge');
+    properties.at(-1)?.push(line);
   }
-
-  for (const match of octets.matchAll(/([^\r\n]*)(?:\r{0,2}\n|\r|$)/g)) {
-    let line = match[1] ?? '';
-    if (open.length > 0 && END.test(line)) {
-      yield close(match.index);
-      line = line.replace(END, '');
-    }
-    const lines = open.at(-1);
-    if (!BEGIN.test(line) || (lines && /^[ \t]/.test(line))) lines?.push(line);
-    else {
-      if (lines && !/^AGENT\b[^:]*:\s*$/i.test(lines.at(-1) ?? ''))
-        yield close(match.index, vcardFailure('cutOff'));
-      open.push([]);
-    }
-  }
-  while (open.length > 0) yield close(octets.length, vcardFailure('cutOff'));
+  return properties.map((propertyLines) => propertyLines.join('\n'));
 }
 
 export const unescapeText = (value: string): string =>

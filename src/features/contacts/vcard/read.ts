@@ -1,10 +1,11 @@
 /** What the properties of a vCard mean. */
-import { sumBy, uniq, uniqBy } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import type { ContactField } from '../../../storage/schema/contacts';
-import { inCardOrder, isDateType } from '../fields';
-import { MAX_CARD_TEXT, vcardFailure } from './failures';
+import { sortFields, isDateType } from '../fields';
+import { vcardFailure } from './failures';
 import { appleLabel, labelFrom } from './labels';
-import { rawCardsOf, splitValue, unescapeText, type Property, type RawCard } from './properties';
+import { splitValue, unescapeText, type Property } from './properties';
+import { splitCards, type RawCard } from './split-cards';
 
 export interface Card {
   name: string;
@@ -16,12 +17,12 @@ export interface Card {
   photo?: string;
 }
 
-export interface ReadCard extends Card, Pick<RawCard, 'error' | 'share'> {
+export interface ReadCard extends Card, Pick<RawCard, 'error' | 'progress'> {
   uid: string;
   /** Only on a card that stands for a group: the uids of its members. */
   members?: string[];
   /** What could not be taken from a card that is otherwise sound. */
-  losses: unknown[];
+  warnings: unknown[];
 }
 
 /** Properties that are read into something other than a field. */
@@ -83,64 +84,71 @@ function fieldsOf(properties: Property[]): ContactField[] {
     .filter((one) => one.name !== 'LABEL' || !addresses.has(labelOf(one)))
     .map((one) => ({ type: typeOf(one), label: labelOf(one), ...valueOf(one) }))
     .filter((field) => field.value);
-  return inCardOrder(uniqBy(fields, (field) => JSON.stringify(field)));
+  return sortFields(uniqBy(fields, (field) => JSON.stringify(field)));
 }
 
-function cardOf({ properties: all, error, share }: RawCard): ReadCard {
-  const properties = all.filter(({ name }) => !BOOKKEEPING.test(name));
-  const texts = properties.filter(({ name, binary }) => !binary || name === 'KEY');
-  const media = properties.filter(({ name, binary, value }) => binary && name !== 'KEY' && value);
-  const values = (wanted: string) =>
-    texts
-      .filter(({ name }) => name === wanted || name === `X-ADDRESSBOOKSERVER-${wanted}`)
-      .map(({ value }) => value);
-  const uids = (name: string) => values(name).map((uid) => uid.replace(/^urn:uuid:/i, '').trim());
+/** Google puts every exported contact in this category. */
+const GOOGLE_DEFAULT_CATEGORY = /^(?:\* )?myContacts$/;
 
-  const fields = fieldsOf(properties);
-  const nameParts = values('N')
-    .slice(0, 1)
-    .flatMap((value) => splitValue(value, ';'));
+/** The formatted name, else the structured name, else the first identifying field. May be empty. */
+function selectDisplayName(formattedNames: string[], nameParts: string[], fields: ContactField[]) {
   const [family, given, middle, prefix, suffix] = nameParts;
-  const notes = joined(uniq(values('NOTE').map(unescapeText)), '\n\n');
-  const photo =
-    media.find(({ name }) => name === 'PHOTO') ?? media.find(({ name }) => name === 'LOGO');
-  const names = [
-    ...values('FN').map(unescapeText),
+  const candidates = [
+    ...formattedNames,
     joined([prefix, given, middle, family, suffix], ' '),
     ...['ORG', 'NICKNAME', 'EMAIL', 'TEL'].map(
       (type) => fields.find((field) => field.type === type)?.value ?? '',
     ),
-    fields.length > 0 || notes || photo ? 'No name' : '',
   ];
-  const name = names.map(oneLine).find(Boolean) ?? '';
-  const problems = [
-    error,
-    sumBy(texts, ({ value }) => value.length) > MAX_CARD_TEXT && vcardFailure('cardTooLarge'),
-    name.includes('\ufffd') && vcardFailure('garbledName'),
-    !name && vcardFailure('emptyCard'),
-  ];
-  const losses = [
-    texts.some(({ value }) => value.includes('\ufffd')) && vcardFailure('garbledText'),
-    media.some((one) => one !== photo) && vcardFailure('mediaLeftOut'),
+  return candidates.map(oneLine).find(Boolean) ?? '';
+}
+
+function validateName(name: string): unknown {
+  if (!name) return vcardFailure('emptyCard');
+  return name.includes('\ufffd') ? vcardFailure('garbledName') : undefined;
+}
+
+function convertCard(rawCard: RawCard): ReadCard {
+  const properties = rawCard.properties.filter(({ name }) => !BOOKKEEPING.test(name));
+  const textProperties = properties.filter(({ name, binary }) => !binary || name === 'KEY');
+  const media = properties.filter(({ name, binary, value }) => binary && name !== 'KEY' && value);
+  const getValues = (propertyName: string) =>
+    textProperties
+      .filter(({ name }) => name === propertyName || name === `X-ADDRESSBOOKSERVER-${propertyName}`)
+      .map(({ value }) => value);
+  const getUids = (propertyName: string) =>
+    getValues(propertyName).map((uid) => uid.replace(/^urn:uuid:/i, '').trim());
+
+  const fields = fieldsOf(properties);
+  const nameParts = splitValue(getValues('N')[0] ?? '', ';');
+  const notes = joined(uniq(getValues('NOTE').map(unescapeText)), '\n\n');
+  const photo =
+    media.find(({ name }) => name === 'PHOTO') ?? media.find(({ name }) => name === 'LOGO');
+  const fallbackName = fields.length > 0 || notes || photo ? 'No name' : '';
+  const name =
+    selectDisplayName(getValues('FN').map(unescapeText), nameParts, fields) || fallbackName;
+  const warnings = [
+    textProperties.some(({ value }) => value.includes('\ufffd')) && vcardFailure('garbledText'),
+    media.some((property) => property !== photo) && vcardFailure('mediaLeftOut'),
   ];
   return {
     name,
     nameParts: nameParts.some(Boolean) ? nameParts : [],
     fields,
     notes,
-    groups: values('CATEGORIES').flatMap((value) =>
-      splitValue(value, ',').map(oneLine).filter(Boolean),
-    ),
+    groups: getValues('CATEGORIES')
+      .flatMap((value) => splitValue(value, ',').map(oneLine))
+      .filter((group) => group && !GOOGLE_DEFAULT_CATEGORY.test(group)),
     photo: photo?.value,
-    uid: uids('UID')[0] ?? '',
-    members: /^group/i.test(values('KIND')[0] ?? '') ? uids('MEMBER') : undefined,
-    error: problems.find(Boolean),
-    losses: losses.filter(Boolean),
-    share,
+    uid: getUids('UID')[0] ?? '',
+    members: /^group/i.test(getValues('KIND')[0] ?? '') ? getUids('MEMBER') : undefined,
+    error: rawCard.error ?? validateName(name),
+    warnings: warnings.filter(Boolean),
+    progress: rawCard.progress,
   };
 }
 
-/** Each card of a file, one at a time. A bad card has an `error`, and does not stop the rest. */
+/** Yields each card of `file`. An invalid card has an `error`, and does not end the iteration. */
 export function* readCards(file: Uint8Array): Generator<ReadCard> {
-  for (const raw of rawCardsOf(file)) yield cardOf(raw);
+  for (const rawCard of splitCards(file)) yield convertCard(rawCard);
 }

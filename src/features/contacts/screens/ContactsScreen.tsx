@@ -1,0 +1,138 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Download from 'lucide-react-native/icons/download';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FileUser from 'lucide-react-native/icons/file-user';
+import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { findContact, listContactIds, listContacts, listGroups, ME } from '..';
+import { useBackButton } from '../../../shell/leaving';
+import { useLive, useLiveList } from '../../../shell/live';
+import type { ScreenProps } from '../../../shell/routes';
+import { useSelection } from '../../../shell/selection';
+import { useRevealed, useSpace } from '../../../shell/session';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  List,
+  NoMatches,
+  Screen,
+  SearchBox,
+  useDialogs,
+} from '../../../ui';
+import { FilterChips } from '../../../ui/FilterChips';
+import { useVcardPicker } from './ContactImporter';
+import { ContactRow, MeCard } from './ContactRows';
+import { SelectionActions } from './SelectionActions';
+import { useContactActions } from './useContactActions';
+
+const EMPTY_LIST_TEXT = {
+  title: 'No contacts yet',
+  message: 'People you add here are encrypted, and never reach the phone’s address book.',
+};
+const EMPTY_GROUP_TEXT = {
+  title: 'Nobody in this group',
+  message: 'Make a new contact, or select some under All and add them.',
+};
+
+export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
+  const space = useSpace();
+  const dialogs = useDialogs();
+  const revealed = useRevealed();
+  const selection = useSelection();
+  const pickVcardFiles = useVcardPicker();
+  const { exportVcard } = useContactActions();
+  const [searchText, setSearchText] = useState('');
+  const [selectedGroupId, setSelectedGroupId] = useState<string>();
+  const query = searchText.trim();
+  const groups = useLive(listGroups) ?? [];
+  const group = query ? undefined : groups.find(({ id }) => id === selectedGroupId);
+  const filter = { groupId: group?.id, query };
+  const me = useLive(findContact, ME, revealed);
+  const { items, loadMore } = useLiveList(listContacts, filter, revealed);
+  const isFiltered = Boolean(query || group);
+  const hasRows = Boolean(items?.length);
+  const hasNoContacts = items?.length === 0 && !isFiltered;
+  useBackButton(selection.active, selection.end);
+
+  const createCommand = {
+    label: 'New contact',
+    icon: Plus,
+    onPress: () => navigation.navigate('EditContact', { groupId: group?.id }),
+  };
+  const importCommand = { label: 'Import vCard files', icon: FileUser, onPress: pickVcardFiles };
+  const selectAllContacts = async () => selection.set(await listContactIds(space, filter));
+  const exportAllContacts = async () =>
+    exportVcard([...(me ? [ME] : []), ...(await listContactIds(space, {}))]);
+  const canExport = !hasNoContacts || Boolean(me);
+  const openMenu = () =>
+    dialogs.menu('Contacts', [
+      { label: 'Groups', icon: Tag, onPress: () => navigation.navigate('ContactGroups') },
+      importCommand,
+      canExport && { label: 'Export all', icon: Download, onPress: exportAllContacts },
+    ]);
+
+  const screenProps = selection.active
+    ? {
+        title: `${selection.ids.length} selected`,
+        leading: <IconButton label="Stop selecting" icon={X} onPress={selection.end} />,
+        actions: <Button kind="plain" label="Select all" onPress={selectAllContacts} />,
+        footer: <SelectionActions selection={selection} group={group} />,
+      }
+    : {
+        title: 'Contacts',
+        mainAction: hasRows && createCommand,
+        footer: hasNoContacts && <Button kind="plain" {...importCommand} />,
+        actions: (
+          <>
+            {hasRows && (
+              <IconButton label="Select" icon={CircleCheck} onPress={() => selection.set([])} />
+            )}
+            <IconButton label="More" icon={EllipsisVertical} onPress={openMenu} />
+          </>
+        ),
+      };
+
+  return (
+    <Screen
+      {...screenProps}
+      scroll={false}
+      top={
+        <>
+          <SearchBox label="Search contacts" value={searchText} onChange={setSearchText} />
+          {groups.length > 0 && !query && (
+            <FilterChips
+              label="Group"
+              options={groups.map(({ id, name }) => ({ value: id, label: name }))}
+              value={group?.id}
+              onChange={setSelectedGroupId}
+            />
+          )}
+        </>
+      }
+    >
+      <List
+        items={items}
+        headingOf={(item) => item.section}
+        onEndReached={loadMore}
+        header={isFiltered || me === undefined ? undefined : <MeCard me={me} />}
+        render={(item) => <ContactRow item={item} selection={selection} />}
+        empty={
+          query ? (
+            <NoMatches />
+          ) : (
+            <EmptyState
+              icon={UsersRound}
+              tint="blue"
+              action={createCommand}
+              {...(group ? EMPTY_GROUP_TEXT : EMPTY_LIST_TEXT)}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
