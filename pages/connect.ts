@@ -10,7 +10,7 @@ export function connect<Page extends object, App extends object = object>(
       removeEventListener('message', accept);
       const bridge = createBridge<App, Page>(page, (message) => port.postMessage(message));
       port.onmessage = ({ data }: MessageEvent<string>) => bridge.receive(data);
-      resolve({ app: bridge.theirs });
+      resolve({ app: bridge.remote });
     });
   });
 }

@@ -1,13 +1,10 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { defineFailures, failure } from '../base/failure';
+import { failure } from '../base/failure';
 import { createBridge } from '../engines/bridge';
+import { engineFailure } from '../engines/failures';
 import { useLoaded } from './loading';
 import { useDevice } from './phone';
 import { useSession } from './session';
-
-const pageFailure = defineFailures({
-  pageCrashed: 'The phone stopped this tool, probably for lack of memory. Try again.',
-});
 
 interface EnginePageProps<Page, Events> {
   /** A folder under `pages/`. */
@@ -48,11 +45,11 @@ export function EnginePage<Page extends object, Events extends object>({
       label={label}
       onConnect={(post) => {
         bridge.current = createBridge<Page, Events>(events, post);
-        onConnect({ page: bridge.current.theirs });
+        onConnect({ page: bridge.current.remote });
       }}
       onMessage={(message) => bridge.current?.receive(message)}
       onCrash={() => {
-        bridge.current?.close(pageFailure('pageCrashed'));
+        bridge.current?.close(engineFailure('pageCrashed'));
         onCrash();
       }}
     />

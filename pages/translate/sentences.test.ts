@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { getWeightedLength, MAX_SENTENCE_LENGTH, splitLines, splitSentences } from './sentences';
+
+test.each([
+  ['abbreviations and quotes', ' ', ['Dr. J. Smith paid $3.50.', 'Did he?', '“Yes!”']],
+  ['numbers', ' ', ['1. Buy milk.', 'It was 2019.', 'Then go.']],
+  ['Chinese', '', ['老马看见红牛。', '白马有白桌子！']],
+  ['Arabic', ' ', ['هل أنت هنا؟', 'نعم.']],
+  ['Hindi', ' ', ['वह घर गया।', 'मैं यहाँ हूँ।']],
+])('sentence boundaries: %s', (_, separator, sentences) => {
+  expect(splitSentences(sentences.join(separator))).toEqual(sentences);
+});
+
+test.each(['one clause after another, ', 'word ', '没有标点的句子'])(
+  'a sentence of 300 times %j is split near the length limit',
+  (segment) => {
+    const lengths = splitSentences(segment.repeat(300)).map(getWeightedLength);
+    expect(Math.max(...lengths)).toBeLessThanOrEqual(MAX_SENTENCE_LENGTH);
+    expect(lengths[0]).toBeGreaterThan(MAX_SENTENCE_LENGTH / 2);
+  },
+);
+
+const LONG_LINE = 'The minister denied that any of the money had';
+
+test('a hard-wrapped sentence becomes one line', () => {
+  expect(splitLines(`${LONG_LINE} \r\never left.`)).toEqual([`${LONG_LINE} ever left.`]);
+});
+
+test.each([
+  ['after a short line', ['milk', 'eggs']],
+  ['after a period', [`${LONG_LINE}.`, 'then this']],
+  ['before a capital letter', [LONG_LINE, 'Next item']],
+  ['before a list marker', [LONG_LINE, 'b) next item']],
+  ['before a URL', [LONG_LINE, 'https://example.org']],
+])('a line break %s is kept', (_, lines) => {
+  expect(splitLines(lines.join('\n'))).toEqual(lines);
+});

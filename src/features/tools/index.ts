@@ -1,0 +1,26 @@
+export type { ActivePage } from './engines';
+export { toolFailure } from './failures';
+export {
+  ALL_LANGUAGES,
+  formatDirection,
+  LANGUAGES,
+  type Direction,
+  type Language,
+} from './languages';
+export { describeLanguageData, getDirectionError, hasOcrData, readManifest } from './manifest';
+export { decodeCameraFrame, decodeImageFile, saveCode } from './qr';
+export { moveCorner } from './scanner/corners';
+export {
+  addPage,
+  deletePage,
+  detectCorners,
+  discardScan,
+  editPage,
+  listPages,
+  movePage,
+  type ScanPage,
+} from './scanner/pages';
+export { saveScan, validateScan, type SavedScan } from './scanner/save';
+export { readLanguageSettings, saveLanguageSettings, setLanguageEnabled } from './settings';
+export { getTools, type Tools } from './tools';
+export { translateText, type TranslationRequest } from './translate';

@@ -1,0 +1,108 @@
+import { beforeEach, expect, test } from 'vitest';
+import { addPage, discardScan, editPage, getTools, listPages, movePage, saveScan } from '..';
+import { filesUnder } from '../../../../test/support/disk';
+import { ALL, unlockedPhone } from '../../../../test/support/phone';
+import { photo } from '../../../../test/support/samples';
+import { sourceOf } from '../../../base/bytes';
+import { FULL_FRAME } from '../../../engines/tool-messages';
+import { listNotes } from '../../notes';
+import { searchItems } from '../../vault';
+
+const SAVE_OPTIONS = { name: 'Lease', folderId: null, language: 'en', shouldCreateNote: true };
+
+let phone;
+let space;
+let tools;
+let fakeEngine;
+
+const uploadText = (url, body) => fetch(url, { method: 'PUT', body });
+
+// The real engine requires a browser. The fake returns the rotation of a page as its text.
+beforeEach(async () => {
+  const unlocked = await unlockedPhone();
+  ({ phone, space } = unlocked);
+  tools = getTools(unlocked.session, phone.ports);
+  fakeEngine = {
+    detectCorners: async () => FULL_FRAME,
+    renderPreview: (_photoUrl, _edit, outputUrl) => uploadText(outputUrl, 'preview'),
+    startPdf: async () => {},
+    addPage: async (_photoUrl, { quarterTurns }) => `rotation ${quarterTurns}`,
+    finishPdf: (outputUrl) => uploadText(outputUrl, '%PDF-1.7'),
+  };
+  tools.engines.activePages.subscribe(([page]) => page?.onConnect({ page: fakeEngine }));
+});
+
+async function addPages(count, options) {
+  const jpeg = await photo();
+  for (let index = 0; index < count; index++) await addPage(tools, sourceOf(jpeg), options);
+  return listPages(space, true);
+}
+
+const saveAllPages = async (options) =>
+  saveScan(tools, await listPages(space, true), { ...SAVE_OPTIONS, ...options });
+
+const rotatePage = ({ id }) =>
+  editPage(tools, id, ({ quarterTurns }) => ({ quarterTurns: quarterTurns + 1 }));
+
+const listBlobFiles = () => filesUnder(phone.dataFolder).filter((path) => path.includes('blobs'));
+
+test('concurrent edits of one page are all applied', async () => {
+  const [page] = await addPages(1);
+  await Promise.all([rotatePage(page), rotatePage(page)]);
+  expect(await listPages(space, false)).toMatchObject([{ quarterTurns: 2 }]);
+});
+
+test('pages are saved in their new order', async () => {
+  const [first, , third] = await addPages(3);
+  await rotatePage(first);
+  await movePage(space, first.id, third.id);
+  expect((await saveAllPages()).text).toBe('rotation 0\n\nrotation 0\n\nrotation 1');
+});
+
+test.each(['Lease', ' Lease.PDF '])('search finds a scan named %j by its text', async (name) => {
+  await addPages(1);
+  await saveAllPages({ name });
+  expect(await searchItems(space, ALL, 'rotation')).toMatchObject([{ name: 'Lease.pdf' }]);
+});
+
+test.each([
+  [true, [{ title: 'Lease' }]],
+  [false, []],
+])('shouldCreateNote %s creates the notes %j', async (shouldCreateNote, expectedNotes) => {
+  await addPages(1);
+  await saveAllPages({ shouldCreateNote });
+  expect(await listNotes(space, ALL)).toMatchObject(expectedNotes);
+});
+
+test('a page with no recognized text is reported', async () => {
+  await addPages(2);
+  const pageTexts = ['First page', ''];
+  fakeEngine.addPage = async () => pageTexts.shift();
+  expect(await saveAllPages()).toMatchObject({ text: 'First page', emptyPageNumbers: [2] });
+});
+
+test('saving leaves only the blob of the PDF', async () => {
+  const [page] = await addPages(1);
+  await rotatePage(page);
+  await saveAllPages();
+  expect(listBlobFiles()).toHaveLength(1);
+});
+
+test('a failed save keeps the pages', async () => {
+  await addPages(1);
+  fakeEngine.finishPdf = () => Promise.reject(new Error('Out of memory'));
+  await expect(saveAllPages()).rejects.toThrow('Out of memory');
+  expect(await listPages(space, false)).toHaveLength(1);
+});
+
+test('discarding a scan deletes its blobs', async () => {
+  await addPages(1);
+  await discardScan(space);
+  expect(listBlobFiles()).toEqual([]);
+});
+
+test('a page from a hidden folder is listed only while hidden folders are revealed', async () => {
+  await addPages(1, { hidden: true });
+  expect(await listPages(space, false)).toEqual([]);
+  expect(await listPages(space, true)).toHaveLength(1);
+});
