@@ -4,23 +4,24 @@ import { createQueue } from '../base/queue';
 import type { FileReader, FileWriter } from '../device/files';
 import { promised } from './promised';
 
-export function readerOf(file: File): FileReader {
+export function openReader(file: File): FileReader {
   const handle = file.open(FileMode.ReadOnly);
   const { size } = handle;
-  if (size === null) {
+  // An Android provider may return a pipe. It reports size 0, and would import as an empty file.
+  if (size === null || handle.offset === null) {
     handle.close();
-    throw new Error('The file has no size');
+    throw new Error('The file descriptor is not seekable');
   }
-  // A handle has one position, so reads take turns.
-  const inTurn = createQueue();
+  // Reads share the handle's offset, so they are serialized.
+  const enqueue = createQueue();
   return {
     size,
     read: (offset, length) =>
-      inTurn(() => {
+      enqueue(() => {
         handle.offset = offset;
         return handle.readBytes(length);
       }),
-    close: () => inTurn(() => promised(() => handle.close())),
+    close: () => enqueue(() => promised(() => handle.close())),
   };
 }
 

@@ -1,7 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { system } from '../../modules/toolkit-system';
 import type { Assets, Files, WriteMode } from '../device/files';
-import { readerOf, writerOf } from './file-handles';
+import { openReader, writerOf } from './file-handles';
 import { promised } from './promised';
 
 export const DATA_FOLDER = system.dataFolder();
@@ -17,7 +17,7 @@ const uriOf = (path: string) =>
 
 /** The library lists and deletes on the JavaScript thread, and cannot sync or replace atomically. */
 export const files: Files = {
-  openRead: (path) => promised(() => readerOf(new File(uriOf(path)))),
+  openRead: (path) => promised(() => openReader(new File(uriOf(path)))),
   openWrite: (path, mode) =>
     promised(() => {
       const file = new File(uriOf(path));

@@ -3,7 +3,7 @@ import { Directory, File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { system } from '../../modules/toolkit-system';
 import type { PickedFile, PickedFolder, Pickers } from '../device/pickers';
-import { readerOf, writerOf } from './file-handles';
+import { openReader, writerOf } from './file-handles';
 import { promised } from './promised';
 
 /** How Android and iOS say that the owner closed the folder picker. */
@@ -13,7 +13,7 @@ const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 const pickedFile = (uri: string, name: string, original: string | null): PickedFile => ({
   name,
   original,
-  open: () => promised(() => readerOf(new File(uri))),
+  open: () => promised(() => openReader(new File(uri))),
   release: () => (Platform.OS === 'ios' ? system.remove(uri) : Promise.resolve()),
 });
 
@@ -67,7 +67,7 @@ const pickedFolder = async (folder: Directory): Promise<PickedFolder> => ({
     return {
       name: await system.displayName(file.uri),
       writer: writerOf(file, FileMode.WriteOnly),
-      open: () => promised(() => readerOf(file)),
+      open: () => promised(() => openReader(file)),
       remove: () => system.remove(file.uri),
     };
   },
