@@ -6,6 +6,8 @@ import { ICONS } from './plugins/icons';
 import { withAndroidSilence } from './plugins/with-android-silence';
 import { withAssets } from './plugins/with-assets';
 import { withDisguise } from './plugins/with-disguise';
+import { withGradleMemory } from './plugins/with-gradle-memory';
+import { withLanguages } from './plugins/with-languages';
 import { withLoopbackCleartext } from './plugins/with-loopback-cleartext';
 import { withPatchedLibraries } from './plugins/with-patched-libraries';
 import { withoutDebugKey, withoutUrlSchemes } from './plugins/without-template-defaults';
@@ -48,8 +50,12 @@ const config: ExpoConfig = {
           buildArchs: variant === 'release' ? ['arm64-v8a'] : ['arm64-v8a', 'x86_64'],
           networkInspector: false,
           extraProguardRules: [
+            // Strips all logging. A library's log message can contain a data URI or a file name.
             '-assumenosideeffects class android.util.Log { public static int *(...); }',
+            // Referenced by Bouncy Castle, which react-native-tcp-socket links.
             '-dontwarn javax.naming.**',
+            // llama.rn uses JNI and ships no consumer rules.
+            '-keep class com.rnllama.** { *; }',
           ].join('\n'),
         },
         ios: { networkInspector: false },
@@ -81,6 +87,8 @@ const ownPlugins: ((config: ExpoConfig) => ExpoConfig)[] = [
   withAndroidSilence,
   withAssets,
   withDisguise,
+  withGradleMemory,
+  withLanguages,
   withPatchedLibraries,
   withoutUrlSchemes,
   (app) => withLoopbackCleartext(app, { alsoMetro: variant === 'development' }),

@@ -1,7 +1,13 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
-import { withAppBuildGradle, withDangerousMod, type ModProps } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAppBuildGradle,
+  withDangerousMod,
+  withGradleProperties,
+  type ModProps,
+} from 'expo/config-plugins';
 
 export const RESOURCES = 'app/src/main/res';
 
@@ -27,5 +33,11 @@ export const withFiles = (
 export const withGradleLine = (config: ExpoConfig, line: string) =>
   withAppBuildGradle(config, (mod) => {
     if (!mod.modResults.contents.includes(line)) mod.modResults.contents += `\n${line}\n`;
+    return mod;
+  });
+
+export const withGradleProperty = (config: ExpoConfig, name: string, value: string) =>
+  withGradleProperties(config, (mod) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(mod.modResults, name, value);
     return mod;
   });

@@ -1,12 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'es-toolkit';
 import type { ExpoConfig } from 'expo/config';
-import {
-  AndroidConfig,
-  withDangerousMod,
-  withGradleProperties,
-  withPodfile,
-} from 'expo/config-plugins';
+import { withDangerousMod, withPodfile } from 'expo/config-plugins';
+import { withGradleProperty } from './project-files';
 
 const PODFILE_LINE = "ENV['RNLLAMA_BUILD_FROM_SOURCE'] = '1'";
 
@@ -29,11 +25,7 @@ export function withPatchedLibraries(config: ExpoConfig): ExpoConfig {
       },
     ]);
   }
-  config = withGradleProperties(config, (mod) => {
-    const { updateAndroidBuildProperty } = AndroidConfig.BuildProperties;
-    updateAndroidBuildProperty(mod.modResults, 'rnllamaBuildFromSource', 'true');
-    return mod;
-  });
+  config = withGradleProperty(config, 'rnllamaBuildFromSource', 'true');
   return withPodfile(config, (mod) => {
     const podfile = mod.modResults;
     if (!podfile.contents.includes(PODFILE_LINE))
