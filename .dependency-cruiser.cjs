@@ -39,6 +39,21 @@ module.exports = {
       { path: DEVICE_LIBRARIES },
     ),
     forbid(
+      'only-the-model-download-imports-fetch',
+      { pathNot: '^src/phone/assistant\\.ts$' },
+      { path: '^node_modules/expo/.*fetch' },
+    ),
+    forbid(
+      'only-the-socket-adapter-imports-tcp',
+      { pathNot: '^src/phone/sockets?\\.ts$' },
+      { path: '^node_modules/react-native-tcp-socket/' },
+    ),
+    forbid(
+      'only-loopback-and-transfer-start-a-server',
+      { pathNot: '^src/(http/loopback|features/transfer/server)\\.ts$' },
+      { path: '^src/http/server\\.ts$' },
+    ),
+    forbid(
       'features-meet-at-their-index',
       { path: '^src/features/([^/]+)/' },
       { path: '^src/features/', pathNot: ['^src/features/$1/', '^src/features/[^/]+/index\\.ts$'] },
