@@ -1,5 +1,7 @@
 /** The preview's entry: the same `App`, handed stand-ins. */
 import '@expo/metro-runtime';
+// Installs the loader for dynamic imports, which a web export splits into separate bundles.
+import 'expo';
 import { createElement, type ComponentType } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/app/App';
