@@ -32,6 +32,7 @@ const RESTRICTED_PACKAGES = {
     inputs: 'type parameters',
     importers: ['^src/shell/routes\\.ts$'],
   },
+  '@10play/tentap-editor': { inputs: 'nothing: the Device type refers to it', importers: [] },
   zustand: { inputs: 'job progress and one flag', importers: ['^src/shell/session\\.ts$'] },
   uuid: { inputs: 'random bytes', importers: ['^src/storage/space\\.ts$'] },
   '@scure/base': { inputs: 'keys and ids to encode', importers: ['^src/storage/database\\.ts$'] },
