@@ -11,7 +11,7 @@ import { useAppNavigation } from '../../../shell/routes';
 import { useCalendar } from '../../../shell/time';
 import { Icon, IconButton, ListRow, Text, useDialogs } from '../../../ui';
 import { useCommands } from './useCommands';
-import { nextText, repeatText } from './wording';
+import { nextText, formatRepeatRule } from './wording';
 
 const MIN_WIDTH_FOR_ICON = 360;
 
@@ -21,7 +21,7 @@ export function ReminderTimes({ reminder, brief }: { reminder: Reminder; brief?:
   const { firstWeekday } = useDevice().locale;
   const ahead = [
     nextText(reminder, calendar),
-    !brief && repeatText(reminder, calendar, firstWeekday),
+    !brief && formatRepeatRule(reminder, calendar, firstWeekday),
   ]
     .filter(Boolean)
     .join(' · ');

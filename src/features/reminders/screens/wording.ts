@@ -2,11 +2,11 @@ import type { Reminder } from '..';
 import { weekdaysFrom } from '../../../base/calendar';
 import type { Calendar } from '../../../shell/time';
 
-export function repeatText(reminder: Reminder, calendar: Calendar, firstWeekday: number) {
+export function formatRepeatRule(reminder: Reminder, calendar: Calendar, firstWeekday: number) {
   const { repeat, weekdays, everyHours, firstDay } = reminder;
   if (repeat === 'none') return null;
   if (repeat === 'daily') return 'Daily';
-  if (repeat === 'monthly') return `Monthly on day ${Number(firstDay.slice(8))}`;
+  if (repeat === 'monthly') return `Monthly on\u00a0day\u00a0${Number(firstDay.slice(8))}`;
   if (repeat === 'hourly') return everyHours === 1 ? 'Every hour' : `Every ${everyHours} hours`;
   const chosen = weekdaysFrom(firstWeekday).filter((weekday) => weekdays.includes(weekday));
   return `Every ${chosen.map(calendar.weekday).join(', ')}`;

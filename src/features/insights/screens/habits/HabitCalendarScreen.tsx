@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../../../shell/routes';
 import { useCalendar, useMinute } from '../../../../shell/time';
 import { Card, IconButton, ListRow, Screen, Section, Text } from '../../../../ui';
 import { habitProgress, habitsIn } from '../../habits';
+import { OwnerBanner } from '../OwnerBanner';
 import { Stepper } from '../parts';
 import { TickGrid } from './TickGrid';
 
@@ -34,6 +35,7 @@ export function HabitCalendarScreen({ route, navigation }: ScreenProps<'HabitCal
   return (
     <Screen
       title={habit.name}
+      top={<OwnerBanner profileId={profileId} />}
       actions={
         <IconButton
           label="Edit"

@@ -21,22 +21,25 @@ import type { Dose } from '../../doses';
 import type { DoseLog } from './useDoseLog';
 
 const STATUSES = {
-  taken: { word: 'Taken', glyph: CircleCheck, tone: 'success' },
-  skipped: { word: 'Skipped', glyph: CircleSlash, tone: 'muted' },
-  missed: { word: 'Missed', glyph: CircleX, tone: 'danger' },
-  due: { word: 'Due now', glyph: Clock, tone: 'warning' },
-  upcoming: { word: 'Later', glyph: CircleDashed, tone: 'muted' },
+  taken: { label: 'Taken', glyph: CircleCheck, tone: 'success' },
+  skipped: { label: 'Skipped', glyph: CircleSlash, tone: 'muted' },
+  missed: { label: 'Missed', glyph: CircleX, tone: 'danger' },
+  due: { label: 'Due now', glyph: Clock, tone: 'warning' },
+  upcoming: { label: 'Later', glyph: CircleDashed, tone: 'muted' },
 } as const;
+
+/** Wraps `text` in a Unicode bidi isolate, so that a right-to-left name cannot reorder "5 mg". */
+const isolateDirection = (text: string) => `\u2068${text}\u2069`;
 
 export function DoseRow({ dose, log }: { dose: Dose; log: DoseLog }) {
   const { clock } = useDevice();
   const { color } = useTheme();
   const calendar = useCalendar();
-  const { word, glyph, tone } = STATUSES[dose.status];
+  const { label, glyph, tone } = STATUSES[dose.status];
   const planned = dose.scheduled ? calendar.time(dose.time) : 'Unscheduled';
   const due = dose.status === 'due';
 
-  function when(at: number) {
+  function formatTakenAt(at: number) {
     const { day, time } = wallClock(clock, at);
     return day === dose.day ? ` at ${calendar.time(time)}` : `: ${calendar.moment(at)}`;
   }
@@ -44,12 +47,12 @@ export function DoseRow({ dose, log }: { dose: Dose; log: DoseLog }) {
   return (
     <ListRow
       leading={<Icon glyph={glyph} tone={tone} />}
-      title={`${dose.name} · ${dose.dose}`}
+      title={`${dose.name} · ${isolateDirection(dose.dose)}`}
       detail={
         <>
           {planned} ·{' '}
           <Text variant={tone === 'muted' ? 'small' : 'label'} tone={tone}>
-            {dose.takenAt === null ? word : word + when(dose.takenAt)}
+            {dose.takenAt === null ? label : label + formatTakenAt(dose.takenAt)}
           </Text>
         </>
       }
