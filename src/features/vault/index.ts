@@ -11,16 +11,8 @@ export {
 } from './folders';
 export { pruneFolders, reviveFolder } from './folder-tree';
 export { importFiles, type ImportedFile } from './importing';
-export {
-  findItems,
-  listItemIds,
-  listItems,
-  moveItems,
-  renameItem,
-  searchItems,
-  type Sort,
-  type VaultItem,
-} from './items';
+export { findItems, listItems, moveItems, renameItem, searchItems, type VaultItem } from './items';
+export { getItemWindow, listItemIds, type Sort } from './ordering';
 export { deleteOriginals, verifyImported } from './originals';
 export { fileSearch, inPlainSight } from './search';
 export { readSort, saveSort } from './sort';

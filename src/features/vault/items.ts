@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { inBatches } from '../../storage/batches';
 import type { Tx } from '../../storage/database';
@@ -6,27 +6,13 @@ import type { Page } from '../../storage/paging';
 import { folders, vaultItems } from '../../storage/schema/vault';
 import { reindex, search } from '../../storage/search';
 import type { Space } from '../../storage/space';
-import { byName, requireName } from './names';
+import { requireName } from './names';
+import { filterByFolder, getOrderBy, listItemIds, type Sort } from './ordering';
 import { fileSearch, inPlainSight } from './search';
 
 export type VaultItem = Omit<typeof vaultItems.$inferSelect, 'text' | 'trashedAt'>;
-export type Sort = 'newest' | 'oldest' | 'name' | 'largest';
 
 const COLUMNS = omit(getTableColumns(vaultItems), ['text', 'trashedAt']);
-
-const rowid = sql`${vaultItems}.rowid`;
-const ORDER = {
-  newest: [desc(vaultItems.createdAt), desc(rowid)],
-  oldest: [asc(vaultItems.createdAt), asc(rowid)],
-  largest: [desc(vaultItems.size), desc(rowid)],
-};
-
-const inFolder = (folderId: string | null, kind?: VaultItem['kind']) =>
-  and(
-    sql`${vaultItems.folderId} is ${folderId}`,
-    isNull(vaultItems.trashedAt),
-    kind && eq(vaultItems.kind, kind),
-  );
 
 /** The files with these ids, in that order. Trashed ones are left out, and hidden ones unless `revealed`. */
 export async function findItems(
@@ -52,45 +38,22 @@ export async function findItems(
   return ids.flatMap((id) => found.get(id) ?? []);
 }
 
-export async function listItemIds(
-  { db }: Space,
-  folderId: string | null,
-  sort: Sort,
-  kind?: VaultItem['kind'],
-): Promise<string[]> {
-  const { id, name } = vaultItems;
-  // Names are sealed, so SQL cannot sort by them.
-  const rows =
-    sort === 'name'
-      ? (await db.select({ id, name }).from(vaultItems).where(inFolder(folderId, kind))).sort(
-          byName,
-        )
-      : await db
-          .select({ id })
-          .from(vaultItems)
-          .where(inFolder(folderId, kind))
-          .orderBy(...ORDER[sort]);
-  return rows.map((row) => row.id);
-}
-
 export async function listItems(
   space: Space,
-  { offset, limit }: Page,
+  page: Page,
   folderId: string | null,
   sort: Sort,
   kind?: VaultItem['kind'],
 ): Promise<VaultItem[]> {
-  if (sort === 'name') {
-    const ids = await listItemIds(space, folderId, sort, kind);
-    return findItems(space, ids.slice(offset, offset + limit), true);
-  }
+  if (sort === 'name')
+    return findItems(space, await listItemIds(space, folderId, sort, page, kind), true);
   return space.db
     .select(COLUMNS)
     .from(vaultItems)
-    .where(inFolder(folderId, kind))
-    .orderBy(...ORDER[sort])
-    .limit(limit)
-    .offset(offset);
+    .where(filterByFolder(folderId, kind))
+    .orderBy(...getOrderBy(sort))
+    .limit(page.limit)
+    .offset(page.offset);
 }
 
 export async function searchItems(

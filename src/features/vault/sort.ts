@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { preference } from '../../storage/preferences';
 import type { Space } from '../../storage/space';
-import type { Sort } from './items';
+import type { Sort } from './ordering';
 
 const stored = preference<Sort>(
   'vault.sort',

@@ -31,8 +31,6 @@ export function Pager({ ids, index, onIndexChange }: PagerProps) {
     >
       {frame && (
         <Gallery
-          // The gallery cannot follow a list that changes under it.
-          key={ids.length}
           ref={gallery}
           data={ids}
           initialIndex={index}

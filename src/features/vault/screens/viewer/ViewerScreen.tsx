@@ -2,41 +2,29 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { findFolder, listItemIds, readSort, renameItem, type VaultItem } from '../..';
+import { renameItem, type VaultItem } from '../..';
 import { formatSize } from '../../../../base/format';
 import { useLeaveWhen } from '../../../../shell/leaving';
-import { useLive } from '../../../../shell/live';
 import { useFormats } from '../../../../shell/phone';
 import type { ScreenProps } from '../../../../shell/routes';
-import { useRevealed, useSpace } from '../../../../shell/session';
-import type { Space } from '../../../../storage/space';
+import { useSpace } from '../../../../shell/session';
 import { BarButton, Column, IconButton, Row, Screen, Text, useDialogs } from '../../../../ui';
 import { ItemActions } from '../ItemActions';
 import { Pager } from './Pager';
+import { useFolderCursor } from './useFolderCursor';
 import { useItem } from './useItem';
-
-const readNeighbours = async (space: Space, folderId: string | null, revealed: boolean) =>
-  folderId === null || (await findFolder(space, folderId, revealed))
-    ? listItemIds(space, folderId, await readSort(space))
-    : [];
 
 function FolderViewer({ first }: { first: VaultItem }) {
   const space = useSpace();
   const dialogs = useDialogs();
   const formats = useFormats();
-  const ids = useLive(readNeighbours, first.folderId, useRevealed()) ?? [first.id];
-  const [shown, setShown] = useState({ id: first.id, index: 0 });
-  // When the file that is shown leaves the folder, the one that takes its place is shown.
-  const index = ids.includes(shown.id)
-    ? ids.indexOf(shown.id)
-    : Math.min(shown.index, ids.length - 1);
-  const id = ids[index] ?? shown.id;
-  if (id !== shown.id || index !== shown.index) setShown({ id, index });
+  const { id, index, itemWindow, moveTo } = useFolderCursor(first);
   const item = useItem(id);
-  useLeaveWhen(ids.length === 0);
+  useLeaveWhen(itemWindow?.totalCount === 0);
+  if (!itemWindow) return <Screen title={first.name} />;
 
-  const show = (next: number) => setShown({ id: ids[next] ?? id, index: next });
-  const rename = () =>
+  const { ids, offset, totalCount } = itemWindow;
+  const promptRename = () =>
     dialogs.prompt({
       title: 'Rename file',
       label: 'File name',
@@ -51,21 +39,29 @@ function FolderViewer({ first }: { first: VaultItem }) {
       scroll={false}
       footer={
         <ItemActions ids={[id]}>
-          <BarButton label="Rename" icon={Pencil} onPress={rename} />
+          <BarButton label="Rename" icon={Pencil} onPress={promptRename} />
         </ItemActions>
       }
     >
-      {ids.length > 0 && <Pager ids={ids} index={index} onIndexChange={show} />}
+      {ids.length > 0 && (
+        <Pager
+          // The gallery does not support changes to its data, so a new window remounts it.
+          key={`${offset}/${totalCount}`}
+          ids={ids}
+          index={index - offset}
+          onIndexChange={(windowIndex) => moveTo(offset + windowIndex)}
+        />
+      )}
       <Row>
         <IconButton
           label="Previous file"
           icon={ChevronLeft}
           disabled={index <= 0}
-          onPress={() => show(index - 1)}
+          onPress={() => moveTo(index - 1)}
         />
         <Column grow>
           <Text variant="label" centered figures>
-            {index + 1} of {ids.length}
+            {index + 1} of {totalCount}
           </Text>
           <Text variant="caption" tone="muted" centered figures>
             {item && `${formatSize(item.size)} · ${formats.instant(item.createdAt)}`}
@@ -74,8 +70,8 @@ function FolderViewer({ first }: { first: VaultItem }) {
         <IconButton
           label="Next file"
           icon={ChevronRight}
-          disabled={index >= ids.length - 1}
-          onPress={() => show(index + 1)}
+          disabled={index >= totalCount - 1}
+          onPress={() => moveTo(index + 1)}
         />
       </Row>
     </Screen>
