@@ -1,0 +1,91 @@
+import { fold } from '../../../storage/search';
+
+/** Replaces consumed tokens, so that their neighbours cannot match as one phrase. */
+export const CONSUMED = '\ufffc';
+
+const REWRITES: [RegExp, string][] = [
+  [/\b(what|when|how|where)'?s\b/g, '$1 is'],
+  [/n't\b/g, ' not'],
+  [/'ve\b/g, ' have'],
+  [/'m\b/g, ' am'],
+  [/\b(what|when|how)'d\b/g, '$1 did'],
+  [/'d\b/g, ' would'],
+  [/'s\b/g, ''],
+  [/&/g, ' and '],
+  [/(?<=\p{L})[-/](?=\p{L})/gu, ' '],
+  [/\b(?:the )?(?:previous|prior)\b/g, 'last'],
+  [/\b(?:this |the )?(week|month|year) to date\b/g, 'this $1'],
+  [/\b(?:the )?current (week|month|year)\b/g, 'this $1'],
+  [/\bytd\b/g, 'this year'],
+  [/\bcouple (?:of )?(?=days|nights|weeks|months|years)/g, 'two '],
+  [/\btonights?\b/g, 'this evening'],
+  [/\blast night\b/g, 'yesterday night'],
+];
+
+/** An ISO date, a word, or a symbol such as `>` or `%`, which changes a question's meaning. */
+const TOKEN = /\d{4}-\d\d-\d\d|[\p{L}\p{M}\p{N}]+|[^\s.,;:?!'"‘“”()\ufffc]/gu;
+
+export function tokenize(text: string): string[] {
+  let normalized = fold(text);
+  for (const [pattern, replacement] of REWRITES)
+    normalized = normalized.replace(pattern, replacement);
+  return normalized.match(TOKEN) ?? [];
+}
+
+/** Builds the pattern for a name that the owner chose. `toWordPattern` adds each word's inflections. */
+export function toNamePattern(name: string, toWordPattern = (word: string) => word): string {
+  const words = tokenize(name).filter((token) => /[\p{L}\p{N}]/u.test(token));
+  const neverMatches = '(?!)';
+  return words.map((word) => `(?:${toWordPattern(word)})`).join(' ') || neverMatches;
+}
+
+export type Scanner = ReturnType<typeof createScanner>;
+
+/**
+ * Consumes the tokens of `question` as rules recognize them. A `pattern` is the source of a regular
+ * expression over whole, space-separated tokens.
+ */
+export function createScanner(question: string) {
+  const original = ` ${tokenize(question).join(' ')} `;
+  let remaining = original;
+
+  const compile = (pattern: string, flags?: string) =>
+    new RegExp(`(?<= )(?:${pattern})(?= )`, flags);
+
+  function consume(pattern: string): RegExpExecArray | null {
+    const regExp = compile(pattern);
+    const match = regExp.exec(remaining);
+    if (match) remaining = remaining.replace(regExp, CONSUMED);
+    return match;
+  }
+
+  function consumeAll(pattern: string): boolean {
+    const before = remaining;
+    remaining = remaining.replace(compile(pattern, 'g'), CONSUMED);
+    return remaining !== before;
+  }
+
+  return {
+    /** `contains` and `startsWith` test the whole question, consumed tokens included. */
+    contains: (pattern: string) => compile(pattern).test(original),
+    startsWith: (pattern: string) => new RegExp(`^ (?:${pattern}) `).test(original),
+    consume,
+    consumeAll,
+    /** Consumes the first of `patterns` that matches, and returns its key. The others stay. */
+    consumeFirstOf: <Key extends string>(patterns: Record<Key, string>) =>
+      (Object.keys(patterns) as Key[]).find((key) => consumeAll(patterns[key])),
+    /** Consumes the longest match among `names`, and returns every name that matches that text. */
+    consumeName(names: string[], toPattern: (name: string) => string): string[] {
+      const matches = names.flatMap((name) => {
+        const pattern = toPattern(name);
+        const text = compile(pattern).exec(remaining)?.[0];
+        return text ? { name, pattern, text } : [];
+      });
+      const [longest] = matches.sort((a, b) => b.text.length - a.text.length);
+      if (longest) consume(longest.pattern);
+      return matches.filter(({ text }) => text === longest?.text).map(({ name }) => name);
+    },
+    getRemainingTokens: (): string[] =>
+      remaining.split(' ').filter((token) => token !== '' && token !== CONSUMED),
+  };
+}

@@ -1,0 +1,63 @@
+import type { Day, DayRange } from '../../../../base/calendar';
+import type { DateFormats } from '../../../../base/format';
+import type { Locale } from '../../../../device/system';
+import type { Space } from '../../../../storage/space';
+import type { Scanner } from '../scanner';
+
+/** The part of a query that every topic shares. */
+export interface Scope {
+  profileId: string;
+  /** Undefined if the question names none. The topic then applies its default. */
+  period?: DayRange;
+  /** The day on which the question was asked. */
+  today: Day;
+}
+
+export interface ParseContext extends Scope {
+  space: Space;
+  /** Whether the question continues one on this topic, and so needs no keyword. */
+  isFollowUp: boolean;
+}
+
+export interface RunContext extends Scope {
+  space: Space;
+  locale: Locale;
+  formats: DateFormats;
+}
+
+export interface TopicMatch<Params> {
+  /** `strong` if a keyword is rarely used for anything else, undefined if none names the topic. */
+  keyword: 'strong' | 'weak' | undefined;
+  params: Params;
+}
+
+export interface Figure {
+  headline: string;
+  details: string[];
+}
+
+export interface TopicResult extends Figure {
+  /** Describes the params to the owner. Undefined entries are skipped. */
+  labels: (string | undefined)[];
+  /** The period that was queried, or undefined for all dates. */
+  period: DayRange | undefined;
+}
+
+/** One kind of question: the rules that parse its params, and the code that answers it. */
+export interface Topic<Params extends object = object> {
+  /** Whether this question's bare weekdays and months lie in the future. */
+  prefersFuture?(scanner: Scanner): boolean;
+  parse(scanner: Scanner, context: ParseContext): Promise<TopicMatch<Params>> | TopicMatch<Params>;
+  /** False if every word is known but their combination has no exact answer. */
+  isSupported(params: Params, scope: Scope): boolean;
+  run(params: Params, context: RunContext): Promise<TopicResult>;
+}
+
+export const NOTHING_RECORDED: Figure = { headline: 'Nothing recorded', details: [] };
+
+export const joinFields = (...fields: (string | false)[]): string =>
+  fields.filter(Boolean).join(' · ');
+
+/** An undefined param inherits its value from the previous query, whereas `[]` would replace it. */
+export const undefinedIfEmpty = (names: string[]): string[] | undefined =>
+  names.length > 0 ? names : undefined;
