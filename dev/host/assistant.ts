@@ -1,10 +1,10 @@
 import type { AssistantPorts } from '../../src/device/assistant';
 import { assistantStandIns } from '../stand-ins/node/assistant';
-import { llamaInference } from '../stand-ins/node/llama-inference';
+import { createLlamaInference } from '../stand-ins/node/llama-inference';
 import type { Tracked } from './connection';
 
 export function assistantHost(tracked: Tracked): AssistantPorts {
   const modelFile = process.env.PREVIEW_MODEL;
-  const { load } = modelFile ? llamaInference(modelFile) : assistantStandIns.inference;
+  const { load } = modelFile ? createLlamaInference(modelFile) : assistantStandIns.inference;
   return { ...assistantStandIns, inference: { load: tracked(load) } };
 }

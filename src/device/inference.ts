@@ -5,36 +5,38 @@ export interface ChatMessage {
 
 export interface Sampling {
   maxTokens: number;
-  /** At 0 the likeliest token is always taken. */
+  /** 0 selects greedy decoding. */
   temperature: number;
+  /** A GBNF grammar that constrains the reply. */
+  grammar?: string;
 }
 
 export interface Reply {
   text: string;
-  /** Whether it ended at `maxTokens`, and not by itself. */
-  cut: boolean;
+  /** Whether generation ended at `maxTokens` instead of an end-of-turn token. */
+  isTruncated: boolean;
 }
 
-/** A model in memory. Only `stop` may be called while another call is under way. */
+/** A model in memory. Only `stop` may be called while another call is pending. */
 export interface LoadedModel {
   name: string;
-  /** How many tokens a prompt and its reply may have together. */
+  /** The context window: the token limit for a prompt and its reply together. */
   window: number;
-  /** The length of a prompt by the model's own tokenizer, its chat template included. */
+  /** Measures a prompt with the model's tokenizer, chat template included. */
   countTokens(messages: ChatMessage[]): Promise<number>;
-  /** `onText` gets each new piece of the reply. */
+  /** Calls `onText` with each new piece of the reply. After a rejection, reload the model. */
   generate(
     messages: ChatMessage[],
     sampling: Sampling,
     onText: (piece: string) => void,
   ): Promise<Reply>;
-  /** Makes a running `generate` resolve with what it has. */
+  /** Makes a pending `generate` resolve with its partial reply. */
   stop(): Promise<void>;
-  /** Frees the model and its cache of earlier prompts. */
+  /** Zeroes the prompt cache and frees the model. */
   close(): Promise<void>;
 }
 
 export interface Inference {
-  /** Loads a GGUF file by its absolute path. The window is smaller if the model knows no larger. */
+  /** Loads the GGUF file at the absolute `path`. `window` is capped at the model's trained context. */
   load(path: string, window: number): Promise<LoadedModel>;
 }

@@ -1,15 +1,15 @@
 import { initLlama } from 'llama.rn';
 import { Platform } from 'react-native';
 import type { Inference } from '../device/inference';
-import { contextOptions, modelOver } from './llama';
+import { getContextOptions, wrapLlamaContext } from './llama';
 
 export const inference: Inference = {
   async load(path, window) {
     const context = await initLlama({
-      ...contextOptions(path, window),
-      // Metal is dependable. Android's GPU backends work only on some chips and some models.
+      ...getContextOptions(path, window),
+      // iOS runs all layers on Metal. Android's GPU backends support only some chips and models.
       n_gpu_layers: Platform.OS === 'ios' ? 99 : 0,
     });
-    return modelOver(context, context.model.metadata as Record<string, string>, window);
+    return wrapLlamaContext(context, window);
   },
 };

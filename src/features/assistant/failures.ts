@@ -8,6 +8,8 @@ export const assistantFailure = defineFailures({
   noModel: 'The assistant has no model yet.',
   willNotLoad:
     'The model did not start. Its file may be damaged, or too large for this phone’s memory.',
+  generationFailed:
+    'The model stopped unexpectedly. Keep the app on screen while it writes, and try again.',
   tooLong: 'That is more than the model can read at once. Try a shorter text.',
   emptyNote: 'This note has no text.',
   noReply: 'The model gave no answer. Try other words.',

@@ -17,36 +17,40 @@ import {
   type NetworkChoice,
   type Watch,
 } from './files';
+import type { TextGenerator } from './generator';
 import { createRunner, type RunnerPorts } from './runner';
 import { mayDownload, stateAtRest, UNKNOWN } from './state';
-import type { Writer } from './writer';
 
 export type ModelPorts = DownloadPorts & RunnerPorts & Pick<Device, 'network'>;
 export type Model = ReturnType<typeof createModel>;
 
-/** Progress is shown in this many steps, however many pieces arrive. */
-const STEPS = 500;
+/** Limits the number of state updates per download, check or import. */
+const PROGRESS_STEPS = 500;
 
-/** One session's hold on the phone's model. A download that a lock or a kill cut off goes on. */
+/** Manages the install's model for one session, and resumes a download that a lock or kill interrupted. */
 export function createModel(ports: ModelPorts, { jobs, beforeClose }: Session) {
   const { files, network } = ports;
   const { offer } = ports.modelSource;
   const state = createStore(() => UNKNOWN);
   const runner = createRunner(ports, jobs);
-  const inTurn = createQueue();
-  let current = new AbortController();
+  const enqueue = createQueue();
+  let controller = new AbortController();
 
   const progress: Watch['progress'] = (status, bytesDone, bytesTotal) => {
     const shown = state.getState();
-    if (status !== shown.status || Math.abs(bytesDone - shown.bytesDone) * STEPS >= bytesTotal)
+    if (
+      status !== shown.status ||
+      Math.abs(bytesDone - shown.bytesDone) * PROGRESS_STEPS >= bytesTotal
+    )
       state.setState({ status, bytesDone, bytesTotal, problem: null });
   };
 
-  /** Ends whatever is changing the model's files, runs `change`, and shows how things then stand. */
-  function takeOver(change: (watch: Watch) => Promise<unknown>): Promise<void> {
-    current.abort();
-    const { signal } = (current = new AbortController());
-    return inTurn(async () => {
+  /** Aborts the running file operation, runs `change`, then reloads `state` from disk. */
+  function runExclusive(change: (watch: Watch) => Promise<unknown>): Promise<void> {
+    controller.abort();
+    controller = new AbortController();
+    const { signal } = controller;
+    return enqueue(async () => {
       try {
         state.setState({ problem: null, connection: await network.connection() });
         await change({ signal, progress });
@@ -57,10 +61,10 @@ export function createModel(ports: ModelPorts, { jobs, beforeClose }: Session) {
     });
   }
 
-  async function downloadIfWanted(watch: Watch) {
-    const wanted = (await modelRecord.read(files)).network;
-    if (!offer || !wanted || (await files.size(WEIGHTS)) !== null) return;
-    state.setState({ network: wanted });
+  async function downloadIfRequested(watch: Watch) {
+    const networkChoice = (await modelRecord.read(files)).network;
+    if (!offer || !networkChoice || (await files.size(WEIGHTS)) !== null) return;
+    state.setState({ network: networkChoice });
     if (!mayDownload(state.getState())) return;
     try {
       await jobs.run(null, () => downloadModel(ports, offer, watch));
@@ -71,27 +75,29 @@ export function createModel(ports: ModelPorts, { jobs, beforeClose }: Session) {
     }
   }
 
-  async function followNetwork() {
+  async function handleNetworkChange() {
     const connection = await network.connection();
     const before = state.getState();
     state.setState({ connection });
     if (mayDownload(before) === mayDownload(state.getState())) return;
     if (before.status === 'checking' || before.status === 'importing') return;
-    if ((await modelRecord.read(files)).network) await takeOver(downloadIfWanted);
+    if ((await modelRecord.read(files)).network) await runExclusive(downloadIfRequested);
   }
 
   const showFailure = (error: unknown) =>
     state.setState({ status: 'failed', problem: sentenceFor(error) });
-  const stopFollowing = network.onChange(() => void followNetwork().catch(showFailure));
+  const unsubscribeFromNetwork = network.onChange(
+    () => void handleNetworkChange().catch(showFailure),
+  );
 
-  takeOver(async (watch) => {
+  runExclusive(async (watch) => {
     await files.remove(IMPORT_PART);
-    await downloadIfWanted(watch);
+    await downloadIfRequested(watch);
   }).catch(showFailure);
 
   beforeClose(() => {
-    stopFollowing();
-    current.abort();
+    unsubscribeFromNetwork();
+    controller.abort();
     return runner.unload();
   });
 
@@ -100,14 +106,14 @@ export function createModel(ports: ModelPorts, { jobs, beforeClose }: Session) {
     offer,
     /** Starts or resumes. Resolves when the download is done, has failed, or has to wait. */
     download: (choice: NetworkChoice) =>
-      takeOver(async (watch) => {
+      runExclusive(async (watch) => {
         await changeRecord(files, { network: choice });
-        await downloadIfWanted(watch);
+        await downloadIfRequested(watch);
       }),
     /** Pauses a download, or cancels an import. */
-    pause: () => takeOver(() => changeRecord(files, { network: null })),
+    pause: () => runExclusive(() => changeRecord(files, { network: null })),
     importFile: (file: PickedFile) =>
-      takeOver(async (watch) => {
+      runExclusive(async (watch) => {
         await changeRecord(files, { network: null });
         await jobs.run(null, () =>
           closing(file.open(), (source) => importModel(files, source, watch)),
@@ -116,17 +122,17 @@ export function createModel(ports: ModelPorts, { jobs, beforeClose }: Session) {
       }),
     /** Deletes the model, or as much of it as has arrived. */
     remove: () =>
-      takeOver(async () => {
+      runExclusive(async () => {
         await runner.unload();
         await files.remove(MODEL_FOLDER);
         await changeRecord(files, { network: null, starting: false });
       }),
-    /** Gives a model that did not start another chance. */
-    forgive: () => takeOver(() => changeRecord(files, { starting: false })),
-    /** Lends the loaded model to `work`, which a lock or `signal` ends. */
-    async run<Result>(signal: AbortSignal, work: (writer: Writer) => Promise<Result>) {
+    /** Clears the flag that blocks loading after a failed load. */
+    allowReload: () => runExclusive(() => changeRecord(files, { starting: false })),
+    /** Runs `task` on the loaded model. A lock or `signal` aborts it. */
+    async run<Result>(signal: AbortSignal, task: (generator: TextGenerator) => Promise<Result>) {
       try {
-        return await runner.run(signal, work);
+        return await runner.run(signal, task);
       } catch (error) {
         if (assistantFailure.is(error, 'willNotLoad'))
           state.setState(await stateAtRest(ports, null));

@@ -5,21 +5,22 @@ import type { LoadedModel } from '../../../device/inference';
 import type { Jobs } from '../../../session/jobs';
 import { assistantFailure } from '../failures';
 import { changeRecord, modelRecord, WEIGHTS } from './files';
-import { writerOver, type Writer } from './writer';
+import { createTextGenerator, type TextGenerator } from './generator';
 
 export type RunnerPorts = Pick<Device, 'files' | 'inference'>;
 
-/** A larger window costs memory, and a phone takes long to read a prompt that fills it. */
-const WINDOW = 4096;
+/** In tokens. A larger window costs memory, and a phone is slow to process a prompt that fills it. */
+const CONTEXT_WINDOW = 4096;
 
-async function start({ files, inference }: RunnerPorts): Promise<LoadedModel> {
+/** The persisted `starting` flag stays set if loading fails or kills the app, and blocks a reload. */
+async function loadModel({ files, inference }: RunnerPorts): Promise<LoadedModel> {
   if ((await files.size(WEIGHTS)) === null) throw assistantFailure('noModel');
   if ((await modelRecord.read(files)).starting) throw assistantFailure('willNotLoad');
   await changeRecord(files, { starting: true });
   let model: LoadedModel | undefined;
   try {
-    model = await inference.load(await files.locate(WEIGHTS), WINDOW);
-    // Weights are mapped, not read, so only the first token shows whether they fit in memory.
+    model = await inference.load(await files.locate(WEIGHTS), CONTEXT_WINDOW);
+    // Weights are memory-mapped, so only generating a token shows whether they fit in memory.
     await model.generate(
       [{ role: 'user', content: 'Hello' }],
       { maxTokens: 1, temperature: 0 },
@@ -28,47 +29,59 @@ async function start({ files, inference }: RunnerPorts): Promise<LoadedModel> {
     await changeRecord(files, { starting: false });
     return model;
   } catch {
-    await model?.close();
+    await model?.close().catch(() => undefined);
     throw assistantFailure('willNotLoad');
   }
 }
 
-/** Loads the model when it is first needed, and lends it to one task at a time. */
+/** Loads the model on first use and runs one task on it at a time. */
 export function createRunner(ports: RunnerPorts, jobs: Jobs) {
-  const inTurn = createQueue();
-  const tasks = new Set<AbortController>();
-  let loaded: LoadedModel | null = null;
+  const enqueue = createQueue();
+  const controllers = new Set<AbortController>();
+  let loadedModel: LoadedModel | null = null;
+
+  async function closeModel() {
+    const model = loadedModel;
+    loadedModel = null;
+    await model?.close();
+  }
+
+  async function runTask<Result>(
+    signal: AbortSignal,
+    task: (generator: TextGenerator) => Promise<Result>,
+  ) {
+    throwIfCancelled(signal);
+    loadedModel ??= await loadModel(ports);
+    try {
+      return await task(createTextGenerator(loadedModel, signal));
+    } catch (error) {
+      // After one failed command buffer, the Metal backend fails every call until it is recreated.
+      if (assistantFailure.is(error, 'generationFailed')) await closeModel().catch(() => undefined);
+      throw error;
+    }
+  }
 
   return {
     async run<Result>(
       signal: AbortSignal,
-      work: (writer: Writer) => Promise<Result>,
+      task: (generator: TextGenerator) => Promise<Result>,
     ): Promise<Result> {
       throwIfCancelled(signal);
-      const task = new AbortController();
-      const cancel = () => task.abort();
-      const begin = async () => {
-        throwIfCancelled(task.signal);
-        loaded ??= await start(ports);
-        return work(writerOver(loaded, task.signal));
-      };
-      tasks.add(task);
-      signal.addEventListener('abort', cancel);
+      const controller = new AbortController();
+      const abortTask = () => controller.abort();
+      controllers.add(controller);
+      signal.addEventListener('abort', abortTask);
       try {
-        return await jobs.run(null, () => inTurn(begin));
+        return await jobs.run(null, () => enqueue(() => runTask(controller.signal, task)));
       } finally {
-        tasks.delete(task);
-        signal.removeEventListener('abort', cancel);
+        controllers.delete(controller);
+        signal.removeEventListener('abort', abortTask);
       }
     },
-    /** Ends every task, and frees the model with all that it has read. */
+    /** Aborts every task, then frees the model and its prompt cache. */
     unload(): Promise<void> {
-      for (const task of tasks) task.abort();
-      return inTurn(async () => {
-        const model = loaded;
-        loaded = null;
-        await model?.close();
-      });
+      for (const controller of controllers) controller.abort();
+      return enqueue(closeModel);
     },
   };
 }

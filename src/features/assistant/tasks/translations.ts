@@ -1,41 +1,41 @@
 import { uniqBy } from 'es-toolkit';
-import type { ChatMessage } from '../../../device/inference';
 import type { Model } from '../model/model';
+import { toSystemMessage, toUserMessage } from './prompt';
 
-interface Translated {
+interface Translation {
   text: string;
   translation: string;
-  /** The languages' English names. */
+  /** The English names of the languages. */
   from: string;
   to: string;
 }
 
-/** One request for each. A small model follows that better than a request for a list. */
-const MANNERS = ['in natural, everyday words', 'formally', 'as literally as is still correct'];
+/** One prompt per style: a small model follows that better than a request for a list. */
+const STYLES = ['in natural, everyday words', 'formally', 'as literally as is still correct'];
 
-const promptFor = ({ text, from, to }: Translated, manner: string): ChatMessage[] => [
-  {
-    role: 'system',
-    content: `You translate from ${from} into ${to}. Reply with the ${to} translation and nothing else.`,
-  },
-  { role: 'user', content: `Translate this into ${to}, ${manner}:\n\n${text}` },
+const buildPrompt = ({ text, from, to }: Translation, style: string) => [
+  toSystemMessage(
+    `You translate from ${from} into ${to}. Reply with the ${to} translation and nothing else.`,
+  ),
+  toUserMessage(`Translate this into ${to}, ${style}:\n\n${text}`),
 ];
 
-const lettersOf = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+const toComparisonKey = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 
-/** Up to three other wordings of a translation. */
+/** Returns up to three alternatives that differ from `original` and from each other. */
 export function suggestTranslations(
   model: Model,
-  translated: Translated,
+  original: Translation,
   signal: AbortSignal,
 ): Promise<string[]> {
-  return model.run(signal, async (writer) => {
-    const known = ['', translated.text, translated.translation].map(lettersOf);
-    const found: string[] = [];
-    for (const manner of MANNERS) {
-      const { text, cut } = await writer.write(promptFor(translated, manner), { temperature: 0.6 });
-      if (!cut && !known.includes(lettersOf(text))) found.push(text.replace(/^"([^"]*)"$/, '$1'));
+  return model.run(signal, async (generator) => {
+    const excludedKeys = ['', original.text, original.translation].map(toComparisonKey);
+    const alternatives: string[] = [];
+    for (const style of STYLES) {
+      const reply = await generator.generate(buildPrompt(original, style), { temperature: 0.6 });
+      if (!reply.isTruncated && !excludedKeys.includes(toComparisonKey(reply.text)))
+        alternatives.push(reply.text.replace(/^"([^"]*)"$/, '$1'));
     }
-    return uniqBy(found, lettersOf);
+    return uniqBy(alternatives, toComparisonKey);
   });
 }
