@@ -1,6 +1,32 @@
-import { expect } from './test';
+import { createNodePhone } from '../../../dev/stand-ins/node/phone';
+import { createTextNote } from '../../../src/features/notes';
+import { expect, PIN } from './test';
 
-/** From Home: downloads the stand-in's tiny model, and goes back. */
+/** Creates a space with the notes in `textsByTitle` and whatever `seedMore` adds, and unlocks it. */
+export async function startWithNotes(app, dataFolder, textsByTitle, seedMore) {
+  const phone = createNodePhone(dataFolder, { state: { timeZone: 'UTC' } });
+  const { space, close } = await phone.setUp(PIN);
+  for (const [title, text] of Object.entries(textsByTitle))
+    await createTextNote(space, { title, text });
+  await seedMore?.({ phone, space });
+  await close();
+  await app.restart();
+  await app.unlock();
+}
+
+export async function sendMessage(app, text) {
+  await app.field('Message').fill(text);
+  await app.tap('Send');
+}
+
+/** Locates the chat's answer at `index` once it has completed, failed or been stopped. */
+export const getAnswer = (app, index) =>
+  app.page
+    .getByRole('group', { name: 'Answer', exact: true })
+    .and(app.page.locator('[aria-live=polite]'))
+    .nth(index);
+
+/** Starts on Home, downloads the bundled tiny model, and returns to Home. */
 export async function installModel(app) {
   await app.tap('Assistant', 'Download', /^Wi-Fi only/);
   await expect(app.button('Send')).toBeVisible();
@@ -8,35 +34,43 @@ export async function installModel(app) {
 }
 
 /**
- * Makes the model give these replies in turn, and its own after them. A null reply writes one word
- * and then waits for Stop. Call it before the model is first used; a restart undoes it.
+ * Makes the model return `replies` in order, and its own after them. A null reply streams "Well" and
+ * blocks until Stop. Call it before the model loads; a restart undoes it.
  */
-export const scriptModel = (app, script = []) =>
-  app.page.evaluate((replies) => {
+export const scriptModel = (app, replies = []) =>
+  app.page.evaluate((remainingReplies) => {
     const { inference } = window.phone.device;
     const { load } = inference;
-    const seen = (window.modelSaw = { prompts: [], loads: 0, closes: 0 });
+    const calls = { prompts: [], loadCount: 0, closeCount: 0 };
+    window.inferenceCalls = calls;
     inference.load = async (...args) => {
       const model = await load(...args);
-      let stop = null;
-      seen.loads++;
+      let resolveStop;
+      calls.loadCount++;
       return {
         ...model,
         async generate(messages, sampling, onText) {
-          const isFirstToken = sampling.maxTokens === 1;
-          if (!isFirstToken) seen.prompts.push(messages.map(({ content }) => content).join('\n'));
-          if (isFirstToken || replies.length === 0)
+          const isWarmUp = sampling.maxTokens === 1;
+          if (!isWarmUp) calls.prompts.push(messages.map(({ content }) => content).join('\n'));
+          if (isWarmUp || remainingReplies.length === 0)
             return model.generate(messages, sampling, onText);
-          const text = replies.shift();
-          onText(text ?? 'Well');
-          if (text === null) await new Promise((resolve) => (stop = resolve));
-          return { text: text ?? 'Well', cut: false };
+          const reply = remainingReplies.shift();
+          const text = reply ?? 'Well';
+          onText(text);
+          if (reply === null) await new Promise((resolve) => (resolveStop = resolve));
+          return { text, isTruncated: false };
         },
-        stop: () => (stop?.(), model.stop()),
-        close: () => (seen.closes++, model.close()),
+        stop() {
+          resolveStop?.();
+          return model.stop();
+        },
+        close() {
+          calls.closeCount++;
+          return model.close();
+        },
       };
     };
-  }, script);
+  }, replies);
 
-/** What the inference port has been asked since `scriptModel`. */
-export const modelSaw = (app) => app.page.evaluate(() => window.modelSaw);
+/** Returns the calls that reached the inference port since `scriptModel`. */
+export const getInferenceCalls = (app) => app.page.evaluate(() => window.inferenceCalls);

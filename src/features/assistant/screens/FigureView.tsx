@@ -1,0 +1,66 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import { listed } from '../../../base/format';
+import { useLive } from '../../../shell/live';
+import { useDevice } from '../../../shell/phone';
+import { useAppNavigation } from '../../../shell/routes';
+import { useSpace } from '../../../shell/session';
+import { Card, Column, IconButton, radius, Text, useTheme } from '../../../ui';
+import { switchProfile } from '../../insights';
+import { runFigureQuery, type FigureQuery } from '../figures';
+import { AnswerFooter } from './AnswerFooter';
+
+/** It has no "Save as note": notes enter the search index and prompts, and Insights values must not. */
+export function FigureView({ query }: { query: FigureQuery }) {
+  const { color } = useTheme();
+  const space = useSpace();
+  const navigation = useAppNavigation();
+  const figure = useLive(runFigureQuery, query, useDevice().locale);
+
+  async function openRecords() {
+    if (query.topic === 'reminders') return navigation.push('Reminders');
+    await switchProfile(space, query.profileId);
+    navigation.push('Insights', { tab: query.topic });
+  }
+
+  if (figure === undefined) return null;
+  if (figure === null) {
+    return (
+      <Card>
+        <Text>The profile that this question was about has been deleted.</Text>
+      </Card>
+    );
+  }
+  const { headline, details } = figure;
+  const interpretation = figure.interpretation.join(' · ');
+  return (
+    <Card>
+      <Column gap="xs">
+        <Text variant="heading" figures>
+          {headline}
+        </Text>
+        {details.length > 0 && (
+          <Text variant="small" figures>
+            {listed(details)}
+          </Text>
+        )}
+      </Column>
+      <Column padding="md" style={{ backgroundColor: color.background, borderRadius: radius.md }}>
+        <Text variant="caption" tone="muted">
+          How I read your question
+        </Text>
+        <Text variant="small">{interpretation}</Text>
+      </Column>
+      <AnswerFooter
+        attribution="Worked out from your records. The model did not see it."
+        copyText={[interpretation, headline, ...details].join('\n')}
+      >
+        <IconButton
+          label={query.topic === 'reminders' ? 'Open Reminders' : 'Open Insights'}
+          icon={ArrowUpRight}
+          tone="muted"
+          onPress={openRecords}
+        />
+      </AnswerFooter>
+    </Card>
+  );
+}
