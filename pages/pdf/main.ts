@@ -54,6 +54,8 @@ const page: PdfPage = {
       disableAutoFetch: true,
       disableStream: true,
       isEvalSupported: false,
+      // Android has no Helvetica or Times. The bundled substitutes have matching glyph widths.
+      useSystemFonts: false,
       verbosity: 0,
       cMapUrl: beside('cmaps/'),
       iccUrl: beside('iccs/'),
