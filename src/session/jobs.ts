@@ -74,6 +74,8 @@ export function createJobs(display: Pick<Display, 'keepAwake'>) {
     async stop(): Promise<void> {
       stopped = true;
       for (const job of running.getState()) job.cancel();
+      // Releases keep-awake now, because a job that is blocked in I/O may never settle.
+      change(() => []);
       await Promise.allSettled([...unfinished]);
     },
   };
