@@ -7,6 +7,7 @@ import { deriveKey } from '../crypto/keys';
 import type { SpaceKey } from '../crypto/slot';
 import type { Bytes } from '../device/bytes';
 import type { SqlConnection, SqlValue } from '../device/sql';
+import { explainWriteError } from './disk';
 import { inTransaction, migrate } from './migrate';
 import migrations from './migrations/bundle.json';
 import { databasePath } from './paths';
@@ -52,7 +53,7 @@ async function prepare(connection: SqlConnection, key: Bytes, setUp: string) {
 
 /** Opens a space's database, bringing it up to date. `setUp` is SQL to run on the connection. */
 export async function openDatabase(
-  { cipher, sql }: StoragePorts,
+  { cipher, files, sql }: StoragePorts,
   key: SpaceKey,
   setUp: string,
 ): Promise<Database> {
@@ -65,7 +66,7 @@ export async function openDatabase(
     await prepare(connection, fileKey, setUp);
   } catch (error) {
     await connection.close();
-    throw error;
+    throw await explainWriteError(files, error);
   }
 
   // There is one connection, so a statement run during a transaction would become part of it.
