@@ -1,5 +1,6 @@
 import { concatBytes, toUtf8 } from '../../../base/bytes';
 import type { Bytes } from '../../../device/bytes';
+import { MAX_SEGMENT_COUNT } from './limits';
 import { orientationOnly, textAt, viewOf } from './orientation';
 
 const [START_OF_SCAN, END_OF_IMAGE, APP0, APP1, APP2, APP14] = [0xda, 0xd9, 0xe0, 0xe1, 0xe2, 0xee];
@@ -39,19 +40,21 @@ function endOfScan(jpeg: Bytes, from: number): number {
 /** Also drops all that follows the picture: motion-photo video, depth maps, makers' trailers. */
 export function cleanJpeg(jpeg: Bytes): Bytes | null {
   const view = viewOf(jpeg);
-  const kept = [jpeg.subarray(0, 2)];
-  for (let at = 2; jpeg[at] === 0xff;) {
-    const marker = view.getUint8(at + 1);
-    if (marker === END_OF_IMAGE) return concatBytes([...kept, jpeg.subarray(at, at + 2)]);
+  const outputParts = [jpeg.subarray(0, 2)];
+  for (let offset = 2; jpeg[offset] === 0xff;) {
+    if (outputParts.length > MAX_SEGMENT_COUNT) return null;
+    const marker = view.getUint8(offset + 1);
+    if (marker === END_OF_IMAGE)
+      return concatBytes([...outputParts, jpeg.subarray(offset, offset + 2)]);
     if (marker === 0xff) {
-      at++;
+      offset++;
       continue;
     }
-    const headerEnd = at + 2 + view.getUint16(at + 2);
+    const headerEnd = offset + 2 + view.getUint16(offset + 2);
     const end = marker === START_OF_SCAN ? endOfScan(jpeg, headerEnd) : headerEnd;
-    const part = keptOf(marker, jpeg.subarray(at, end));
-    if (part) kept.push(part);
-    at = end;
+    const part = keptOf(marker, jpeg.subarray(offset, end));
+    if (part) outputParts.push(part);
+    offset = end;
   }
   return null;
 }
