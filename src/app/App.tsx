@@ -6,6 +6,8 @@ import type { Device } from '../device';
 import { LockActor } from '../features/lock/screens/lock-actor';
 import { PhoneProvider } from '../shell/phone';
 import { useTheme } from '../ui';
+import { ErrorBoundary } from './ErrorBoundary';
+import { RootErrorScreen } from './ErrorScreen';
 import { partsOf } from './features';
 import { Gate } from './Gate';
 
@@ -23,7 +25,9 @@ export function App({ device }: { device: Device }) {
       <SafeAreaProvider>
         <PhoneProvider device={device}>
           <LockActor.Provider options={{ input: device }}>
-            <Gate />
+            <ErrorBoundary Fallback={RootErrorScreen}>
+              <Gate />
+            </ErrorBoundary>
           </LockActor.Provider>
         </PhoneProvider>
       </SafeAreaProvider>

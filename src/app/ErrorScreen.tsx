@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { sentenceFor } from '../base/failure';
-import { EmptyState, Screen } from '../ui';
+import { EmptyState, OverlayProvider, Screen } from '../ui';
 import type { FallbackProps } from './ErrorBoundary';
 
 export function ErrorScreen({ error, retry }: FallbackProps) {
@@ -14,5 +14,14 @@ export function ErrorScreen({ error, retry }: FallbackProps) {
         action={{ label: 'Try again', onPress: retry }}
       />
     </Screen>
+  );
+}
+
+/** For an error outside any screen or sheet. The provider that buttons need is unmounted by then. */
+export function RootErrorScreen(props: FallbackProps) {
+  return (
+    <OverlayProvider>
+      <ErrorScreen {...props} />
+    </OverlayProvider>
   );
 }

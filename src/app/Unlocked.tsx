@@ -13,6 +13,7 @@ import { Navigation, screenFrame } from './Navigation';
 import { Parts } from './Parts';
 import { ServicesProvider } from './ServicesProvider';
 import { SettingsScreen } from './SettingsScreen';
+import { renderSheetWithBoundary } from './sheet-boundary';
 
 const Stack = createNativeStackNavigator();
 
@@ -42,7 +43,7 @@ export const Unlocked = memo(function Unlocked({ session }: { session: Session }
             <Column grow onStartShouldSetResponderCapture={noteTouch}>
               <Housekeeping />
               <Parts name="Resident" />
-              <OverlayView lifecycle={lifecycle}>
+              <OverlayView lifecycle={lifecycle} renderSheet={renderSheetWithBoundary}>
                 <Navigation>
                   <Stack.Navigator
                     screenLayout={screenFrame}

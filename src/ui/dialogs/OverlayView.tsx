@@ -8,9 +8,12 @@ import { Toast } from './Toast';
 /** Draws sheets and toasts inside the tree, not in a system window, so that they go when it does. */
 export function OverlayView({
   lifecycle,
+  renderSheet = (content) => content,
   children,
 }: {
   lifecycle: Lifecycle;
+  /** Wraps the content of each sheet. */
+  renderSheet?: (content: ReactNode, dismiss: () => void) => ReactNode;
   children: ReactNode;
 }) {
   const { color } = useTheme();
@@ -46,7 +49,7 @@ export function OverlayView({
             onPress={sheet.dismiss}
             style={styles.outside}
           />
-          {sheet.content}
+          {renderSheet(sheet.content, sheet.dismiss)}
         </KeyboardAvoidingView>
       ))}
       {toast && <Toast toast={toast} onChange={setToast} />}
