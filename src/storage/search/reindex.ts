@@ -1,9 +1,11 @@
-import { and, eq, inArray, max, sql } from 'drizzle-orm';
+import { max, sql } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 import { inBatches } from '../batches';
 import type { Db, Tx } from '../database';
 import { searchEntries } from '../schema/core';
 import { ID_STEP, LONG, tagOf, type Field, type SearchKind } from './layout';
 import { passagesOf, wholeCharacter } from './passages';
+import { removeRecords } from './removal';
 import { sortWord } from './sorted';
 import { indexWords } from './words';
 
@@ -11,6 +13,8 @@ export interface SearchDocument {
   id: string;
   title: string;
   body: string;
+  /** The text by which `idsByTitle` sorts the record. Defaults to `title`. */
+  sortKey?: string;
 }
 
 /** What a feature provides so that search and the assistant can find its records. */
@@ -24,55 +28,40 @@ type Entry = typeof searchEntries.$inferSelect;
 
 const MAX_TITLE = 300;
 
-function entriesOf(kind: SearchKind, document: SearchDocument, id: number): Entry[] {
-  const tagged = (field: Field, text: string) =>
+function buildEntries(kind: SearchKind, document: SearchDocument, id: number): Entry[] {
+  const buildTokens = (field: Field, text: string) =>
     ['', ...indexWords(text)].join(` ${tagOf(kind, field)}`);
   const title = document.title.slice(0, wholeCharacter(document.title, MAX_TITLE));
   const passages = passagesOf(document.body.trim());
-  const shared = { kind, recordId: document.id, title, long: false };
-  const record = {
-    ...shared,
+  const commonColumns = { kind, recordId: document.id, title, long: false };
+  const recordEntry = {
+    ...commonColumns,
     id,
     passage: passages[0] ?? '',
     words: [
-      tagged('title', title),
-      tagged('whole', `${document.title}\n${document.body}`),
-      tagOf(kind, 'order') + sortWord(title),
+      buildTokens('title', title),
+      buildTokens('whole', `${document.title}\n${document.body}`),
+      tagOf(kind, 'order') + sortWord(document.sortKey ?? title),
     ].join(' '),
   };
-  if (passages.length === 1) return [record];
+  if (passages.length === 1) return [recordEntry];
   return [
-    { ...record, long: true, words: LONG + record.words },
+    { ...recordEntry, long: true, words: LONG + recordEntry.words },
     ...passages.map((passage, index) => ({
-      ...shared,
+      ...commonColumns,
       id: id + index + 1,
       passage,
-      words: tagged('passage', `${title}\n${passage}`),
+      words: buildTokens('passage', `${title}\n${passage}`),
     })),
   ];
 }
 
-async function forget(tx: Tx, kind: SearchKind, ids: string[]) {
-  const entries = await tx
-    .delete(searchEntries)
-    .where(and(eq(searchEntries.kind, kind), inArray(searchEntries.recordId, ids)))
-    .returning({ id: searchEntries.id, words: searchEntries.words });
-  // The index writes out all that it has gathered whenever an id is lower than the last.
-  entries.sort((a, b) => a.id - b.id);
-  await inBatches(entries, (batch) => {
-    const rows = batch.map(({ id, words }) => sql`('delete', ${id}, ${words})`);
-    return tx.run(
-      sql`insert into search_words (search_words, rowid, words) values ${sql.join(rows, sql`, `)}`,
-    );
-  });
-}
-
-async function remember(tx: Tx, kind: SearchKind, documents: SearchDocument[]) {
+async function insertDocuments(tx: Tx, kind: SearchKind, documents: SearchDocument[]) {
   if (documents.length === 0) return;
-  const [last] = await tx.select({ id: max(searchEntries.id) }).from(searchEntries);
-  const next = Math.floor((last?.id ?? 0) / ID_STEP) + 1;
+  const [lastEntry] = await tx.select({ id: max(searchEntries.id) }).from(searchEntries);
+  const nextSequenceNumber = Math.floor((lastEntry?.id ?? 0) / ID_STEP) + 1;
   const entries = documents.flatMap((document, index) =>
-    entriesOf(kind, document, (next + index) * ID_STEP),
+    buildEntries(kind, document, (nextSequenceNumber + index) * ID_STEP),
   );
   await inBatches(entries, async (batch) => {
     await tx.insert(searchEntries).values(batch);
@@ -81,10 +70,11 @@ async function remember(tx: Tx, kind: SearchKind, documents: SearchDocument[]) {
   });
 }
 
-/** Brings the index in line with these records. Call it after any change to them, deletes included. */
-export function reindex(tx: Tx, source: SearchSource, ids: readonly string[]): Promise<void> {
-  return inBatches(ids, async (batch) => {
-    await forget(tx, source.kind, batch);
-    await remember(tx, source.kind, await source.read(tx, batch));
-  });
+/** Synchronizes the index with the records `ids`. Call it after any insert, update or delete of them. */
+export async function reindex(tx: Tx, source: SearchSource, ids: readonly string[]): Promise<void> {
+  const uniqueIds = uniq(ids);
+  await removeRecords(tx, source.kind, uniqueIds);
+  await inBatches(uniqueIds, async (batch) =>
+    insertDocuments(tx, source.kind, await source.read(tx, batch)),
+  );
 }
