@@ -45,9 +45,10 @@ describe('storage', () => {
     await expect(saveHint(space, { ...DRAFT, hint: DRAFT.username })).rejects.toThrow('username');
   });
 
-  test('sorts hints by site', async () => {
-    for (const site of ['mail', 'Zoo', 'Ämter']) await saveHint(space, { ...DRAFT, site });
-    expect(await listSites()).toEqual(['Ämter', 'mail', 'Zoo']);
+  test('sorts hints by site, ignoring a URL prefix', async () => {
+    for (const site of ['mail', 'https://www.zoo.example', 'Ämter'])
+      await saveHint(space, { ...DRAFT, site });
+    expect(await listSites()).toEqual(['Ämter', 'mail', 'https://www.zoo.example']);
   });
 
   test('a query matches the site, the username and the hint', async () => {

@@ -40,6 +40,9 @@ export function looksLikePassword(hint: string): boolean {
   );
 }
 
+export const stripUrlPrefix = (site: string): string =>
+  site.replace(/^(?:https?:\/\/)?(?:www\.)?/i, '');
+
 const readHints = (db: Db, ids: string[]) =>
   db
     .select()
@@ -52,6 +55,7 @@ export const hintSearch: SearchSource = {
     (await readHints(db, ids)).map(({ id, site, username, hint }) => ({
       id,
       title: site,
+      sortKey: stripUrlPrefix(site),
       body: `${username}\n${hint}`,
     })),
 };

@@ -16,6 +16,7 @@ export {
   listHints,
   looksLikePassword,
   saveHint,
+  stripUrlPrefix,
   type Hint,
   type ListedHint,
 } from './hints';

@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { listHints, type ListedHint } from '..';
+import { listHints, stripUrlPrefix, type ListedHint } from '..';
 import { useLiveList } from '../../../shell/live';
 import { useCopy } from '../../../shell/phone';
 import { useAppNavigation } from '../../../shell/routes';
@@ -19,14 +19,12 @@ import {
 import { Monogram } from '../../../ui/Monogram';
 import { GeneratorLink } from './GeneratorLink';
 
-const URL_PREFIX = /^(?:https?:\/\/)?(?:www\.)?/i;
-
 function HintRow({ id, site, username, hint, hit }: ListedHint) {
   const navigation = useAppNavigation();
   const copyText = useCopy();
   return (
     <ListRow
-      leading={<Monogram name={site.replace(URL_PREFIX, '')} fallbackIcon={KeyRound} />}
+      leading={<Monogram name={stripUrlPrefix(site)} fallbackIcon={KeyRound} />}
       title={hit ? <Highlighted spans={hit.markedTitle} /> : site}
       detail={hit ? <Highlighted spans={hit.snippet} /> : `${username}\n${hint}`.trim()}
       lines={3}

@@ -1,6 +1,9 @@
+import { chunk } from 'es-toolkit';
 import { Platform, StyleSheet } from 'react-native';
 import { calculateEntropyBits, type Recipe } from '..';
-import { Card, Text, type ColorRole } from '../../../ui';
+import { Card, Row, Text, type ColorRole } from '../../../ui';
+
+const CHUNK_LENGTH = 4;
 
 function getStrength(entropyBits: number): { label: string; tone: ColorRole } {
   if (entropyBits < 50) return { label: 'Weak', tone: 'danger' };
@@ -12,6 +15,28 @@ function getStrength(entropyBits: number): { label: string; tone: ColorRole } {
 function getCharacterTone(character: string): ColorRole {
   if (/\d/.test(character)) return 'accent';
   return /[a-z]/i.test(character) ? 'text' : 'danger';
+}
+
+/** Wraps only between chunks. Normal wrapping breaks after "-", which then looks like hyphenation. */
+function PasswordText({ password }: { password: string }) {
+  return (
+    <Row wrap accessible style={styles.password}>
+      {chunk(Array.from(password), CHUNK_LENGTH).map((characters, chunkIndex) => (
+        <Text key={chunkIndex} variant="heading">
+          {characters.map((character, index) => (
+            <Text
+              key={index}
+              variant="heading"
+              tone={getCharacterTone(character)}
+              style={styles.character}
+            >
+              {character}
+            </Text>
+          ))}
+        </Text>
+      ))}
+    </Row>
+  );
 }
 
 function StrengthLabel({ recipe }: { recipe: Recipe }) {
@@ -36,13 +61,7 @@ export function PasswordCard({ password, recipe, placeholder }: PasswordCardProp
     <Card role="group" aria-label="Generated password" style={styles.card}>
       {password ? (
         <>
-          <Text variant="heading" centered style={styles.password}>
-            {Array.from(password, (character, index) => (
-              <Text key={index} variant="heading" tone={getCharacterTone(character)}>
-                {character}
-              </Text>
-            ))}
-          </Text>
+          <PasswordText password={password} />
           <StrengthLabel recipe={recipe} />
         </>
       ) : (
@@ -56,8 +75,6 @@ export function PasswordCard({ password, recipe, placeholder }: PasswordCardProp
 
 const styles = StyleSheet.create({
   card: { minHeight: 120, justifyContent: 'center' },
-  password: {
-    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-    writingDirection: 'ltr',
-  },
+  password: { direction: 'ltr', justifyContent: 'center' },
+  character: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 });
