@@ -74,27 +74,39 @@ export async function countGroupMembers({ db }: Space): Promise<Map<string, numb
   return new Map(rows.map((row) => [row.groupId, row.memberCount]));
 }
 
-/** Puts contacts into the groups with these names, making those that do not exist. */
-export async function fillGroups(
+/**
+ * Adds contacts to groups by name. A missing group is created while fewer than `maxGroupCount`
+ * exist, and is otherwise skipped. Resolves to the number of skipped groups.
+ */
+export async function addToNamedGroups(
   tx: Tx,
-  members: Iterable<[name: string, contactIds: string[]]>,
-  newId: () => string,
-): Promise<void> {
+  memberships: Iterable<[name: string, contactIds: string[]]>,
+  createId: () => string,
+  maxGroupCount = Infinity,
+): Promise<number> {
   const groups = await tx.select().from(contactGroups);
-  const ids = new Map(groups.map(({ id, name }) => [nameKey(name), id]));
-  for (const [name, contactIds] of members) {
-    const id = ids.get(nameKey(name)) ?? newId();
-    if (!ids.has(nameKey(name))) await tx.insert(contactGroups).values({ id, name });
-    ids.set(nameKey(name), id);
-    await addMembers(tx, id, contactIds);
+  const idsByName = new Map(groups.map(({ id, name }) => [nameKey(name), id]));
+  let skippedCount = 0;
+  for (const [name, contactIds] of memberships) {
+    let id = idsByName.get(nameKey(name));
+    if (!id && idsByName.size < maxGroupCount) {
+      id = createId();
+      await tx.insert(contactGroups).values({ id, name });
+      idsByName.set(nameKey(name), id);
+    }
+    if (id) await addMembers(tx, id, contactIds);
+    else skippedCount++;
   }
+  return skippedCount;
 }
 
-/** Deletes a group, and none of its contacts. Resolves to an undo. */
+/** Deletes a group and keeps its contacts. Resolves to an undo function. */
 export const deleteGroup = (space: Space, { id, name }: Group): Promise<() => Promise<void>> =>
   space.write(async (tx) => {
     const members = await tx.select().from(contactMembers).where(eq(contactMembers.groupId, id));
     const contactIds = members.map((member) => member.contactId);
     await tx.delete(contactGroups).where(eq(contactGroups.id, id));
-    return () => space.write((undoing) => fillGroups(undoing, [[name, contactIds]], () => id));
+    return async () => {
+      await space.write((undoTx) => addToNamedGroups(undoTx, [[name, contactIds]], () => id));
+    };
   });

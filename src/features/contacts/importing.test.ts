@@ -10,6 +10,7 @@ import {
   importContacts,
   listContactIds,
   listContacts,
+  listGroups,
   saveContact,
 } from '.';
 import { pickedFolder } from '../../../dev/stand-ins/node/picks';
@@ -62,6 +63,20 @@ test('resolves a group card that precedes its members', async () => {
   await importText(groupCard + buildVcard('FN:Ada', 'UID:1'));
   expect(await listContacts(space, ALL, {}, false)).toMatchObject([
     { section: 'Desk', contact: { name: 'Ada' } },
+  ]);
+});
+
+test('creates at most 200 groups, and warns about the rest', async () => {
+  const report = await importText(buildVcard('FN:Ada', `CATEGORIES:${range(201).join(',')}`));
+  expect(report.partial).toMatchObject([{ name: 'all.vcf', error: { code: 'tooManyGroups' } }]);
+  expect(await listGroups(space)).toHaveLength(200);
+});
+
+test('sorts an imported name without its honorific prefix', async () => {
+  await importText(BO + buildVcard('FN:Dr. Ada King', 'N:King;Ada;;Dr.;'));
+  expect(await listContacts(space, ALL, {}, false)).toMatchObject([
+    { section: 'A', contact: { name: 'Dr. Ada King' } },
+    { section: 'B' },
   ]);
 });
 

@@ -10,16 +10,16 @@ import type { PickedFile } from '../../device/pickers';
 import type { Job } from '../../session/jobs';
 import { inBatches } from '../../storage/batches';
 import type { BlobRow } from '../../storage/blobs';
-import type { Db } from '../../storage/database';
+import type { Db, Tx } from '../../storage/database';
 import { contacts } from '../../storage/schema/contacts';
 import { reindex } from '../../storage/search';
 import type { Space } from '../../storage/space';
-import { fillGroups } from './groups';
+import { addToNamedGroups } from './groups';
 import { idFor, merged, nameKey, samePerson } from './matching';
 import { ME } from './reading';
 import { faceFrom } from './saving';
 import { contactSearch } from './search';
-import { MAX_CARD_COUNT, MAX_FILE_BYTES, vcardFailure } from './vcard/failures';
+import { MAX_CARD_COUNT, MAX_FILE_BYTES, MAX_GROUP_COUNT, vcardFailure } from './vcard/failures';
 import { readCards, type ReadCard } from './vcard/read';
 
 interface Problem {
@@ -46,6 +46,7 @@ interface FileImport {
   namesakes: Map<string, string[]>;
   /** The contact that each card's uid has become. */
   uids: Map<string, string>;
+  skippedGroupCount: number;
 }
 
 interface Match {
@@ -104,49 +105,60 @@ async function storePhotos({ space, images }: FileImport, matches: Match[]) {
   return photos;
 }
 
-async function importBatch(run: FileImport, batch: ReadCard[]) {
-  const { space, report, namesakes, uids } = run;
+async function importGroups(
+  context: FileImport,
+  tx: Tx,
+  memberships: Iterable<[string, string[]]>,
+) {
+  context.skippedGroupCount += await addToNamedGroups(
+    tx,
+    memberships,
+    context.space.newId,
+    MAX_GROUP_COUNT,
+  );
+}
+
+async function importBatch(context: FileImport, batch: ReadCard[]) {
+  if (batch.length === 0) return;
+  const { space, report, namesakes, uids } = context;
   const cards = new Map(batch.map((card) => [idFor(card), card]));
-  const withPhoto = new Map([...cards].filter(([, card]) => card.photo));
-  const photos = await storePhotos(run, await matchCards(space.db, namesakes, withPhoto));
-  const added: (typeof contacts.$inferInsert)[] = [];
-  const updated: string[] = [];
-  const groups = new Map<string, string[]>();
+  const cardsWithPhoto = new Map([...cards].filter(([, card]) => card.photo));
+  const photos = await storePhotos(context, await matchCards(space.db, namesakes, cardsWithPhoto));
+  const newRows: (typeof contacts.$inferInsert)[] = [];
+  const updatedIds: string[] = [];
+  const memberships = new Map<string, string[]>();
 
   await space.write(
     async (tx) => {
-      for (const { card, id, known } of await matchCards(tx, namesakes, cards)) {
+      for (const { card, id, known: existingRow } of await matchCards(tx, namesakes, cards)) {
         const { name, nameParts, fields, notes } = card;
-        const stamp = {
-          photoId: photos.get(id)?.id,
-          updatedAt: space.clock.now(),
-          trashedAt: null,
-        };
-        const more = known && merged(known, card);
-        if (!known) added.push({ id, name, nameParts, fields, notes, ...stamp });
-        else if (more || stamp.photoId || known.trashedAt !== null) {
-          // Two cards can add to one contact, and the second must see what the first added.
-          Object.assign(known, more);
+        const photoId = photos.get(id)?.id;
+        const commonColumns = { photoId, updatedAt: space.clock.now(), trashedAt: null };
+        const mergedColumns = existingRow && merged(existingRow, card);
+        if (!existingRow) newRows.push({ id, name, nameParts, fields, notes, ...commonColumns });
+        else if (mergedColumns || photoId || existingRow.trashedAt !== null) {
+          // A later card of this batch may match the same row, and must merge into these values.
+          Object.assign(existingRow, mergedColumns);
           await tx
             .update(contacts)
-            .set({ ...more, ...stamp })
+            .set({ ...mergedColumns, ...commonColumns })
             .where(eq(contacts.id, id));
-          updated.push(id);
+          updatedIds.push(id);
         }
         if (id === ME) continue;
-        for (const group of card.groups) append(groups, group, id);
+        for (const group of card.groups) append(memberships, group, id);
         if (card.uid) uids.set(card.uid, id);
       }
-      await inBatches(added, (rows) => tx.insert(contacts).values(rows));
-      await fillGroups(tx, groups, space.newId);
-      await reindex(tx, contactSearch, [...added.map((row) => row.id), ...updated]);
+      await inBatches(newRows, (rows) => tx.insert(contacts).values(rows));
+      await importGroups(context, tx, memberships);
+      await reindex(tx, contactSearch, [...newRows.map((row) => row.id), ...updatedIds]);
     },
     [...photos.values()],
   );
 
-  report.added += added.length;
-  report.updated += updated.length;
-  report.unchanged += batch.length - added.length - updated.length;
+  report.added += newRows.length;
+  report.updated += updatedIds.length;
+  report.unchanged += batch.length - newRows.length - updatedIds.length;
   for (const { name, warnings } of cards.values())
     report.partial.push(...warnings.map((error) => ({ name, error })));
 }
@@ -193,10 +205,12 @@ async function importFile(context: FileImport, file: PickedFile, job: Job) {
     name,
     memberUids.flatMap((uid) => uids.get(uid) ?? []),
   ]);
-  if (groups.length > 0) await space.write((tx) => fillGroups(tx, memberships, space.newId));
+  if (groups.length > 0) await space.write((tx) => importGroups(context, tx, memberships));
+  if (context.skippedGroupCount > 0)
+    report.partial.push({ name: file.name, error: vcardFailure('tooManyGroups') });
 }
 
-/** Imports vCard files. When it is cancelled, it resolves with what it has done. */
+/** Imports vCard files. If `signal` aborts, resolves with a report of the committed batches. */
 export async function importContacts(
   { space, images }: { space: Space; images: Images },
   files: PickedFile[],
@@ -205,13 +219,21 @@ export async function importContacts(
   const report: ImportReport = { added: 0, updated: 0, unchanged: 0, failed: [], partial: [] };
   for (const [index, file] of files.entries()) {
     if (signal.aborted) break;
-    const job = {
+    const fileJob = {
       signal,
-      progress: (share: number) => progress((index + share) / files.length, file.name),
+      progress: (fraction: number) => progress((index + fraction) / files.length, file.name),
     };
-    job.progress(0);
+    const context: FileImport = {
+      space,
+      images,
+      report,
+      namesakes: new Map(),
+      uids: new Map(),
+      skippedGroupCount: 0,
+    };
+    fileJob.progress(0);
     try {
-      await importFile({ space, images, report, namesakes: new Map(), uids: new Map() }, file, job);
+      await importFile(context, file, fileJob);
     } catch (error) {
       if (!wasStopped(error)) report.failed.push({ name: file.name, error });
     }

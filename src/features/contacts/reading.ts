@@ -7,6 +7,7 @@ import { fold, idsByTitle, search, type SearchHit } from '../../storage/search';
 import type { Space } from '../../storage/space';
 import { findItems } from '../vault';
 import { listGroups } from './groups';
+import { getSortName } from './search';
 
 /** The Me card's id on every phone. It has no row until the owner fills it in. */
 export const ME = '0c6f1d52-8f3b-4a7e-9d14-5e2b7a90c3e1';
@@ -128,7 +129,7 @@ export async function listContacts(
     const contact = byId.get(contactId);
     if (!contact) return [];
     const id = contactId + (section ?? '');
-    return { id, section: hit ? '' : (section ?? letterOf(contact.name)), contact, hit };
+    return { id, section: hit ? '' : (section ?? letterOf(getSortName(contact))), contact, hit };
   });
 }
 

@@ -2,8 +2,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
-import { checkField, parseFieldDate, type DraftField } from '..';
+import { checkField, formatFieldValue, parseFieldDate, type DraftField } from '..';
 import { DateField } from '../../../shell/DateField';
+import { useDevice } from '../../../shell/phone';
 import {
   Icon,
   IconButton,
@@ -83,6 +84,7 @@ export function FieldEditor({
   onChange,
   onRemove,
 }: FieldEditorProps) {
+  const formattedValue = formatFieldValue(field, useDevice().locale.tag);
   // A date that is being edited as text keeps its text input, even once it parses.
   const date = field.edited ? null : parseFieldDate(field);
   const removeButton = (
@@ -101,6 +103,7 @@ export function FieldEditor({
     <TextField
       label={name}
       value={field.value}
+      help={formattedValue === field.value ? undefined : formattedValue}
       error={showError ? checkField(field) : null}
       autoFocus={autoFocus}
       onChangeText={(value) => onChange({ value, edited: true })}

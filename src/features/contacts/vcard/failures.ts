@@ -2,6 +2,7 @@ import { defineFailures } from '../../../base/failure';
 
 export const MAX_FILE_BYTES = 100_000_000;
 export const MAX_CARD_COUNT = 100_000;
+export const MAX_GROUP_COUNT = 200;
 export const MAX_PROPERTIES = 5000;
 /** Of all of a card's text together. Pictures do not count. */
 export const MAX_CARD_TEXT = 1_000_000;
@@ -18,6 +19,7 @@ export const vcardFailure = defineFailures({
   unknownCharset: `The card names a character set that is not known. ${SAVE_AS_UTF8}`,
   garbledName: `The name is not in UTF-8, and the card does not say what it is in. ${SAVE_AS_UTF8}`,
   garbledText: 'Imported, but some characters could not be read and show as �.',
+  tooManyGroups: 'Imported without some of its groups, since there are 200 already.',
   photoUnreadable: 'Imported without its photo, which could not be read.',
   mediaLeftOut: 'Imported without a sound, logo or second picture that it held.',
 });

@@ -48,7 +48,9 @@ export function decodeOctets(octets: string, quotedPrintable: boolean, charset =
 
 function decodeValue(octets: string, isQuotedPrintable: boolean, charset?: string): string {
   if (octets.length > MAX_CARD_TEXT) throw vcardFailure('cardTooLarge');
-  const text = decodeOctets(octets, isQuotedPrintable, charset);
+  // The decoder treats "us-ascii" as Windows-1252, which would silently corrupt UTF-8 text.
+  const encoding = charset?.toLowerCase() === 'us-ascii' ? 'utf-8' : charset;
+  const text = decodeOctets(octets, isQuotedPrintable, encoding).replaceAll('\0', '');
   // Quoted-printable encodes line breaks itself, so the backslash in "C:\new" is a literal.
   return isQuotedPrintable ? text.replace(/\\(?![;,])/g, '\\\\') : text;
 }

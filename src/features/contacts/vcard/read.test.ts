@@ -41,6 +41,8 @@ describe('file encodings', () => {
   test.each([
     ['Windows-1252', 'FN;CHARSET=Windows-1252:Ren\xe9e', 'Renée'],
     ['Shift_JIS with a 0x5C trail byte', 'FN;CHARSET=SHIFT_JIS:\x95\x5c\x93\x63', '表田'],
+    ['UTF-8 declared as ASCII', 'FN;CHARSET=us-ascii:Zo\xc3\xab', 'Zoë'],
+    ['ASCII padded with NUL', 'FN:Ada\0\0', 'Ada'],
     ['UTF-8 folded inside a character', 'FN:Zo\xc3\r\n \xab', 'Zoë'],
     ['quoted-printable with a soft break', 'FN;ENCODING=QUOTED-PRINTABLE:=D0=AF=D0=\r\n=BD', 'Ян'],
     ['quoted-printable KOI8-R', 'FN;CHARSET=KOI8-R;QUOTED-PRINTABLE:=F1=CE', 'Ян'],
