@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { Platform, StyleSheet } from 'react-native';
+import { I18nManager, Platform, StyleSheet } from 'react-native';
 import { calculateEntropyBits, type Recipe } from '..';
 import { Card, Row, Text, type ColorRole } from '../../../ui';
 
@@ -75,6 +75,7 @@ export function PasswordCard({ password, recipe, placeholder }: PasswordCardProp
 
 const styles = StyleSheet.create({
   card: { minHeight: 120, justifyContent: 'center' },
-  password: { direction: 'ltr', justifyContent: 'center' },
+  // Chunks are ordered left to right in a right-to-left layout too.
+  password: { flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row', justifyContent: 'center' },
   character: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 });
