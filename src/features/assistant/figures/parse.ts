@@ -24,7 +24,7 @@ const COURTESY_PREFIX = new RegExp(
   ].join('|')}) )+`,
 );
 const COURTESY_WORDS =
-  / (?:please|pls|thanks|thank you|so far|to date|again|exactly|roughly)(?= |$)/g;
+  / (?:please|pls|thanks|thank you|so far|to date|(?:up to|until) now|again|exactly|roughly)(?= |$)/g;
 const CONTINUATION_PREFIX = /^(?:(?:and )?(?:what|how) about|and) /;
 
 /** Only words that cannot change an answer: not "before", "than", "not", "per", "or" or "should". */

@@ -80,11 +80,10 @@ export function consumePeriod(scanner: Scanner, calendar: Calendar): ParsedPerio
 
 /** Consumes the second period of a comparison, as in "more than last week". Call it before `consumePeriod`. */
 export function consumeComparisonPeriod(scanner: Scanner, calendar: Calendar): ParsedPeriod {
-  const period = consumeRule(
-    scanner,
-    calendar,
-    '(?:than|vs|versus|compared? (?:to|with)) (?:in |on )?',
-  );
+  const conjunction = scanner.consume('(?<=^ )compare')
+    ? 'to|with|against'
+    : 'than|vs|versus|compared? (?:to|with)';
+  const period = consumeRule(scanner, calendar, `(?:${conjunction}) (?:in |on )?`);
   const comparative = '(?:more|less|higher|lower|better|worse)';
   if (period)
     scanner.consume(`how(?= does| did| do| is)|${comparative}(?: or ${comparative})?(?: often)?`);

@@ -32,10 +32,12 @@ export async function runFigureQuery(
   if (!comparisonPeriod) return { headline, details, interpretation };
 
   const comparison = await topic.run(params, { ...context, period: comparisonPeriod });
-  const comparisonLabel = `Compared with ${formatPeriod(comparison.period, formats)}`;
   return {
-    headline,
-    details: [`${comparisonLabel}:`, comparison.headline],
-    interpretation: [...interpretation, comparisonLabel],
+    headline: `${headline}\ncompared with\n${comparison.headline}`,
+    details: [],
+    interpretation: [
+      ...interpretation,
+      `Compared with ${formatPeriod(comparison.period, formats)}`,
+    ],
   };
 }

@@ -16,8 +16,10 @@ const REWRITES: [RegExp, string][] = [
   [/\b(?:the )?(?:previous|prior)\b/g, 'last'],
   [/\b(?:this |the )?(week|month|year) to date\b/g, 'this $1'],
   [/\b(?:the )?current (week|month|year)\b/g, 'this $1'],
+  [/\bup to date\b/g, 'keeping up'],
   [/\bytd\b/g, 'this year'],
   [/\bcouple (?:of )?(?=days|nights|weeks|months|years)/g, 'two '],
+  [/\bsince the (?:start|beginning) of the\b/g, 'since this'],
   [/\btonights?\b/g, 'this evening'],
   [/\blast night\b/g, 'yesterday night'],
 ];
@@ -65,6 +67,30 @@ export function createScanner(question: string) {
     return remaining !== before;
   }
 
+  /** Consumes the longest match among `names`, and returns every name that matches that text. */
+  function consumeName(names: string[], toPattern: (name: string) => string): string[] {
+    const matches = names.flatMap((name) => {
+      const pattern = toPattern(name);
+      const text = compile(pattern).exec(remaining)?.[0];
+      return text ? { name, pattern, text } : [];
+    });
+    const [longest] = matches.sort((a, b) => b.text.length - a.text.length);
+    if (longest) consume(longest.pattern);
+    return matches.filter(({ text }) => text === longest?.text).map(({ name }) => name);
+  }
+
+  /** Consumes "a", "a and b" or "a, b and c". Returns null for names with no "and", as in "hotel food". */
+  function consumeNameList(names: string[], toPattern: (name: string) => string): string[] | null {
+    const groups: string[][] = [];
+    let group = consumeName(names, toPattern);
+    while (group.length > 0) {
+      groups.push(group);
+      group = consumeName(names, toPattern);
+    }
+    const conjunction = `(?<=${CONSUMED} )(?:and|plus)(?: on)?(?= ${CONSUMED})`;
+    return groups.length <= 1 || consumeAll(conjunction) ? [...new Set(groups.flat())] : null;
+  }
+
   return {
     /** `contains` and `startsWith` test the whole question, consumed tokens included. */
     contains: (pattern: string) => compile(pattern).test(original),
@@ -74,17 +100,8 @@ export function createScanner(question: string) {
     /** Consumes the first of `patterns` that matches, and returns its key. The others stay. */
     consumeFirstOf: <Key extends string>(patterns: Record<Key, string>) =>
       (Object.keys(patterns) as Key[]).find((key) => consumeAll(patterns[key])),
-    /** Consumes the longest match among `names`, and returns every name that matches that text. */
-    consumeName(names: string[], toPattern: (name: string) => string): string[] {
-      const matches = names.flatMap((name) => {
-        const pattern = toPattern(name);
-        const text = compile(pattern).exec(remaining)?.[0];
-        return text ? { name, pattern, text } : [];
-      });
-      const [longest] = matches.sort((a, b) => b.text.length - a.text.length);
-      if (longest) consume(longest.pattern);
-      return matches.filter(({ text }) => text === longest?.text).map(({ name }) => name);
-    },
+    consumeName,
+    consumeNameList,
     getRemainingTokens: (): string[] =>
       remaining.split(' ').filter((token) => token !== '' && token !== CONSUMED),
   };

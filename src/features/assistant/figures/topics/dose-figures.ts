@@ -5,7 +5,15 @@ import { isSingleDay } from '../periods';
 import { joinFields, type Figure, type RunContext } from './topic';
 
 export type DoseMeasure =
-  'Status' | 'Missed' | 'Skipped' | 'Adherence' | 'Last taken' | 'Next' | 'Still to take';
+  | 'Status'
+  | 'Missed'
+  | 'Skipped'
+  | 'Adherence'
+  | 'Last taken'
+  | 'Last missed'
+  | 'Last due'
+  | 'Next'
+  | 'Still to take';
 
 const STATUS_LABELS = {
   taken: 'Taken',
@@ -34,6 +42,9 @@ export function getDoseFigure(doses: Dose[], measure: DoseMeasure, context: RunC
   const { formats, period } = context;
   const filterByStatus = (...statuses: Dose['status'][]) =>
     doses.filter(({ status }) => statuses.includes(status));
+  const filterByDueTime = ({ day, time }: Dose) =>
+    doses.filter((dose) => dose.day === day && dose.time === time);
+  const formatDueTime = ({ day, time }: Dose) => `${formats.day(day)}, ${formats.time(time)}`;
   const countByStatus = (...statuses: Dose['status'][]) =>
     counted(filterByStatus(...statuses).length, 'dose');
   const toFigure = (headline: string, listedDoses: Dose[] = []) => ({
@@ -88,14 +99,20 @@ export function getDoseFigure(doses: Dose[], measure: DoseMeasure, context: RunC
       const lastDoses = takenDoses.filter(({ takenAt }) => takenAt === lastTakenAt);
       return toFigure(formats.instant(lastTakenAt), lastDoses);
     }
+    case 'Last missed': {
+      const last = filterByStatus('missed').at(-1);
+      return last ? toFigure(formatDueTime(last), filterByDueTime(last)) : toFigure('None missed');
+    }
+    case 'Last due': {
+      const last = filterByStatus('taken', 'missed', 'skipped', 'due').at(-1);
+      if (!last) return toFigure(STATUS_LABELS.upcoming);
+      return getDoseFigure(filterByDueTime(last), 'Status', context);
+    }
     case 'Next': {
-      const pendingDoses = filterByStatus('due', 'upcoming');
-      const [next] = pendingDoses;
-      if (!next) return toFigure('No more doses');
-      const nextDoses = pendingDoses.filter(
-        ({ day, time }) => day === next.day && time === next.time,
-      );
-      return toFigure(`${formats.day(next.day)}, ${formats.time(next.time)}`, nextDoses);
+      const [next] = filterByStatus('due', 'upcoming');
+      return next
+        ? toFigure(formatDueTime(next), filterByDueTime(next))
+        : toFigure('No more doses');
     }
   }
 }

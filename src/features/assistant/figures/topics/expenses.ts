@@ -1,40 +1,32 @@
-import { counted } from '../../../../base/format';
-import { expensesIn, expenseTotals, totalsOf, writeMoney, type Expense } from '../../../insights';
+import { expensesIn, expenseTotals } from '../../../insights';
 import { getAllDaysUntil, hasStarted } from '../periods';
 import { CONSUMED, toNamePattern, type Scanner } from '../scanner';
-import {
-  joinFields,
-  NOTHING_RECORDED,
-  undefinedIfEmpty,
-  type Figure,
-  type RunContext,
-  type Topic,
-} from './topic';
+import { getExpenseFigure, type ExpenseMeasure } from './expense-figures';
+import { undefinedIfEmpty, type Topic } from './topic';
 
 const KEYWORDS = {
   strong:
     'spend|spends|spent|spendings?|expenses?|expenditures?|outgoings|outlay|(?:shell|fork|splash)(?:ed)? out',
-  weak: '(?:pay|paid|paying)(?: out)?|payments?|costs?|buy|bought|purchased?|purchases|transactions?|money|blow|blown|blew',
+  weak: '(?:pay|paid|paying)(?: out)?|payments?|costs?|buy|bought|purchased?|purchases|transactions?|money|blow|blown|blew|set \\S+ back|(?:went|gone) (?:on|out)',
 };
 
 const EXPENSE_NOUN = '(?:expense|purchase|payment|transaction|outlay|spend|cost|thing|item)';
 /** A lookahead for the noun, past an already consumed category as in "biggest food expense". */
 const BEFORE_NOUN = `(?= (?:single )?(?:${CONSUMED} )?${EXPENSE_NOUN}s? )`;
 
-const MEASURES = {
+const MEASURES: Record<ExpenseMeasure, string> = {
   'By category': [
     '(?:by|per|each) category|(?:a )?break ?down|broken down|split',
     '(?:biggest|largest|top|main)(?= (?:spending |expense )?categor)|categor(?:y|ies)',
     '(?:the )?most(?: money)? on',
     `where(?= .*(?:money|spen[dt]))`,
   ].join('|'),
-  Largest: `(?:biggest|largest|highest|priciest|dearest|most expensive)${BEFORE_NOUN}`,
+  Largest: `(?:biggest|largest|highest|priciest|dearest|most expensive)${BEFORE_NOUN}|(?<=(?:is|was) the )most(?! recent)`,
   Smallest: `(?:smallest|lowest|cheapest|least expensive)${BEFORE_NOUN}`,
   Latest: `(?:last|latest|newest|most recent)${BEFORE_NOUN}|(?<=when .*)(?:last(?: time)?|most recently)`,
   Count: `(?:how many|number of|count)${BEFORE_NOUN}|how many times|how often`,
   Total: 'how much|totals?|sum(?: up)?|add(?:ed)? up(?: to)?|(?:come|came|comes) to',
 };
-type Measure = keyof typeof MEASURES;
 
 /** These use the same vocabulary to ask for a balance, an income, a quantity or a habitual amount. */
 const UNSUPPORTED = [
@@ -57,42 +49,27 @@ const CURRENCY_PATTERNS: Partial<Record<string, string>> = {
 const FOOD_CATEGORY = /^(groceries|eating out|restaurants?|takeaways?)$/i;
 
 interface ExpenseParams {
-  measure?: Measure;
+  measure?: ExpenseMeasure;
   /** Empty or undefined for all categories. */
   categories?: string[];
   currency?: string;
   isUnsupported: boolean;
 }
 
-const toSingularOrPlural = (word: string) =>
-  word.length < 3 ? word : `${word.replace(/(ies|y|s)$/, '')}(?:ies|y|s)?`;
+/** Matches a category named "Gifts" as "gift", and "Transport" as "transportation". */
+const toNounPattern = (word: string) =>
+  word.length < 3 ? word : `${word.replace(/(ies|y|s)$/, '')}(?:ies|y|s|ation)?`;
 
-/** In "my food bill", "bill" means the total, and must not match a category named Bills. */
-const toCategoryPattern = (name: string) =>
-  `(?!bill )(?:at (?:the )?)?${toNamePattern(name, toSingularOrPlural)}(?: category)?`;
-
-function consumeCategory(scanner: Scanner, knownCategories: string[], suffix = ''): string[] {
-  const names = scanner.consumeName(knownCategories, (name) => toCategoryPattern(name) + suffix);
-  if (names.length > 0) return names;
-  const foodCategories = knownCategories.filter((name) => FOOD_CATEGORY.test(name));
-  return foodCategories.length > 0 && scanner.consume(`food${suffix}`) ? foodCategories : [];
+function consumeCategories(scanner: Scanner, knownCategories: string[]): string[] | null {
+  const hasFoodCategory = knownCategories.some((name) => /^food$/i.test(name));
+  return scanner.consumeNameList(knownCategories, (name) => {
+    // In "my food bill", "bill" means the total, and must not match a category named Bills.
+    const pattern = `(?!bill )(?:at (?:the )?)?${toNamePattern(name, toNounPattern)}(?: category)?`;
+    return !hasFoodCategory && FOOD_CATEGORY.test(name) ? `${pattern}|food` : pattern;
+  });
 }
 
-/** Consumes one category, or two joined by "and". Without it, "hotel food" would be read as both. */
-function consumeCategories(scanner: Scanner, knownCategories: string[]): string[] {
-  const compoundNames = knownCategories.filter((name) => /&|\band\b/i.test(name));
-  const compoundMatches = scanner.consumeName(compoundNames, toCategoryPattern);
-  if (compoundMatches.length > 0) return compoundMatches;
-  const anyCategory = [...knownCategories.map(toCategoryPattern), 'food'].join('|');
-  const first = consumeCategory(
-    scanner,
-    scanner.contains('and|plus') ? knownCategories : [],
-    ` (?:and|plus)(?: on)?(?= (?:${anyCategory}) )`,
-  );
-  return [...first, ...consumeCategory(scanner, knownCategories)];
-}
-
-function consumeMeasure(scanner: Scanner, hasPeriod: boolean): Measure | undefined {
+function consumeMeasure(scanner: Scanner, hasPeriod: boolean): ExpenseMeasure | undefined {
   const measure = scanner.consumeFirstOf(MEASURES);
   if (measure === 'By category') scanner.consumeAll('which|most|biggest|highest|how much|totals?');
   if (measure === 'Latest') scanner.consumeAll('when');
@@ -103,61 +80,6 @@ function consumeMeasure(scanner: Scanner, hasPeriod: boolean): Measure | undefin
 }
 
 const normalizeName = (name: string) => name.normalize().toLowerCase();
-const isPurchase = ({ amount }: Expense) => Number(amount) > 0;
-
-/** Returns one list per currency, largest category first. */
-const formatCategoryTotals = (expenses: Expense[], { locale }: RunContext) =>
-  totalsOf(expenses).map(({ categories, currency }) =>
-    categories.map(({ category, total }) => `${category}: ${writeMoney(total, currency, locale)}`),
-  );
-
-function getTotalFigure(expenses: Expense[], context: RunContext): Figure {
-  const purchaseCount = expenses.filter(isPurchase).length;
-  const refundCount = expenses.length - purchaseCount;
-  const refunds = refundCount > 0 ? `, less ${counted(refundCount, 'refund')}` : '';
-  const categoryLines = formatCategoryTotals(expenses, context).flat();
-  return {
-    headline: totalsOf(expenses)
-      .map(({ total, currency }) => writeMoney(total, currency, context.locale))
-      .join('\n'),
-    details: [counted(purchaseCount, 'expense') + refunds, ...categoryLines],
-  };
-}
-
-/** Currencies are never converted, so each has its own largest and smallest purchase. */
-function selectPurchases(purchases: Expense[], measure: Measure): Expense[] {
-  if (measure === 'Latest') return purchases.slice(-1);
-  const direction = measure === 'Largest' ? -1 : 1;
-  const sorted = [...purchases].sort((a, b) => direction * (Number(a.amount) - Number(b.amount)));
-  return totalsOf(purchases).flatMap(
-    ({ currency }) => sorted.find((expense) => expense.currency === currency) ?? [],
-  );
-}
-
-function getFigure(expenses: Expense[], measure: Measure, context: RunContext): Figure {
-  if (expenses.length === 0) return NOTHING_RECORDED;
-  if (measure === 'Total') return getTotalFigure(expenses, context);
-  if (measure === 'By category') {
-    const linesByCurrency = formatCategoryTotals(expenses, context);
-    return {
-      headline: linesByCurrency.map((lines) => lines[0]).join('\n'),
-      details: linesByCurrency.flatMap((lines) => lines.slice(1)),
-    };
-  }
-  const purchases = expenses.filter(isPurchase);
-  if (measure === 'Count') return { headline: counted(purchases.length, 'expense'), details: [] };
-
-  const selected = selectPurchases(purchases, measure);
-  if (selected.length === 0) return NOTHING_RECORDED;
-  return {
-    headline: selected
-      .map(({ amount, currency }) => writeMoney(amount, currency, context.locale))
-      .join('\n'),
-    details: selected.map(({ day, category, note }) =>
-      joinFields(context.formats.day(day), category, note),
-    ),
-  };
-}
 
 export const expensesTopic: Topic<ExpenseParams> = {
   async parse(scanner, { space, profileId, period, today, isFollowUp }) {
@@ -172,6 +94,7 @@ export const expensesTopic: Topic<ExpenseParams> = {
       total.categories.map(({ category }) => category),
     );
     const categories = consumeCategories(scanner, [...new Set(knownCategories)]);
+    if (!categories) return { keyword: 'weak', params: { isUnsupported: true } };
     const currency = totals
       .map((total) => total.currency)
       .find((code) => scanner.consume(`in (?:${CURRENCY_PATTERNS[code] ?? toNamePattern(code)})`));
@@ -184,14 +107,13 @@ export const expensesTopic: Topic<ExpenseParams> = {
     if (scanner.contains(`${EXPENSE_NOUN}s?`))
       scanner.consumeAll('make|made|single|thing|item|bought|paid|log|record|enter|there');
     scanner.consumeAll(
-      'what|money|(?:go|goes|went|gone)(?: out)?|going|amount|all|any|anything|much',
+      'what|how(?= is | are )|money|go|goes|went|gone|going|amount|all|any|anything|much|(?:look |looking )?like|looking',
     );
 
     // Without a keyword, "How much coffee did I have?" asks for a quantity.
-    const asksForQuantity = !hasKeyword && scanner.contains('did|do|does|have|has|had|is');
-    const isUnsupported =
-      UNSUPPORTED.some(scanner.contains) ||
-      (asksForQuantity && !scanner.contains('totals?|bill|to'));
+    const asksForQuantity =
+      !hasKeyword && scanner.contains('how much .*(?:did|do|does|have|has|had|is)(?!.* come to )');
+    const isUnsupported = UNSUPPORTED.some(scanner.contains) || asksForQuantity;
     return {
       keyword,
       params: {
@@ -217,7 +139,7 @@ export const expensesTopic: Topic<ExpenseParams> = {
         (!currency || expense.currency === currency),
     );
     return {
-      ...getFigure(expenses, measure, context),
+      ...getExpenseFigure(expenses, measure, context),
       labels: [
         'Expenses',
         measure,

@@ -24,6 +24,8 @@ const MEASURES = {
 interface HabitParams {
   measure?: keyof typeof MEASURES;
   names?: string[];
+  /** "Did I run?" is about today, whereas "How is my running going?" is about this week. */
+  defaultsToToday: boolean;
 }
 
 type HabitFigure = Figure & { name: string };
@@ -102,7 +104,10 @@ export const habitsTopic: Topic<HabitParams> = {
       'what(?= is | are )|how(?= is | are | am | has | have )|going|doing|done|with|yet|already|progress|completed?|tick(?:ed)?(?: off)?',
     );
 
-    const params = { measure, names: undefinedIfEmpty(names) };
+    const defaultsToToday =
+      scanner.startsWith('did|has|have|is') &&
+      !scanner.contains('been|goals?|targets?|on track|up|going');
+    const params = { measure, names: undefinedIfEmpty(names), defaultsToToday };
     if (hasHabitNoun) return { keyword: 'strong', params };
     return { keyword: names.length > 0 ? 'weak' : undefined, params };
   },
@@ -110,9 +115,10 @@ export const habitsTopic: Topic<HabitParams> = {
   isSupported: ({ measure }, { period, today }) =>
     measure === 'Streak' ? !period : hasStarted(period, today),
 
-  async run({ measure, names }, context) {
-    const thisWeek = weekOf(context.today, context.locale.firstWeekday);
-    const period = context.period ?? (measure ? undefined : thisWeek);
+  async run({ measure, names, defaultsToToday }, context) {
+    const { today, locale } = context;
+    const defaultPeriod = defaultsToToday ? toDayRange(today) : weekOf(today, locale.firstWeekday);
+    const period = context.period ?? (measure ? undefined : defaultPeriod);
     const labels = [names?.join(' and ') ?? 'All habits', measure ?? 'Days done'];
     const allFigures =
       measure === 'Streak'

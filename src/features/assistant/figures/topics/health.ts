@@ -1,4 +1,4 @@
-import { addDays } from '../../../../base/calendar';
+import { addDays, type DayRange } from '../../../../base/calendar';
 import { counted } from '../../../../base/format';
 import {
   listReadings,
@@ -17,7 +17,8 @@ import { joinFields, NOTHING_RECORDED, type Figure, type RunContext, type Topic 
 
 const READING_TYPES: Record<ReadingType, string> = {
   bp: 'blood pressures?|bp|systolic(?: (?:blood )?pressure)?',
-  weight: 'weigh(?:ed)? ins?(?= $)|weights?|weighs?|weighed|weighing|how heavy',
+  weight:
+    'weigh(?:ed)? ins?(?= $)|weights?|weighs?|weighed|weighing|how heavy|(?<=the )scales?|(?<=how many )(?:kilos|kg)(?= .*(?:los[te]|gain|put on))',
   sleep: 'sleep|slept|sleeping|asleep',
   mood: 'moods?|(?<=^ how .*)(?:feel|feeling|felt)',
 };
@@ -25,7 +26,7 @@ const READING_TYPES: Record<ReadingType, string> = {
 /** Words that add nothing to a question about that reading type. */
 const REDUNDANT_WORDS: Record<ReadingType, string> = {
   bp: 'take|took|taken|get|got|go|numbers|how high',
-  weight: 'how much|myself|herself|himself',
+  weight: 'how much|how many(?= \\S+ (?:have|has|did) )|myself|herself|himself',
   sleep: 'how (?:much|long|well|many hours)|hours|get|got|getting|amount|well|duration',
   mood: 'scores?|ratings?|rated?',
 };
@@ -35,7 +36,7 @@ const MEASURES = {
   Lowest: 'how low(?= did| has)|lowest|minimum|min|least|shortest|lightest',
   Highest: 'how high(?= did| has)|highest|maximum|max|peak|top|most(?! recent)|longest|heaviest',
   Count: [
-    'how many times|how often',
+    'how many times|how often|history',
     `(?:how many|number of)(?= (?:${CONSUMED} )?(?:readings|entries|measurements) )`,
   ].join('|'),
   Change: [
@@ -54,7 +55,11 @@ interface HealthParams {
   dayPart?: DayPart;
 }
 
-function consumeMeasure(scanner: Scanner, type: ReadingType | undefined): Measure | undefined {
+function consumeMeasure(
+  scanner: Scanner,
+  type: ReadingType | undefined,
+  period: DayRange | undefined,
+): Measure | undefined {
   // For weight and blood pressure, "best" could be either extreme.
   const isMoreBetter = type === 'mood' || type === 'sleep';
   const measure =
@@ -66,7 +71,10 @@ function consumeMeasure(scanner: Scanner, type: ReadingType | undefined): Measur
   // "My longest night of sleep", as opposed to "last night", where a period precedes the word.
   if (type === 'sleep' && scanner.contains('(?:longest|shortest|best|worst|average) night'))
     scanner.consume('night');
-  return measure;
+  // "How much do I sleep?" asks about a habit, whereas "How much do I weigh?" asks for the latest value.
+  const isHabitual =
+    type === 'sleep' && scanner.contains('do|does|am|is|been') && !isSingleDay(period);
+  return measure ?? (isHabitual ? 'Average' : undefined);
 }
 
 function getDefaultMeasure({ period }: RunContext): Measure | undefined {
@@ -116,12 +124,12 @@ async function getFigure(
 }
 
 export const healthTopic: Topic<HealthParams> = {
-  parse(scanner) {
+  parse(scanner, { period }) {
     const type = scanner.consumeFirstOf(READING_TYPES);
-    const measure = consumeMeasure(scanner, type);
+    const measure = consumeMeasure(scanner, type, period);
     if (type) scanner.consumeAll(REDUNDANT_WORDS[type]);
     scanner.consumeAll(
-      'what|how(?! much| many| long)|readings?|measurements?|entry|entries|measured?|check|checked|like|look|looking|looked|doing|record|log|overall',
+      'what|how(?! much| many| long)|readings?|measurements?|entry|entries|measured?|check|checked|like|look|looking|looked|doing|record|log|overall|read|say|show|at',
     );
     return {
       keyword: type && 'strong',

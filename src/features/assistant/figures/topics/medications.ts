@@ -1,5 +1,5 @@
 import { addDays, daysUpTo, type Day, type DayRange } from '../../../../base/calendar';
-import { counted } from '../../../../base/format';
+import { counted, type DateFormats } from '../../../../base/format';
 import { dosesIn, listMedications } from '../../../insights';
 import { consumeDayPart, describeDayPart, isInDayPart, type DayPart } from '../day-parts';
 import { toDayRange } from '../period-rules';
@@ -8,21 +8,25 @@ import { toNamePattern, type Scanner } from '../scanner';
 import { getDoseFigure, type DoseMeasure } from './dose-figures';
 import { joinFields, undefinedIfEmpty, type Topic, type TopicMatch } from './topic';
 
-const MEDICATION_NOUN = 'doses?|medications?|medicines?|meds|pills?|tablets?|drugs?|prescriptions?';
+const MEDICATION_NOUN = 'doses?|medications?|medicines?|meds|pills?|tablets?|drugs?';
 const TAKE_VERB = '(?:remember(?:ed)? )?(?:to )?take|takes|taken|took|taking|remember(?:ed)?|given';
 const OBLIGATION = '(?:has|have|needs?|got|supposed|meant) to(?= take)';
 
 const MEASURES = {
+  'Last missed': 'last (?:miss|missed|forget)',
   Missed: 'miss|missed|missing|forget|forgot|forgotten|forgetting',
   Skipped: 'skip|skipped|skipping',
-  Adherence:
-    'adherence(?: rate)?|compliance|(?:keep|keeping|kept) up with|(?:sticking|stuck) to|regularly|consistently',
+  Adherence: [
+    'adherence(?: rate)?|compliance|percent|percentage|regularly|consistent|consistently',
+    '(?:keep|keeping|kept) up|(?:sticking|stuck) to|on track',
+  ].join('|'),
   'Last taken': 'last(?: time)?|latest|most recent(?:ly)?',
   Next: 'next',
   'Still to take': `due|left|remaining|outstanding|pending|${OBLIGATION}|needs?`,
   Schedule: 'dosage|schedule|scheduled|prescribed|list',
 };
 type Measure = DoseMeasure | 'Schedule';
+type Medications = Awaited<ReturnType<typeof listMedications>>;
 
 interface MedicationParams {
   measure?: Measure;
@@ -50,13 +54,15 @@ function consumeMeasure(scanner: Scanner, hasPeriod: boolean): Measure | undefin
   if (!hasPeriod) measure ??= inferHabitualMeasure(scanner);
   if (measure === 'Still to take' && !hasPeriod && scanner.startsWith('when|what time'))
     measure = 'Next';
+  // "Did she take her last dose?" must report a missed dose, not the one taken before it.
+  if (measure === 'Last taken' && scanner.startsWith('did|has|have|was')) measure = 'Last due';
   if (measure === 'Schedule' && hasPeriod) measure = 'Status';
 
   if (measure === 'Next') scanner.consumeAll(`due|scheduled|${OBLIGATION}`);
   if (measure === 'Schedule')
     scanner.consumeAll('how (?:much|often)|still|daily|(?:a|each|every|per) day');
   if (measure === 'Still to take') scanner.consumeAll('still');
-  if (measure === 'Adherence') scanner.consumeAll('how(?: well| good)?');
+  if (measure === 'Adherence') scanner.consumeAll('how(?: well| good)?|with');
   if (measure === 'Missed' || measure === 'Skipped') scanner.consumeAll('how often');
   return measure;
 }
@@ -66,6 +72,8 @@ function getDefaultPeriod(measure: Measure, today: Day): DayRange {
     case 'Next':
       return { from: today, to: addDays(today, 1) };
     case 'Last taken':
+    case 'Last missed':
+    case 'Last due':
       return daysUpTo(today, 365);
     case 'Missed':
     case 'Skipped':
@@ -76,12 +84,24 @@ function getDefaultPeriod(measure: Measure, today: Day): DayRange {
   }
 }
 
+const formatSchedules = (
+  medications: Medications,
+  dayPart: DayPart | undefined,
+  formats: DateFormats,
+) =>
+  medications.flatMap(({ name, current: { active, dose, times } }) => {
+    const matchingTimes = times.filter((time) => isInDayPart(time, dayPart));
+    if (!active || (dayPart && matchingTimes.length === 0)) return [];
+    return joinFields(`${name} ${dose}`, matchingTimes.map(formats.time).join(', ') || 'As needed');
+  });
+
 export const medicationsTopic: Topic<MedicationParams> = {
   prefersFuture: (scanner) => scanner.contains('do|does|is|are|am|due|needs?|schedule'),
 
   async parse(scanner, { space, profileId, period }) {
     const knownNames = (await listMedications(space, profileId)).map(({ name }) => name);
-    const names = scanner.consumeName(knownNames, toMedicationPattern);
+    const names = scanner.consumeNameList(knownNames, toMedicationPattern);
+    if (!names) return { keyword: 'weak', params: { isUnsupported: true } };
     const measure = consumeMeasure(scanner, period !== undefined);
     const dayPart = consumeDayPart(scanner);
 
@@ -120,16 +140,11 @@ export const medicationsTopic: Topic<MedicationParams> = {
       return { headline: 'No medication of that name', details: [], labels, period: undefined };
 
     if (measure === 'Schedule') {
-      const details = medications.flatMap(({ name, current: { active, dose, times } }) => {
-        const matchingTimes = times.filter((time) => isInDayPart(time, dayPart));
-        if (!active || (dayPart && matchingTimes.length === 0)) return [];
-        return joinFields(
-          `${name} ${dose}`,
-          matchingTimes.map(formats.time).join(', ') || 'As needed',
-        );
-      });
-      const headline = counted(details.length, 'medication');
-      return { headline, details, labels, period: toDayRange(today) };
+      const lines = formatSchedules(medications, dayPart, formats);
+      const figure = names
+        ? { headline: lines.join('\n') || 'Not scheduled', details: [] }
+        : { headline: counted(lines.length, 'medication'), details: lines };
+      return { ...figure, labels, period: toDayRange(today) };
     }
 
     const period = context.period ?? getDefaultPeriod(measure, today);
