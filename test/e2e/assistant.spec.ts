@@ -96,7 +96,7 @@ test('questions get exact figures or cited sources, and a lock clears the chat',
   await sendMessage(app, 'and in Paris?');
   await expect(app.text('I didn’t understand “paris”')).toBeVisible();
   await app.tap('Look in notes and files');
-  await expect(app.text('I found nothing about that')).toBeVisible();
+  await expect(app.text('found no match')).toBeVisible();
 
   await sendMessage(app, 'How does Omar travel?');
   await expect(getAnswer(app, 2)).toContainText(replyWithMarkup);

@@ -76,6 +76,7 @@ export function Composer({ actions, inputRef }: ComposerProps) {
   const inputMode = useStore(chat.state, (state) => state.inputMode);
   const inputText = useStore(chat.state, (state) => state.inputText);
   const lastStatus = useStore(chat.state, ({ turns }) => turns.at(-1)?.status);
+  const completedTurnId = useStore(chat.state, ({ turns }) => getLastCompletedTurn(turns)?.id);
   const isRunning = lastStatus === 'running';
 
   function sendMessage() {
@@ -85,7 +86,8 @@ export function Composer({ actions, inputRef }: ComposerProps) {
 
   return (
     <>
-      {lastStatus && <ActionChips actions={actions} />}
+      {/* The key scrolls the chips back to the mode that a completed turn selects. */}
+      {lastStatus && <ActionChips key={completedTurnId} actions={actions} />}
       <Row gap="sm" style={styles.inputRow}>
         <Input
           ref={inputRef}

@@ -26,6 +26,22 @@ function UnsupportedFigureView({ turn, unknownTokens }: { turn: Turn; unknownTok
   );
 }
 
+/** Also shown for a figure question in unknown words, so it must not imply that nothing is recorded. */
+function NoRecordsView() {
+  return (
+    <Card>
+      <Text>
+        I searched your notes, files, contacts, hints and reminders for those words, and found no
+        match.
+      </Text>
+      <Text variant="small" tone="muted">
+        If you meant a figure or a schedule, try plainer words, such as “What is due tomorrow?” or
+        “How much did I spend this week?”
+      </Text>
+    </Card>
+  );
+}
+
 function AnswerView({ turn }: { turn: Turn }) {
   const { answer } = turn;
   switch (answer?.kind) {
@@ -38,13 +54,7 @@ function AnswerView({ turn }: { turn: Turn }) {
     case 'unsupportedFigure':
       return <UnsupportedFigureView turn={turn} unknownTokens={answer.unknownTokens} />;
     case 'noRecords':
-      return (
-        <Card>
-          <Text>
-            I found nothing about that in your notes, files, contacts, hints or reminders.
-          </Text>
-        </Card>
-      );
+      return <NoRecordsView />;
     case undefined:
       return null;
   }
