@@ -68,6 +68,16 @@ module.exports = {
       { path: '^pages/' },
       { path: '^src/', pathNot: '^src/(crypto|engines|base|device)/' },
     ),
+    forbid(
+      'figures-import-no-package-or-model',
+      { path: '^src/features/assistant/figures/' },
+      { path: ['^node_modules/', '^src/features/assistant/(chat|model|tasks)/'] },
+    ),
+    forbid(
+      'prompts-import-no-insights',
+      { path: '^src/features/assistant/(chat|model|tasks)/' },
+      { path: '^src/features/insights/' },
+    ),
     ...require('./scripts/insights-imports.cjs'),
   ],
   options: {
