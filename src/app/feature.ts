@@ -2,13 +2,22 @@ import type { ComponentType } from 'react';
 import type { Device } from '../device';
 import type { Unsubscribe } from '../device/system';
 import type { TrashKind } from '../features/trash/screens/TrashScreen';
-import type { RouteName, Routes, ScreenProps } from '../shell/routes';
+import type { RouteName, ScreenProps } from '../shell/routes';
 import type { SearchSource } from '../storage/search';
 import type { Glyph, Tint } from '../ui';
 
 export interface Tile {
   /** The tile's label, and the screen that it opens. */
-  route: { [Name in RouteName]: undefined extends Routes[Name] ? Name : never }[RouteName];
+  route:
+    | 'Vault'
+    | 'Notes'
+    | 'Contacts'
+    | 'Reminders'
+    | 'Insights'
+    | 'Hints'
+    | 'Assistant'
+    | 'Tools'
+    | 'Transfer';
   icon: Glyph;
   tint: Tint;
 }
