@@ -4,7 +4,7 @@ export const noteFailure = defineFailures({
   noteChanged: 'The note has changed since it was checked. Check it again.',
   invalidLink: 'Enter a web address, an e-mail address or a phone number.',
   noLinkHandler: 'No app on this phone opens that link.',
-  binaryFile: 'It is not a Markdown or text file. Keep it in the Vault instead.',
+  binaryFile: 'It holds data that is not text. Keep it in the Vault instead.',
   invalidEncoding:
     'It is not saved as UTF-8, so some letters would be lost. Save it as UTF-8 first.',
   fileTooLarge: 'It is over 5 MB, too large for a note. Keep it in the Vault instead.',
