@@ -40,7 +40,7 @@ module.exports = {
     ),
     forbid(
       'only-the-model-download-imports-fetch',
-      { pathNot: '^src/phone/assistant\\.ts$' },
+      { pathNot: '^src/phone/index\\.ts$' },
       { path: '^node_modules/expo/.*fetch' },
     ),
     forbid(

@@ -2,14 +2,16 @@ import convertHeic from 'heic-convert';
 import type { WebSocket } from 'ws';
 import type { Bytes } from '../../src/device/bytes';
 import { createPeer } from '../rpc';
-import { assistantHost } from './assistant';
+import { cannedInference } from '../stand-ins/node/canned-inference';
+import { createLlamaInference } from '../stand-ins/node/llama-inference';
+import { localModelSource } from '../stand-ins/node/model-source';
 import { nodePorts } from './services';
 
 interface Closable {
   close(): Promise<void>;
 }
 
-export type Tracked = <Args extends unknown[], Handle extends Closable | null>(
+type Tracked = <Args extends unknown[], Handle extends Closable | null>(
   open: (...args: Args) => Promise<Handle>,
 ) => (...args: Args) => Promise<Handle>;
 
@@ -18,15 +20,18 @@ export type Host = ReturnType<typeof hostOver>;
 
 function hostOver(dataFolder: string, tracked: Tracked) {
   const { assets, files, keyStore, sockets, sql } = nodePorts(dataFolder);
+  const modelPath = process.env.PREVIEW_MODEL;
+  const inference = modelPath ? createLlamaInference(modelPath) : cannedInference;
   return {
     ports: {
       assets: { open: tracked(assets.open) },
       files: { ...files, openRead: tracked(files.openRead), openWrite: tracked(files.openWrite) },
+      inference: { load: tracked(inference.load) },
       keyStore,
+      modelSource: localModelSource,
       sockets: { listen: tracked(sockets.listen) },
       sql: { open: tracked(sql.open) },
     },
-    assistant: assistantHost(tracked),
     /** Phones decode HEIC, and browsers do not. */
     heicToJpeg: async (heic: Bytes): Promise<Bytes> =>
       new Uint8Array(

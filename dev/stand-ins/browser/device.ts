@@ -1,14 +1,16 @@
 import type { Device } from '../../../src/device';
 import type { Host } from '../../host/connection';
 import { createSimulation, type PhoneState } from '../simulation';
-import { assistantPorts } from './assistant';
 import { createCamera } from './camera';
 import { webCipher } from './cipher';
+import { EditorView } from './EditorView';
 import { createImages } from './images';
-import { createNotesPorts } from './notes';
+import { createMicrophone } from './microphone';
+import { createModelSource } from './model-source';
+import { createNotifications } from './notifications';
 import { browserPickers } from './pickers';
 import { createPicture } from './Picture';
-import { createNotifications } from './reminders';
+import { speaker } from './speaker';
 import { DateInput, Video, WebPage } from './views';
 
 const SAVED_STATE = 'phone';
@@ -47,13 +49,15 @@ export function createPreviewPhone(host: Host) {
   const device: Device = {
     ...host.ports,
     ...simulation.ports,
-    ...assistantPorts(host, simulation),
-    ...createNotesPorts(simulation),
-    ...notifications.ports,
+    alarms: notifications.alarms,
     camera,
     cipher: webCipher,
+    EditorView,
     images,
+    microphone: createMicrophone(simulation.state),
+    modelSource: createModelSource(host.ports.modelSource, simulation.state),
     pickers: browserPickers,
+    speaker,
     views: { Picture: createPicture(decode), Video, Viewfinder, WebPage, DateInput },
   };
   return { ...simulation, device, cameraPicture, notifications };

@@ -1,5 +1,0 @@
-import type { Alarms } from './alarms';
-
-export interface RemindersPorts {
-  alarms: Alarms;
-}
