@@ -8,6 +8,7 @@ import { createNodePhone } from '../../../../dev/stand-ins/node/phone';
 import { seedHousehold } from '../../../../test/support/household';
 import { PIN } from '../../../../test/support/phone';
 import { saveExpense, saveHabit, saveProfile, switchProfile } from '../../insights';
+import { blankReminder, saveReminder } from '../../reminders';
 
 /** Seeds one household for the enclosing suite. Its tests must not write to it. */
 function setUpHousehold({ localeTag, seedMore } = {}) {
@@ -219,5 +220,27 @@ describe('with names that resemble other words', () => {
       headline,
       interpretation: expect.arrayContaining([label]),
     });
+  });
+});
+
+describe('with a reminder later today', () => {
+  const { getFigure } = setUpHousehold({
+    seedMore: ({ space }) =>
+      saveReminder(space, {
+        ...blankReminder(space.clock),
+        title: 'Lock up',
+        day: '2027-03-10',
+        time: '23:00',
+      }),
+  });
+
+  test('it is the next reminder', async () => {
+    expect((await getFigure('What is my next reminder?')).headline).toBe('Lock up');
+  });
+
+  test('it is not overdue', async () => {
+    expect((await getFigure('What is overdue?')).details).toEqual([
+      expect.stringContaining('Call editor'),
+    ]);
   });
 });

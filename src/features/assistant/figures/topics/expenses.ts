@@ -1,3 +1,4 @@
+import { addDays, enclosing, type Day, type DayRange } from '../../../../base/calendar';
 import { expensesIn, expenseTotals } from '../../../insights';
 import { getAllDaysUntil, hasStarted } from '../periods';
 import { CONSUMED, toNamePattern, type Scanner } from '../scanner';
@@ -60,6 +61,10 @@ interface ExpenseParams {
 const toNounPattern = (word: string) =>
   word.length < 3 ? word : `${word.replace(/(ies|y|s)$/, '')}(?:ies|y|s|ation)?`;
 
+/** Listing categories decrypts every expense in the range, so it spans only `period` and the past year. */
+const getCategoryLookupRange = (period: DayRange | undefined, today: Day): DayRange =>
+  period ? enclosing(period.from, addDays(today, -365), today) : getAllDaysUntil(today);
+
 function consumeCategories(scanner: Scanner, knownCategories: string[]): string[] | null {
   const hasFoodCategory = knownCategories.some((name) => /^food$/i.test(name));
   return scanner.consumeNameList(knownCategories, (name) => {
@@ -85,11 +90,10 @@ export const expensesTopic: Topic<ExpenseParams> = {
   async parse(scanner, { space, profileId, period, today, isFollowUp }) {
     const asksForAmount = scanner.contains('totals?|bill|how much|come to|came to');
     const hasKeyword = scanner.contains(`${KEYWORDS.strong}|${KEYWORDS.weak}`);
-    // Categories are sealed, so listing them decrypts every expense of the profile.
     if (!isFollowUp && !asksForAmount && !hasKeyword)
       return { keyword: undefined, params: { isUnsupported: true } };
 
-    const totals = await expenseTotals(space, profileId, getAllDaysUntil(today));
+    const totals = await expenseTotals(space, profileId, getCategoryLookupRange(period, today));
     const knownCategories = totals.flatMap((total) =>
       total.categories.map(({ category }) => category),
     );
