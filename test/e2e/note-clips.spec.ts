@@ -23,7 +23,9 @@ test('a clip is recorded, played from a chosen position and deleted', async ({ a
   await waitForTwoSecondsOfAudio(app);
 
   await app.tap('Stop');
+  // The second click pauses the clip before it can end.
   await app.button('Play clip 1').dblclick();
+  await expect(app.button('Play clip 1')).toBeVisible();
   const slider = app.role('slider', 'Position in clip 1');
   const { width, height } = await slider.boundingBox();
   await slider.click({ position: { x: width * 0.8, y: height / 2 } });

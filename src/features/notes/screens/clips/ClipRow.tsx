@@ -39,6 +39,15 @@ export function ClipRow({ clip, clipNumber, player }: ClipRowProps) {
 
   return (
     <Column padding="xs">
+      {/* The list grows upward, so a seek bar above the buttons does not move them. */}
+      {playback && (
+        <SeekBar
+          label={`Position in ${clipName}`}
+          positionMs={playback.positionMs}
+          durationMs={getDurationMs(clip)}
+          onSeek={(positionMs) => player.seek(clip, positionMs)}
+        />
+      )}
       <Row>
         <IconButton
           label={`${isPlaying ? 'Pause' : 'Play'} ${clipName}`}
@@ -70,14 +79,6 @@ export function ClipRow({ clip, clipNumber, player }: ClipRowProps) {
           onPress={confirmDelete}
         />
       </Row>
-      {playback && (
-        <SeekBar
-          label={`Position in ${clipName}`}
-          positionMs={playback.positionMs}
-          durationMs={getDurationMs(clip)}
-          onSeek={(positionMs) => player.seek(clip, positionMs)}
-        />
-      )}
     </Column>
   );
 }

@@ -62,7 +62,7 @@ export function Toolbar({ editor }: { editor: EditorBridge }) {
       <Row role="toolbar" aria-label="Formatting">
         <ScrollView
           horizontal
-          showsHorizontalScrollIndicator={false}
+          persistentScrollbar
           keyboardShouldPersistTaps="always"
           contentContainerStyle={styles.content}
         >
