@@ -97,10 +97,13 @@ export function TextField({
   ...input
 }: InputProps & FieldProps & { trailing?: ReactNode }) {
   const [focused, setFocused] = useState(false);
+  const hasMaxHeight = StyleSheet.flatten(input.style)?.maxHeight !== undefined;
   return (
     <Field label={input.label} help={help} error={error}>
       <FieldBox focused={focused} failed={Boolean(error)}>
         <Input
+          // iOS scrolls a form to the caret only if the multiline input itself cannot scroll.
+          scrollEnabled={hasMaxHeight}
           {...input}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

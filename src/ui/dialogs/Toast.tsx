@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../Icon';
+import { useKeyboardHeight } from '../keyboard';
 import { Row } from '../layout';
 import { END_CLEARANCE } from '../Screen';
 import { Text } from '../Text';
@@ -22,6 +23,7 @@ export function Toast({
 }) {
   const { color } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const { message, failed, undo } = toast;
 
   useEffect(() => {
@@ -34,12 +36,12 @@ export function Toast({
   }, [toast, onChange]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Row
         role={failed ? 'alert' : 'status'}
         style={[
           styles.toast,
-          { backgroundColor: color.text, marginBottom: bottom + END_CLEARANCE },
+          { backgroundColor: color.text, marginBottom: keyboardHeight + bottom + END_CLEARANCE },
         ]}
       >
         <Row grow gap="md" style={styles.message}>
@@ -62,7 +64,7 @@ export function Toast({
           </Touchable>
         )}
       </Row>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
