@@ -8,7 +8,7 @@ import { Navigation, screenFrame } from './Navigation';
 
 const Stack = createNativeStackNavigator();
 
-const FACES = { Setup: SetupScreen, Lock: LockScreen, Calculator: CalculatorScreen };
+export const FACES = { Setup: SetupScreen, Lock: LockScreen, Calculator: CalculatorScreen };
 
 /** Each face is a stack of its own, so that no gesture or Back button leads from one to another. */
 export function Locked({ face }: { face: keyof typeof FACES }) {

@@ -17,12 +17,18 @@ import { renderSheetWithBoundary } from './sheet-boundary';
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // iOS 26 otherwise pops a screen on a swipe from anywhere, which overrides paging and sliders.
+  fullScreenGestureEnabled: false,
+};
+
 const ownScreens = {
   Home: HomeScreen,
   Settings: SettingsScreen,
   Trash: () => <TrashScreen kinds={partsOf('trash')} />,
 };
-const screens = [ownScreens, ...partsOf('screens')].flatMap(
+export const screens = [ownScreens, ...partsOf('screens')].flatMap(
   (group) => Object.entries(group) as [string, ComponentType][],
 );
 
@@ -45,10 +51,7 @@ export const Unlocked = memo(function Unlocked({ session }: { session: Session }
               <Parts name="Resident" />
               <OverlayView lifecycle={lifecycle} renderSheet={renderSheetWithBoundary}>
                 <Navigation>
-                  <Stack.Navigator
-                    screenLayout={screenFrame}
-                    screenOptions={{ headerShown: false }}
-                  >
+                  <Stack.Navigator screenLayout={screenFrame} screenOptions={SCREEN_OPTIONS}>
                     {screens.map(([name, component]) => (
                       <Stack.Screen key={name} name={name} component={component} />
                     ))}
