@@ -17,7 +17,8 @@ export interface Tile {
     | 'Hints'
     | 'Assistant'
     | 'Tools'
-    | 'Transfer';
+    | 'Transfer'
+    | 'Settings';
   icon: Glyph;
   tint: Tint;
 }
