@@ -33,7 +33,11 @@ describe('strength estimator', () => {
     ['password1234', 0],
     ['qwertyuiopasdfghjkl', 0],
     ['a'.repeat(40), 0],
+    ['interview minister', 0],
+    ['plywood cactus unsaid', 1],
+    ['plywood cactus unsaid gondola', 2],
     ['plywood cactus unsaid gondola oxidize', 3],
+    ['k7#Qv9!xT2m$Lw4zRb8&', 3],
   ])('scores %j as %i', (passphrase, expectedScore) => {
     expect(getScore(passphrase)).toBe(expectedScore);
   });

@@ -27,7 +27,17 @@ export function checkPassphrase(draft: PassphraseDraft): FieldErrors<PassphraseD
  * The minimum log10 guess count for scores 1, 2 and 3. A backup is exposed to an offline attack, so
  * these are far above zxcvbn's own thresholds.
  */
-const SCORE_THRESHOLDS = [10, 14, 18];
+const SCORE_THRESHOLDS = [10, 14, 17];
+
+/** The log10 size of the dictionary that an attacker needs for one word. */
+const WORD_GUESSES_LOG10 = 4;
+
+/** zxcvbn overrates a plain sequence of words, so this returns an upper bound on its log10 guesses. */
+function getWordSequenceBound(passphrase: string): number {
+  const tokens = passphrase.split(/[\s.,_-]+/).filter(Boolean);
+  const isWord = (token: string) => /^[\p{Lu}\p{Ll}]{1,12}$/u.test(token);
+  return tokens.length > 1 && tokens.every(isWord) ? tokens.length * WORD_GUESSES_LOG10 : Infinity;
+}
 
 /** Lazily loads the dictionaries, and resolves to a function that scores a passphrase from 0 to 3. */
 export async function loadStrengthEstimator(): Promise<(passphrase: string) => number> {
@@ -40,7 +50,8 @@ export async function loadStrengthEstimator(): Promise<(passphrase: string) => n
   const estimator = new ZxcvbnFactory({ graphs: adjacencyGraphs, dictionary, ...limits });
   return (passphrase) => {
     if (isTooShort(passphrase)) return 0;
-    const { guessesLog10 } = estimator.check(normalizePassphrase(passphrase));
+    const text = normalizePassphrase(passphrase);
+    const guessesLog10 = Math.min(estimator.check(text).guessesLog10, getWordSequenceBound(text));
     return SCORE_THRESHOLDS.filter((threshold) => guessesLog10 >= threshold).length;
   };
 }
