@@ -70,7 +70,7 @@ function createRpcClient(transport: Transport, keys: ChannelKeys): CallRpc {
       throwIfCancelled(signal);
       const envelope = response && (await openEnvelope(webCrypto, keys.toBrowser, response.body));
       if (envelope?.counter !== counter) continue;
-      const rpcResponse = envelope.message as RpcResponse<never>;
+      const rpcResponse = envelope.message as RpcResponse<RpcResults[(typeof message)['type']]>;
       if ('error' in rpcResponse) throw new Failure('rpcError', rpcResponse.error);
       return { result: rpcResponse.result, attachment: envelope.attachment };
     }

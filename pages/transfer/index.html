@@ -52,7 +52,7 @@
         <small class="muted">Word list by the Electronic Frontier Foundation, CC BY 4.0.</small>
       </form>
 
-      <div role="alert">
+      <div id="alerts" role="alert">
         <p id="disconnected">
           <strong>The phone is not answering.</strong> If the transfer has ended, close this tab. A
           new one has a new address and new words.
@@ -70,7 +70,8 @@
               <path d="M12 16V4M7 9l5-5 5 5M4 20h16" />
             </svg>
             <strong>Drop files here</strong>
-            <span class="muted">or <u>choose files</u>. They are encrypted before they leave.</span>
+            <span class="muted">or <u>choose files</u></span>
+<small class="muted">They are encrypted before they leave.</small>
             <input id="file-input" type="file" multiple aria-label="Choose files" />
           </label>
           <ul id="uploads" aria-label="Files to the phone"></ul>

@@ -134,6 +134,11 @@ button:disabled {
   font-size: 0.875rem;
   font-weight: 600;
 }
+#alerts {
+  position: sticky;
+  top: 8px;
+  z-index: 1;
+}
 #disconnected {
   margin-bottom: 16px;
   padding: 16px 24px;

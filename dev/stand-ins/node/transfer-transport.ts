@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import type { IncomingMessage } from 'node:http';
 import { Agent, request } from 'node:https';
-import type { TLSSocket } from 'node:tls';
+import type { Socket } from 'node:net';
+import { TLSSocket } from 'node:tls';
 import type { Transport } from '../../../pages/transfer/client';
 import { concatBytes } from '../../../src/base/bytes';
 import { REQUEST_CONTENT_TYPE } from '../../../src/engines/transfer-messages';
@@ -9,8 +10,8 @@ import { REQUEST_CONTENT_TYPE } from '../../../src/engines/transfer-messages';
 /** Chromium's connection limit per host. */
 const MAX_SOCKETS = 6;
 
-const getPeerFingerprint = (socket: TLSSocket) =>
-  socket.getPeerCertificate().fingerprint256.replaceAll(':', '').toLowerCase();
+const getPeerFingerprint = (socket: Socket) =>
+  socket instanceof TLSSocket && socket.getPeerCertificate().fingerprint256.replaceAll(':', '').toLowerCase();
 
 /** Stands in for a browser's `fetch`, with the server's certificate pinned to `fingerprint`. */
 export function createTransport({ url, fingerprint }: { url: string; fingerprint: string }) {
@@ -29,8 +30,7 @@ export function createTransport({ url, fingerprint }: { url: string; fingerprint
     clientRequest.on('error', () => undefined).end(body);
     try {
       const [response] = (await once(clientRequest, 'response')) as [IncomingMessage];
-      const socket = response.socket as TLSSocket;
-      if (!clientRequest.reusedSocket && getPeerFingerprint(socket) !== fingerprint)
+      if (!clientRequest.reusedSocket && getPeerFingerprint(response.socket) !== fingerprint)
         throw new Error(`The certificate of ${url} does not have fingerprint ${fingerprint}`);
       const buffers = (await response.toArray()) as Buffer[];
       return { status: response.statusCode ?? 0, body: concatBytes(buffers) };

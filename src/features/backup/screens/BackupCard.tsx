@@ -73,7 +73,7 @@ export function BackupCard() {
   return (
     <Notice
       title="Time for a backup"
-      message={`Changes from as long as ${status.unsavedDays ?? 0} days ago are only on this phone.`}
+      message={`Your changes from the last ${status.unsavedDays ?? 0} days are only on this phone.`}
       dismiss={{ label: 'Later', onPress: () => snoozeNudge(space) }}
       accept={{ label: 'Back up now', onPress: () => navigation.navigate('Backup') }}
     />

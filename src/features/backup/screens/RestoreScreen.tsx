@@ -12,7 +12,6 @@ import {
   Banner,
   Button,
   EmptyState,
-  IconBadge,
   ListRow,
   Screen,
   Section,
@@ -101,7 +100,6 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
           <Text tone="muted">{MERGE_NOTICE}</Text>
           <Section>
             <ListRow
-              leading={<IconBadge glyph={ArchiveRestore} />}
               title={selection.file.name}
               detail={formatSize(selection.size)}
               lines={2}

@@ -32,7 +32,7 @@ export function formatRestoreReport(report: RestoreReport, formats: DateFormats)
     message: joinParagraphs(
       hasChanges
         ? `Added from ${backupName}: ${addedRecords.join(', ') || 'what was missing'}. Nothing was overwritten.`
-        : `Everything in ${backupName} is already here. The file is intact.`,
+        : `Nothing from ${backupName} is missing here. The file is intact.`,
       // Shown whether or not hidden folders exist, so that it does not reveal them.
       hasChanges &&
         'Whatever was in Trash or in a hidden folder is back there, and is not counted.',

@@ -2,7 +2,7 @@ import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { QrCode } from '../../../shell/QrCode';
-import { Button, Card, Column, radius, Row, Text, useDialogs, useTheme } from '../../../ui';
+import { Button, Card, Column, radius, Row, Text, useDialogs, useTheme, type Action } from '../../../ui';
 
 const FINGERPRINT_HELP = [
   'Chrome or Edge: click “Not secure” beside the address, then the line about the certificate. Read the SHA-256 fingerprint of the certificate, not that of the public key.',
@@ -10,6 +10,9 @@ const FINGERPRINT_HELP = [
   'Safari: on the warning, click “Show Details”, then “view the certificate”.',
   'If all of it matches, nobody is between the computer and this phone. Go on past the warning, under “Advanced” or “Show Details”.',
 ].join('\n\n');
+
+/** The fingerprint and the code keep their order in a right-to-left locale. */
+const LEFT_TO_RIGHT = { direction: 'ltr' } as const;
 
 function Step({ number, title, children }: { number: number; title: string; children: ReactNode }) {
   return (
@@ -42,7 +45,14 @@ export function AddressStep({ url }: { url: string }) {
   );
 }
 
-export function FingerprintStep({ fingerprint }: { fingerprint: string }) {
+interface FingerprintStepProps {
+  fingerprint: string;
+  onConfirm: Action;
+  onReject: Action;
+}
+
+/** The buttons are not in the footer, so that a small screen shows the fingerprint before them. */
+export function FingerprintStep({ fingerprint, onConfirm, onReject }: FingerprintStepProps) {
   const { color } = useTheme();
   const dialogs = useDialogs();
   const hexBytes = fingerprint.toUpperCase().match(/../g) ?? [];
@@ -58,7 +68,7 @@ export function FingerprintStep({ fingerprint }: { fingerprint: string }) {
         aria-label={`Fingerprint ${hexBytes.join(' ')}`}
         gap="xs"
         padding="md"
-        style={[styles.panel, styles.leftToRight, { backgroundColor: color.fill }]}
+        style={[styles.panel, LEFT_TO_RIGHT, { backgroundColor: color.fill }]}
       >
         {chunk(hexBytes, 8).map((rowBytes, rowIndex) => (
           <Row key={rowIndex}>
@@ -83,6 +93,10 @@ export function FingerprintStep({ fingerprint }: { fingerprint: string }) {
           dialogs.tell({ title: 'Finding the fingerprint', message: FINGERPRINT_HELP })
         }
       />
+      <Row wrap gap="sm">
+        <Button grow kind="secondary" label="It differs" onPress={onReject} />
+        <Button grow label="Fingerprint matches" onPress={onConfirm} />
+      </Row>
     </Step>
   );
 }
@@ -92,7 +106,7 @@ export function CodeWords({ code }: { code: string[] }) {
   const { fontScale } = useWindowDimensions();
   const wordStyle = { backgroundColor: color.accentSoft, minWidth: 124 * fontScale };
   return (
-    <Row wrap gap="sm" role="list" aria-label="The six words" style={styles.leftToRight}>
+    <Row wrap gap="sm" role="list" aria-label="The six words" style={LEFT_TO_RIGHT}>
       {code.map((word, index) => (
         <Row
           key={index}
@@ -139,7 +153,6 @@ const styles = StyleSheet.create({
   explanation: { flexGrow: 1, flexBasis: 160 },
   qr: { width: 128 },
   panel: { borderRadius: radius.md },
-  leftToRight: { direction: 'ltr' },
   hexByte: { flex: 1 },
   word: { flexGrow: 1, flexBasis: '40%' },
 });

@@ -5,7 +5,7 @@ import { counted } from '../../../base/format';
 import { useDevice } from '../../../shell/phone';
 import type { ScreenProps } from '../../../shell/routes';
 import { useSession } from '../../../shell/session';
-import { Banner, Button, Row, Screen, Spinner, useDialogs } from '../../../ui';
+import { Banner, Button, Screen, Spinner, useDialogs } from '../../../ui';
 import { PairedView } from './PairedView';
 import { AddressStep, CodeStep, FingerprintStep } from './PairingSteps';
 import { StartView } from './StartView';
@@ -51,7 +51,7 @@ export function TransferScreen({ navigation }: ScreenProps<'Transfer'>) {
       return (
         <>
           <AddressStep url={server.url} />
-          <FingerprintStep fingerprint={server.fingerprint} />
+          <FingerprintStep fingerprint={server.fingerprint} onConfirm={() => send({ type: 'confirm' })} onReject={rejectFingerprint} />
         </>
       );
     }
@@ -76,15 +76,6 @@ export function TransferScreen({ navigation }: ScreenProps<'Transfer'>) {
       key={JSON.stringify(state.value)}
       title="Transfer"
       actions={<Button kind="plain" label="Stop" onPress={requestStop} />}
-      footer={
-        server &&
-        !code && (
-          <Row wrap gap="sm">
-            <Button grow kind="secondary" label="It differs" onPress={rejectFingerprint} />
-            <Button grow label="Fingerprint matches" onPress={() => send({ type: 'confirm' })} />
-          </Row>
-        )
-      }
     >
       {wrongCodeCount > 0 && (
         <Banner
