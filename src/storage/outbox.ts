@@ -1,8 +1,8 @@
-import { closing } from '../base/closing';
 import { defineFailures } from '../base/failure';
 import { createNamer } from '../base/file-names';
-import type { ByteSink } from '../device/files';
+import type { ByteSink, FileWriter } from '../device/files';
 import type { CreatedFile, PickedFolder } from '../device/pickers';
+import { writeDurably } from './disk';
 
 const outboxFailure = defineFailures({
   notWritten: 'It could not be written to that folder, which may be full.',
@@ -19,16 +19,19 @@ export type Outbox = (
   fill: (sink: ByteSink) => Promise<void>,
 ) => Promise<CreatedFile>;
 
-/** The way that files leave the app: into a folder that the owner has picked. */
-export async function openOutbox(folder: PickedFolder): Promise<Outbox> {
-  const freeName = createNamer(await folder.list());
+const mapWriteErrors = (writer: FileWriter): FileWriter => ({
+  write: (bytes) => writer.write(bytes).catch(notWritten),
+  sync: () => writer.sync().catch(notWritten),
+  close: () => writer.close(),
+});
+
+/** Returns the function through which every export writes its files to `outputDirectory`. */
+export async function openOutbox(outputDirectory: PickedFolder): Promise<Outbox> {
+  const getUnusedName = createNamer(await outputDirectory.list());
   return async (name, mime, fill) => {
-    const file = await folder.create(freeName(name), mime).catch(notWritten);
+    const file = await outputDirectory.create(getUnusedName(name), mime).catch(notWritten);
     try {
-      await closing(file.writer, async (writer) => {
-        await fill({ write: (bytes) => writer.write(bytes).catch(notWritten) });
-        await writer.sync().catch(notWritten);
-      });
+      await writeDurably(mapWriteErrors(file.writer), fill);
       return file;
     } catch (error) {
       await file.remove().catch(() => undefined);
