@@ -1,8 +1,8 @@
 import { closing } from '../../base/closing';
-import { failure, wasStopped } from '../../base/failure';
-import type { FileReader } from '../../device/files';
+import { wasStopped } from '../../base/failure';
 import type { PickedFile } from '../../device/pickers';
 import type { Job } from '../../session/jobs';
+import { openPicked } from '../../session/open-picked';
 import { inBatches } from '../../storage/batches';
 import { pendingImports } from '../../storage/schema/vault';
 import { commitFiles, stageFile, type StagedFile } from './adding';
@@ -21,19 +21,6 @@ export interface ImportReport {
   failed: { name: string; error: unknown }[];
   /** The notes of files not imported. Until they are dismissed, every unlock names those files. */
   unfinishedIds: string[];
-}
-
-function unreadable(): never {
-  throw failure('unreadable');
-}
-
-async function openPicked(picked: PickedFile): Promise<FileReader> {
-  const file = await picked.open().catch(unreadable);
-  return {
-    size: file.size,
-    read: (offset, length) => file.read(offset, length).catch(unreadable),
-    close: () => file.close().catch(() => undefined),
-  };
 }
 
 /** Imports what it can. A file that fails is named in the report, and the rest go in. */
