@@ -1,7 +1,8 @@
-import { readdirSync, rmSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY, MINUTE } from '../../src/base/calendar';
 import { photo } from '../support/samples';
+import { tray } from './support/clock';
 import { expect, expectAccessible, MARKER, PIN, test } from './support/test';
 
 const PASSPHRASE = `${MARKER} café under the viaduct`;
@@ -81,6 +82,18 @@ test('after a reinstall, a wrong passphrase changes nothing and the right one re
   await app.field('Search files').fill(MARKER);
   await app.tap(`${MARKER}.txt`, 'Export');
   expect((await app.download('Continue')).bytes.toString()).toBe(MARKER);
+});
+
+test('restored records of every kind are searchable, and their alarms are set', async ({ app }) => {
+  const { passphrase } = JSON.parse(readFileSync('test/fixtures/backup-v1.json', 'utf8'));
+  const backup = { name: 'backup.ptkb', bytes: readFileSync('test/fixtures/backup-v1.ptkb') };
+  await app.tap('Settings', 'Restore a backup');
+  await submitRestore(app, backup, passphrase);
+
+  await app.tap('OK', 'Search everything');
+  await app.field('Search everything').fill(MARKER);
+  await expect(app.button(/^(File|Contact|Hint|Note|Reminder) /)).toHaveCount(5);
+  await expect.poll(async () => (await tray(app)).pending).not.toEqual([]);
 });
 
 test('Home nudges after 30 days, until a valid export', async ({ app }) => {
