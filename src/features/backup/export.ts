@@ -1,10 +1,9 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { closing } from '../../base/closing';
-import { failure, wasStopped } from '../../base/failure';
+import { wasStopped } from '../../base/failure';
 import { requireValid } from '../../base/fields';
 import { datedName } from '../../base/file-names';
 import type { Cipher } from '../../device/cipher';
-import type { ByteSink } from '../../device/files';
 import type { PickedFolder } from '../../device/pickers';
 import type { Job } from '../../session/jobs';
 import type { Session } from '../../session/session';
@@ -16,6 +15,7 @@ import type { Space } from '../../storage/space';
 import { inPlainSight } from '../vault';
 import { backupFailure } from './failures';
 import { createBackupKey } from './file/header';
+import { withBufferedSink } from './file/output-sink';
 import { createBackupWriter } from './file/writer';
 import { checkPassphrase, type PassphraseDraft } from './passphrase';
 import { recordBackup, runTrackedJob } from './status';
@@ -33,23 +33,6 @@ export interface BackupReport {
   skipped: { count: number; names: string[] };
 }
 
-/**
- * Makes a pending write reject as soon as `signal` aborts. Rows are written inside a transaction,
- * so a stalled output directory would otherwise keep a lock from closing the database.
- */
-const createAbortableSink = (sink: ByteSink, signal: AbortSignal): ByteSink => ({
-  write: (bytes) =>
-    new Promise((resolve, reject) => {
-      const onAbort = () => reject(failure('cancelled'));
-      if (signal.aborted) return onAbort();
-      signal.addEventListener('abort', onAbort);
-      sink
-        .write(bytes)
-        .finally(() => signal.removeEventListener('abort', onAbort))
-        .then(resolve, reject);
-    }),
-});
-
 /** Writes one file and reads it back. On any failure, the file is deleted. */
 async function writeAndVerify(
   cipher: Cipher,
@@ -63,14 +46,12 @@ async function writeAndVerify(
     openOutbox(outputDirectory),
   ]);
   const fileName = `${datedName('Backup', space.clock)}.ptkb`;
-  const file = await writeFile(fileName, 'application/octet-stream', async (sink) => {
-    const writer = await createBackupWriter(
-      cipher,
-      backupKey,
-      createAbortableSink(sink, job.signal),
-    );
-    await writeSpace(space, writer, skippedBlobIds, job);
-  });
+  const file = await writeFile(fileName, 'application/octet-stream', (output) =>
+    withBufferedSink(output, job.signal, async (sink) => {
+      const writer = await createBackupWriter(cipher, backupKey, sink);
+      await writeSpace(space, writer, skippedBlobIds, job);
+    }),
+  );
   try {
     return await closing(file.open(), async (source) => ({
       file,

@@ -1,11 +1,11 @@
-import { and, inArray, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { throwIfCancelled } from '../../../base/failure';
-import { inBatches } from '../../../storage/batches';
 import type { BlobRow } from '../../../storage/blobs';
 import type { Db } from '../../../storage/database';
 import { notes } from '../../../storage/schema/notes';
-import { reindex, type SearchSource } from '../../../storage/search';
+import type { SearchSource } from '../../../storage/search';
+import { createIndexer } from './indexer';
 import { MERGE_RULES, repairFolderTree, type RuleContext } from './merge-rules';
 import {
   backedUpTables,
@@ -39,9 +39,11 @@ const getBlobIds = (table: SQLiteTable, rows: Row[]): string[] =>
 async function partitionRows(db: Db, table: SQLiteTable, backupRows: Row[]) {
   const keyFields = getPrimaryKeyFields(table);
   const getKey = (row: Row) => JSON.stringify(keyFields.map(([property]) => row[property]));
-  const keyFilters = keyFields.map(([property, column]) =>
-    inArray(column, [...new Set(backupRows.map((row) => row[property]))]),
-  );
+  // One JSON parameter costs the query builder far less than a parameter per row.
+  const keyFilters = keyFields.map(([property, column]) => {
+    const values = JSON.stringify(backupRows.map((row) => row[property]));
+    return sql`${column} in (select value from json_each(${values}))`;
+  });
   const trashFields = getFields(table).filter(([property]) => property === 'trashedAt');
   const candidates: Row[] = await db
     .select(Object.fromEntries([...keyFields, ...trashFields]))
@@ -100,24 +102,10 @@ function remapRows(
   });
 }
 
-interface AddedRecord {
-  id: string;
-  modifiedAt: number;
-}
-
-/** Search orders hits by indexing order, so the oldest go first. A source ignores ids of other tables. */
-async function indexRecords({ tx, searchSources, signal }: MergeContext, records: AddedRecord[]) {
-  const ids = records.sort((a, b) => a.modifiedAt - b.modifiedAt).map((record) => record.id);
-  await inBatches(ids, async (batch) => {
-    throwIfCancelled(signal);
-    for (const source of searchSources) await reindex(tx, source, batch);
-  });
-}
-
 /** Inserts the rows of `backupDb` that the space lacks, and indexes them. It overwrites no data. */
 export async function mergeRecords(context: MergeContext) {
   const { tx, backupDb, copiedBlobs, signal } = context;
-  const addedRecords: AddedRecord[] = [];
+  const indexer = createIndexer(context.searchSources);
   const unusedBlobIds = new Set([...copiedBlobs.values()].map((blob) => blob.id));
   const outcome = { noteCopyCount: 0, hasTrashedRecords: false };
 
@@ -131,10 +119,7 @@ export async function mergeRecords(context: MergeContext) {
     if (table === notes) outcome.noteCopyCount += selectedRows.length - page.missingRows.length;
     outcome.hasTrashedRecords ||= page.hasTrashedRecords;
     for (const id of getBlobIds(table, rows)) unusedBlobIds.delete(id);
-    for (const { id, updatedAt, createdAt } of rows) {
-      if (typeof id === 'string')
-        addedRecords.push({ id, modifiedAt: Number(updatedAt ?? createdAt ?? 0) });
-    }
+    indexer.addRows(table, rows);
   }
 
   for (const table of backedUpTables) {
@@ -145,6 +130,6 @@ export async function mergeRecords(context: MergeContext) {
     });
   }
   await repairFolderTree(tx);
-  await indexRecords(context, addedRecords);
+  await indexer.writeIndex(tx, signal);
   return { ...outcome, unusedBlobIds: [...unusedBlobIds] };
 }
