@@ -71,7 +71,7 @@
             </svg>
             <strong>Drop files here</strong>
             <span class="muted">or <u>choose files</u></span>
-<small class="muted">They are encrypted before they leave.</small>
+            <small class="muted">They are encrypted before they leave.</small>
             <input id="file-input" type="file" multiple aria-label="Choose files" />
           </label>
           <ul id="uploads" aria-label="Files to the phone"></ul>

@@ -11,7 +11,8 @@ import { REQUEST_CONTENT_TYPE } from '../../../src/engines/transfer-messages';
 const MAX_SOCKETS = 6;
 
 const getPeerFingerprint = (socket: Socket) =>
-  socket instanceof TLSSocket && socket.getPeerCertificate().fingerprint256.replaceAll(':', '').toLowerCase();
+  socket instanceof TLSSocket &&
+  socket.getPeerCertificate().fingerprint256.replaceAll(':', '').toLowerCase();
 
 /** Stands in for a browser's `fetch`, with the server's certificate pinned to `fingerprint`. */
 export function createTransport({ url, fingerprint }: { url: string; fingerprint: string }) {

@@ -2,7 +2,17 @@ import { chunk } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { QrCode } from '../../../shell/QrCode';
-import { Button, Card, Column, radius, Row, Text, useDialogs, useTheme, type Action } from '../../../ui';
+import {
+  Button,
+  Card,
+  Column,
+  radius,
+  Row,
+  Text,
+  useDialogs,
+  useTheme,
+  type Action,
+} from '../../../ui';
 
 const FINGERPRINT_HELP = [
   'Chrome or Edge: click “Not secure” beside the address, then the line about the certificate. Read the SHA-256 fingerprint of the certificate, not that of the public key.',

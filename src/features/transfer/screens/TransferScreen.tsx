@@ -51,7 +51,11 @@ export function TransferScreen({ navigation }: ScreenProps<'Transfer'>) {
       return (
         <>
           <AddressStep url={server.url} />
-          <FingerprintStep fingerprint={server.fingerprint} onConfirm={() => send({ type: 'confirm' })} onReject={rejectFingerprint} />
+          <FingerprintStep
+            fingerprint={server.fingerprint}
+            onConfirm={() => send({ type: 'confirm' })}
+            onReject={rejectFingerprint}
+          />
         </>
       );
     }
