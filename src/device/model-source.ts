@@ -9,7 +9,7 @@ export interface ModelOffer {
   sha256: string;
 }
 
-export interface ModelPiece {
+interface ModelPiece {
   /** Where in the file these bytes belong. */
   offset: number;
   bytes: Bytes;

@@ -1,14 +1,10 @@
-import { existsSync } from 'node:fs';
 import { defineConfig } from '@playwright/test';
-import base from '../../playwright.config';
-
-if (!existsSync(process.env.PREVIEW_MODEL ?? ''))
-  throw new Error('Set PREVIEW_MODEL to the path of an instruction-tuned GGUF file.');
+import baseConfig from '../../playwright.config';
 
 export default defineConfig({
-  ...base,
+  ...baseConfig,
   testDir: '.',
-  globalSetup: '../e2e/support/global-setup.ts',
+  globalSetup: ['./require-model.ts', '../e2e/support/global-setup.ts'],
   workers: 1,
   timeout: 1_800_000,
   expect: { timeout: 900_000 },

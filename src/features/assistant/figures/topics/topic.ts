@@ -13,7 +13,7 @@ export interface Scope {
   today: Day;
 }
 
-export interface ParseContext extends Scope {
+interface ParseContext extends Scope {
   space: Space;
   /** Whether the question continues one on this topic, and so needs no keyword. */
   isFollowUp: boolean;
@@ -36,7 +36,7 @@ export interface Figure {
   details: string[];
 }
 
-export interface TopicResult extends Figure {
+interface TopicResult extends Figure {
   /** Describes the params to the owner. Undefined entries are skipped. */
   labels: (string | undefined)[];
   /** The period that was queried, or undefined for all dates. */
