@@ -7,7 +7,9 @@ import {
   type PageEdit,
   type Point,
 } from '../../src/engines/tool-messages';
+import { stretchImage } from '../imaging/canvas';
 import { convertToGray, type GrayImage } from '../imaging/grayscale';
+import { estimateAspectRatio } from './aspect-ratio';
 
 type Edge = [start: Point, end: Point];
 
@@ -85,16 +87,13 @@ export async function correctPerspective(photo: ImageData, edit: PageEdit): Prom
   const corners = rotateCorners(edit.corners, edit.quarterTurns);
   // Resampling with the identity transform would only blur the image.
   if (isEqual(corners, FULL_FRAME)) return photo;
-  const [topLeft, topRight, bottomRight, bottomLeft] = scaleCorners(
-    corners,
-    photo.width,
-    photo.height,
-  );
+  const pixelCorners = scaleCorners(corners, photo.width, photo.height);
+  const [topLeft, topRight, bottomRight, bottomLeft] = pixelCorners;
   const { output, message } = await extractDocument(
     photo,
     { topLeft, topRight, bottomRight, bottomLeft },
     { output: 'imagedata' },
   );
   if (!(output instanceof ImageData)) throw new Error(`extractDocument failed: ${message}`);
-  return output;
+  return stretchImage(output, estimateAspectRatio(pixelCorners, photo));
 }

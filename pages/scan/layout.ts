@@ -1,5 +1,6 @@
 /** Recognized text with its geometry, in page pixels. */
 import { sumBy } from 'es-toolkit';
+import { unwrapLines } from '../text/unwrap';
 
 export interface Word {
   text: string;
@@ -21,8 +22,15 @@ export interface Line {
 
 export type Paragraph = Line[];
 
+/** The minimum confidence of a word that is accepted without confirmation by another pass. */
+export const RELIABLE_CONFIDENCE = 70;
+
 export const RIGHT_TO_LEFT_SCRIPT = /(?=\p{L})\p{sc=Arabic}/u;
-export const UNSPACED_SCRIPT = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\uff00-\uffef]/u;
+const UNSPACED_SCRIPT = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\uff00-\uffef]/u;
+
+/** In Arabic and CJK scripts, Tesseract's word boxes overlap and can be out of order. */
+export const hasAccurateBoxes = (words: Word[]): boolean =>
+  !words.some(({ text }) => RIGHT_TO_LEFT_SCRIPT.test(text) || UNSPACED_SCRIPT.test(text));
 
 export const getBaselineY = ({ intercept, slope }: Line, x: number): number =>
   intercept + slope * x;
@@ -38,13 +46,13 @@ export function getMeanConfidence(words: Word[]): number {
 }
 
 /** Tesseract splits Chinese and Japanese into words, but those scripts have no word separator. */
-export function getSeparator(word: Word, nextWord: Word | undefined): string {
+function getSeparator(word: Word, nextWord: Word | undefined): string {
   if (!nextWord) return '';
   return UNSPACED_SCRIPT.test(word.text.slice(-1) + nextWord.text.slice(0, 1)) ? '' : ' ';
 }
 
-const formatLine = ({ words }: Line) =>
+export const formatLine = ({ words }: Line): string =>
   words.map((word, index) => word.text + getSeparator(word, words[index + 1])).join('');
 
 export const formatText = (paragraphs: Paragraph[]): string =>
-  paragraphs.map((lines) => lines.map(formatLine).join('\n')).join('\n\n');
+  paragraphs.map((lines) => unwrapLines(lines.map(formatLine)).join('\n')).join('\n\n');

@@ -12,6 +12,11 @@ test('each word comes from the most confident pass', () => {
   expect(mergeToText([first], [second])).toBe('Total due 8.20');
 });
 
+test('two passes that agree outvote a more confident one', () => {
+  const outlier = createLine('3.20', { confidences: { '3.20': 90 } });
+  expect(mergeToText([outlier], [createLine('8.20')], [createLine('8.20')])).toBe('8.20');
+});
+
 test('two confident words replace one word that spans both', () => {
   const second = createLine('Thank you', { confidences: { Thank: 90, you: 90 } });
   expect(mergeToText([createLine('Thankyou')], [second])).toBe('Thank you');
@@ -25,6 +30,10 @@ test('a low-confidence word that only one pass found is discarded', () => {
 test('a line below the noise threshold is discarded', () => {
   const noise = createLine('eee', { y: 140, confidences: { eee: 10 } });
   expect(mergeToText([createLine('Paid'), noise])).toBe('Paid');
+});
+
+test('a bar is discarded only if it is far from other words', () => {
+  expect(mergeToText([createLine('|    Home | News')])).toBe('Home | News');
 });
 
 test('Arabic words stay in reading order', () => {

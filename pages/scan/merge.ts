@@ -1,11 +1,11 @@
-/** Merges several OCR passes over one page, taking each word from the most confident pass. */
+/** Merges several OCR passes over one page, by a confidence-weighted vote on each word. */
 import { groupBy, maxBy, minBy, sortBy, sumBy } from 'es-toolkit';
 import {
   getBaselineY,
   getMeanConfidence,
+  hasAccurateBoxes,
   listWords,
-  RIGHT_TO_LEFT_SCRIPT,
-  UNSPACED_SCRIPT,
+  RELIABLE_CONFIDENCE,
   type Line,
   type Paragraph,
   type Word,
@@ -17,8 +17,6 @@ interface Candidate extends Word {
 
 /** A line or a punctuation mark with a lower confidence is discarded as noise. */
 const NOISE_THRESHOLD = 35;
-/** The minimum confidence of a word that only one of several passes found. */
-const UNCONFIRMED_THRESHOLD = 70;
 /** In line heights. */
 const MAX_BASELINE_DISTANCE = 0.4;
 /** In word heights. */
@@ -41,9 +39,7 @@ function findReferenceLine(referenceLines: Line[], line: Line, word: Word): Line
 
 /** Returns clusters of horizontally overlapping candidates, from left to right. */
 function clusterCandidates(candidates: Candidate[]): Candidate[][] {
-  // Tesseract's word boxes are inaccurate in these scripts, so the whole line is one cluster.
-  if (candidates.some(({ text }) => RIGHT_TO_LEFT_SCRIPT.test(text) || UNSPACED_SCRIPT.test(text)))
-    return [candidates];
+  if (!hasAccurateBoxes(candidates)) return [candidates];
 
   const clusters: Candidate[][] = [];
   let right = -Infinity;
@@ -56,15 +52,34 @@ function clusterCandidates(candidates: Candidate[]): Candidate[][] {
   return clusters.map((cluster) => candidates.filter((candidate) => cluster.includes(candidate)));
 }
 
+const joinWords = (words: Word[]) => words.map(({ text }) => text).join(' ');
+
+/** Selects the text with the highest total confidence, and returns its most confident occurrence. */
+function selectByVote(alternatives: Word[][]): Word[] {
+  const groups = [...new Set(alternatives.map(joinWords))].map((text) =>
+    alternatives.filter((words) => joinWords(words) === text),
+  );
+  const bestGroup = maxBy(groups, (group) => sumBy(group, getMeanConfidence)) ?? [];
+  return maxBy(bestGroup, getMeanConfidence) ?? [];
+}
+
 function selectWords(cluster: Candidate[], passCount: number): Word[] {
   const alternatives = Object.values(groupBy(cluster, ({ passIndex }) => passIndex));
-  const words = maxBy(alternatives, getMeanConfidence) ?? [];
+  const words = selectByVote(alternatives);
   const confidence = getMeanConfidence(words);
   const isUnconfirmed = passCount > 1 && alternatives.length === 1;
   const isPunctuation = !words.some(({ text }) => /[\p{L}\p{N}]/u.test(text));
-  if (isUnconfirmed && confidence < UNCONFIRMED_THRESHOLD) return [];
+  if (isUnconfirmed && confidence < RELIABLE_CONFIDENCE) return [];
   if (isPunctuation && confidence < NOISE_THRESHOLD) return [];
   return words;
+}
+
+/** A `|` with no word within one line height is a table rule or the edge of the paper. */
+function removeIsolatedBars(words: Word[], lineHeight: number): Word[] {
+  const getGap = (a: Word, b: Word) => Math.max(a.left - b.right, b.left - a.right);
+  const hasNeighbor = (word: Word) =>
+    words.some((other) => other !== word && getGap(word, other) < lineHeight);
+  return words.filter((word) => word.text !== '|' || hasNeighbor(word));
 }
 
 /** The highest-scoring pass is the reference, which defines the lines and paragraphs of the result. */
@@ -85,7 +100,8 @@ export function mergePasses(passes: Paragraph[][]): Paragraph[] {
 
   function mergeLine(line: Line): Line {
     const clusters = clusterCandidates(candidatesByLine.get(line) ?? []);
-    return { ...line, words: clusters.flatMap((cluster) => selectWords(cluster, passes.length)) };
+    const words = clusters.flatMap((cluster) => selectWords(cluster, passes.length));
+    return { ...line, words: removeIsolatedBars(words, line.height) };
   }
   const isText = ({ words }: Line) => getMeanConfidence(words) >= NOISE_THRESHOLD;
   return referencePass

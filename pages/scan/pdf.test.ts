@@ -21,22 +21,29 @@ beforeAll(async () => {
   await worker.terminate();
 }, 60_000);
 
-async function writePdf(text) {
+async function writePdf(line) {
   const writer = await createPdfWriter(fontPdf);
-  await writer.addPage(jpeg, [createLine(text)]);
+  await writer.addPage(jpeg, [line]);
   return writer.save();
 }
 
 test.each(Object.entries(TEST_SENTENCES))('pdf.js extracts text in %s', async (_, { sentence }) => {
-  expect(await extractPdfText(await writePdf(sentence))).toEqual([sentence]);
+  expect(await extractPdfText(await writePdf(createLine(sentence)))).toEqual([sentence]);
 });
 
 test('numbers in right-to-left text keep their digit order', async () => {
   const text = 'دفع 12.50 في عام 1948';
-  expect(await extractPdfText(await writePdf(text))).toEqual([text]);
+  expect(await extractPdfText(await writePdf(createLine(text)))).toEqual([text]);
+});
+
+test('right-to-left words keep their order when their boxes are out of order', async () => {
+  const text = 'الكلب يشرب الماء';
+  const line = createLine(text);
+  line.words[0].left = line.words[2].left - 50;
+  expect(await extractPdfText(await writePdf(line))).toEqual([text]);
 });
 
 test('the PDF has no metadata', async () => {
-  const pdf = await PDFDocument.load(await writePdf('Text'), { updateMetadata: false });
+  const pdf = await PDFDocument.load(await writePdf(createLine('Text')), { updateMetadata: false });
   expect(pdf.context.trailerInfo.Info).toBeUndefined();
 });

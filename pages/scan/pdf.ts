@@ -13,12 +13,12 @@ import {
   TextRenderingMode,
   type PDFOperator,
 } from 'pdf-lib';
-import { round, sortBy } from 'es-toolkit';
+import { clamp, round } from 'es-toolkit';
 import {
+  formatLine,
   getBaselineY,
-  getSeparator,
+  hasAccurateBoxes,
   RIGHT_TO_LEFT_SCRIPT,
-  UNSPACED_SCRIPT,
   type Line,
 } from './layout';
 
@@ -34,9 +34,8 @@ const A4_HEIGHT_POINTS = 842;
 const FONT_NAME = PDFName.of('GlyphLess');
 /** The advance width of every character in that font, as a fraction of the font size. */
 const ADVANCE_WIDTH = 0.5;
-/** In line heights. */
-const MAX_SPACE_WIDTH = 0.4;
-const MIN_COLUMN_GAP = 2;
+/** In line heights. PDF readers ignore a narrower space. */
+const MIN_RUN_WIDTH = 0.25;
 /** A number or a Latin word, which stays left-to-right, or else one character. */
 const DIRECTIONAL_UNIT = /[\p{Nd}A-Za-z]+(?:[.,:/][\p{Nd}A-Za-z]+)*|./gu;
 
@@ -50,28 +49,17 @@ function convertToVisualOrder(text: string): string {
 const encodeText = (text: string) =>
   PDFHexString.of(PDFHexString.fromText(text).asString().slice(4));
 
-/** Returns the runs of a line from left to right. */
-function splitIntoRuns({ words, height }: Line): TextRun[] {
-  const isRightToLeft = words.some(({ text }) => RIGHT_TO_LEFT_SCRIPT.test(text));
-  const visualWords = isRightToLeft ? sortBy(words, [({ left, right }) => left + right]) : words;
-  const runs = visualWords.flatMap((word, index): TextRun[] => {
-    const nextWord = visualWords[index + 1];
-    const text = convertToVisualOrder(word.text);
-    if (!nextWord || !getSeparator(word, nextWord)) return [{ text, right: word.right }];
-    // PDF readers split a line at a wide space and then misorder right-to-left segments, so the
-    // word is stretched over the excess.
-    const excess = nextWord.left - word.right - MAX_SPACE_WIDTH * height;
-    const stretch = excess > 0 && excess < MIN_COLUMN_GAP * height ? excess : 0;
-    return [
-      { text, right: word.right + stretch },
-      { text: ' ', right: nextWord.left },
-    ];
+/** Returns the runs of `line` from left to right. */
+function splitIntoRuns(line: Line): TextRun[] {
+  const { words } = line;
+  if (!hasAccurateBoxes(words)) {
+    const right = Math.max(...words.map((word) => word.right));
+    return [{ text: convertToVisualOrder(formatLine(line)), right }];
+  }
+  return words.flatMap((word, index): TextRun[] => {
+    const nextWord = words[index + 1];
+    return nextWord ? [word, { text: ' ', right: nextWord.left }] : [word];
   });
-  if (!words.some(({ text }) => UNSPACED_SCRIPT.test(text))) return runs;
-
-  // These scripts are monospaced, so one run is more accurate than Tesseract's word boxes.
-  const text = runs.map((run) => run.text).join('');
-  return [{ text, right: Math.max(...runs.map((run) => run.right)) }];
 }
 
 /** `scale` is in points per pixel, and `pageHeight` is in points. */
@@ -90,7 +78,9 @@ function createLineOperators(line: Line, scale: number, pageHeight: number): PDF
   let x = left;
   for (const { text, right } of runs) {
     const naturalWidth = text.length * ADVANCE_WIDTH * line.height;
-    const width = Math.max(right - x, naturalWidth / 2);
+    // pdf.js splits a run at a stretched space, and then misorders right-to-left segments.
+    const maxWidth = RIGHT_TO_LEFT_SCRIPT.test(text) ? naturalWidth : Infinity;
+    const width = clamp(right - x, MIN_RUN_WIDTH * line.height, maxWidth);
     operators.push(setCharacterSqueeze(round((100 * width) / naturalWidth, 1)));
     operators.push(showText(encodeText(text)));
     x += width;

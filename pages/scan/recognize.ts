@@ -1,16 +1,19 @@
-import { median } from 'es-toolkit';
-import type { Block } from 'tesseract.js';
+import { median, sumBy } from 'es-toolkit';
+import type { PSM } from 'tesseract.js';
 import type { ProgressListener } from '../../src/engines/tool-messages';
 import { blurImage, scaleImage } from '../imaging/filters';
 import { getQuantile, type GrayImage } from '../imaging/grayscale';
 import { clearBorder } from './border';
-import { getMeanConfidence, listWords, type Paragraph } from './layout';
+import { getMeanConfidence, listWords, RELIABLE_CONFIDENCE, type Paragraph } from './layout';
 import { mergePasses } from './merge';
+import { selectSegmentationModes } from './segmentation';
 import { INK_THRESHOLD } from './shadows';
 import type { Tesseract } from './tesseract';
 
-/** A page is recognized again if the mean confidence of the first pass is below this. */
-const RETRY_THRESHOLD = 92;
+/** Retries stop when a pass reaches this mean confidence. */
+const TARGET_CONFIDENCE = 92;
+/** The alternative segmentation mode is used if it finds this many times more reliable text. */
+const MIN_ALTERNATIVE_GAIN = 1.05;
 const MAX_PIXEL_COUNT = 16e6;
 
 interface Preprocessing {
@@ -46,19 +49,12 @@ function preprocessPage(page: GrayImage, medianWordHeight: number, options: Prep
   return adjustLevels(blurImage(scaleImage(page, scale * stretch, scale), blurSigma), gamma);
 }
 
-/**
- * True if two large blocks are side by side. Any other page is recognized as a single block, which
- * keeps a price on the line of its item and includes isolated numbers.
- */
-function hasColumns(blocks: Block[], { width, height }: GrayImage): boolean {
-  const boxes = blocks.map(({ bbox }) => bbox).filter(({ x0, x1 }) => x1 - x0 > 0.16 * width);
-  return boxes.some((left) =>
-    boxes.some((right) => {
-      const verticalOverlap = Math.min(left.y1, right.y1) - Math.max(left.y0, right.y0);
-      return right.x0 >= left.x1 && verticalOverlap > 0.12 * height;
-    }),
+const countReliableCharacters = (pass: Paragraph[]) =>
+  sumBy(listWords(pass), ({ text, confidence }) =>
+    confidence >= RELIABLE_CONFIDENCE ? text.length : 0,
   );
-}
+
+const isConfident = (pass: Paragraph[]) => getMeanConfidence(listWords(pass)) >= TARGET_CONFIDENCE;
 
 export async function recognizePage(
   tesseract: Tesseract,
@@ -66,24 +62,40 @@ export async function recognizePage(
   onProgress: ProgressListener,
 ): Promise<Paragraph[]> {
   const page = clearBorder(croppedPage);
-  const passes: Paragraph[][] = [];
-  const options = {
-    pageSize: page,
-    isMultiColumn: hasColumns(await tesseract.analyzeLayout(page), page),
-    onProgress: (fraction: number) =>
-      onProgress((passes.length + fraction) / (1 + RETRY_PASSES.length)),
-  };
-  const firstPass = await tesseract.recognizeImage(page, options);
-  passes.push(firstPass);
+  const blocks = await tesseract.analyzeLayout(page);
+  const { preferredMode, alternativeMode } = selectSegmentationModes(blocks, page);
+  const maxPassCount = (alternativeMode ? 2 : 1) + RETRY_PASSES.length;
+  let startedPassCount = 0;
 
-  const words = listWords(firstPass);
-  const longWords = words.filter(({ text }) => text.length > 2);
-  if (longWords.length > 0 && getMeanConfidence(words) < RETRY_THRESHOLD) {
-    const medianWordHeight = median(longWords.map(({ height }) => height));
-    for (const preprocessing of RETRY_PASSES) {
-      const image = preprocessPage(page, medianWordHeight, preprocessing);
-      passes.push(await tesseract.recognizeImage(image, options));
+  function runPass(image: GrayImage, mode: PSM) {
+    const passIndex = startedPassCount++;
+    return tesseract.recognizeImage(image, {
+      pageSize: page,
+      mode,
+      onProgress: (fraction) => onProgress((passIndex + fraction) / maxPassCount),
+    });
+  }
+
+  async function runFirstPass() {
+    const preferredPass = await runPass(page, preferredMode);
+    if (alternativeMode) {
+      const alternativePass = await runPass(page, alternativeMode);
+      const requiredCount = MIN_ALTERNATIVE_GAIN * countReliableCharacters(preferredPass);
+      if (countReliableCharacters(alternativePass) > requiredCount)
+        return { mode: alternativeMode, firstPass: alternativePass };
     }
+    return { mode: preferredMode, firstPass: preferredPass };
+  }
+
+  const { mode, firstPass } = await runFirstPass();
+  const passes = [firstPass];
+  const longWords = listWords(firstPass).filter(({ text }) => text.length > 2);
+  if (longWords.length === 0) return mergePasses(passes);
+
+  const medianWordHeight = median(longWords.map(({ height }) => height));
+  for (const preprocessing of RETRY_PASSES) {
+    if (passes.some(isConfident)) break;
+    passes.push(await runPass(preprocessPage(page, medianWordHeight, preprocessing), mode));
   }
   return mergePasses(passes);
 }

@@ -4,13 +4,14 @@ import type { OcrLanguage, ProgressListener } from '../../src/engines/tool-messa
 import { encodePgm, type GrayImage } from '../imaging/grayscale';
 import { requireWebAssembly } from '../tool';
 import type { Line, Paragraph } from './layout';
+import type { LayoutBlock } from './segmentation';
 
 export type Tesseract = Awaited<ReturnType<typeof startTesseract>>;
 
 interface RecognizeOptions {
   /** The result is scaled from the image's size to this size. */
   pageSize: { width: number; height: number };
-  isMultiColumn: boolean;
+  mode: PSM;
   onProgress: ProgressListener;
 }
 
@@ -68,11 +69,11 @@ export async function startTesseract(language: OcrLanguage) {
       await setSegmentationMode(PSM.AUTO);
       const outputFormats = { text: false, layoutBlocks: true };
       const { data } = await worker.recognize(encodePgm(page), {}, outputFormats);
-      return (data as { layoutBlocks?: typeof data.blocks }).layoutBlocks ?? [];
+      return (data as { layoutBlocks?: LayoutBlock[] }).layoutBlocks ?? [];
     },
 
     async recognizeImage(image: GrayImage, options: RecognizeOptions): Promise<Paragraph[]> {
-      await setSegmentationMode(options.isMultiColumn ? PSM.AUTO : PSM.SINGLE_BLOCK);
+      await setSegmentationMode(options.mode);
       progressListener = options.onProgress;
       const { data } = await worker.recognize(encodePgm(image), {}, { text: false, blocks: true });
       progressListener = undefined;

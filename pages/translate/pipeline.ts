@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import type { ProgressListener, Translation } from '../../src/engines/tool-messages';
-import { getWeightedLength, splitLines, splitSentences } from './sentences';
+import { unwrapLines } from '../text/unwrap';
+import { getWeightedLength, splitSentences } from './sentences';
 
 /** Resolves to one translation per sentence. */
 type Stage = (sentences: string[]) => Promise<string[]>;
@@ -17,6 +18,7 @@ const BATCH_SIZE = 16;
 const MIN_LENGTH_RATIO = 0.35;
 /** The ratio is not checked for a source up to this length, where it varies too much. */
 const SHORT_SENTENCE_LENGTH = 40;
+const LINE_BREAK = /\r\n|[\n\r\u0085\u2028\u2029]/;
 const URL_OR_EMAIL = /^(?:https?:\/\/|\S+@)\S+$/;
 
 /** The models corrupt bare numbers, punctuation and addresses, so those are copied unchanged. */
@@ -51,7 +53,7 @@ export async function runPipeline(
   separator: string,
   onProgress: ProgressListener,
 ): Promise<Translation> {
-  const lines = splitLines(text).map((line) => ({
+  const lines = unwrapLines(text.split(LINE_BREAK)).map((line) => ({
     indent: line.slice(0, line.length - line.trimStart().length),
     sentences: splitSentences(line).map((source) => ({ source, text: source, hasFailed: false })),
   }));
