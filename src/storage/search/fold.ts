@@ -24,7 +24,7 @@ const PLAIN_FORMS: Record<string, string> = {
   '\u0671': '\u0627', // alef wasla
   '\u0901': '\u0902', // candrabindu: anusvara
 };
-const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+const HAS_PLAIN_FORM = new RegExp(Object.keys(PLAIN_FORMS).join('|'), 'g');
 
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const toHiragana = (kana: string) => String.fromCharCode(kana.charCodeAt(0) - 0x60);
