@@ -18,7 +18,6 @@ export {
   listContacts,
   ME,
   type Contact,
-  type ContactFilter,
   type ListedContact,
 } from './reading';
 export {

@@ -59,7 +59,7 @@ export const findContact = async (
 ): Promise<Contact | null> => (await findContacts(space, [id], revealed))[0] ?? null;
 
 /** What the list is narrowed to. A query looks through every group. */
-export interface ContactFilter {
+interface ContactFilter {
   groupId?: string;
   query?: string;
 }
