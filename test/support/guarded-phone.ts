@@ -72,29 +72,3 @@ export function fillDisk(ports) {
   };
   return () => (ports.files = files);
 }
-
-/** Runs `work` on ports that die at their nth change to the disk. Gives whether it got that far. */
-export async function killedAt(nth, ports, work) {
-  let changes = 0;
-  const mortal = (port, names) => ({
-    ...port,
-    ...Object.fromEntries(
-      names.map((name) => [
-        name,
-        async (...args) => {
-          if (++changes >= nth) throw new Error('killed');
-          const result = await port[name](...args);
-          return name === 'openWrite' ? mortal(result, ['write']) : result;
-        },
-      ]),
-    ),
-  });
-  await work({
-    ...ports,
-    files: mortal(ports.files, ['openWrite', 'makeFolder', 'syncFolder', 'rename', 'remove']),
-    keyStore: mortal(ports.keyStore, ['get', 'set', 'remove']),
-  }).catch((error) => {
-    if (changes < nth) throw error;
-  });
-  return changes >= nth;
-}

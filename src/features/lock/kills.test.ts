@@ -1,25 +1,25 @@
 import { cpSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import { createFaultInjector } from '../../../test/faults/harness/fault-modes';
+import { interceptStorage } from '../../../test/faults/harness/interception';
 import { filesUnder } from '../../../test/support/disk';
-import {
-  CHOICES,
-  DURESS_PIN,
-  guardedPhone,
-  killedAt,
-  quickPhone,
-} from '../../../test/support/guarded-phone';
+import { CHOICES, DURESS_PIN, guardedPhone, quickPhone } from '../../../test/support/guarded-phone';
 import { PIN } from '../../../test/support/phone';
 import { findSpace } from '../../storage/slots';
 import { changePin, duressPinStatus, mendInstall, removeDuressPin, setDuressPin } from '.';
 import { setUp, surveyInstall } from './install';
 
-/** Kills `work` at each of its steps, on a copy of an install. Gives what `inspect` finds after each restart. */
-async function outcomesOf(original, work, inspect) {
+/** Kills `work` at each of its writes, on a copy of `original`. Returns the distinct results of `inspect`. */
+async function collectOutcomes(original, work, inspect) {
   const outcomes = new Set();
-  for (let nth = 1, killed = true; killed; nth++) {
+  for (let pointIndex = 0, wasKilled = true; wasKilled; pointIndex++) {
     const phone = quickPhone();
     cpSync(original.dataFolder, phone.dataFolder, { recursive: true });
-    killed = await killedAt(nth, phone.ports, work);
+    const injector = createFaultInjector('kill', pointIndex);
+    await work(interceptStorage(phone.ports, injector.intercept)).catch((error) => {
+      if (!injector.hasTriggered()) throw error;
+    });
+    wasKilled = injector.hasTriggered();
     await mendInstall(phone.ports);
     expect((await surveyInstall(phone.ports)).keys).not.toMatch(/Lost/);
     outcomes.add(await inspect(phone));
@@ -40,7 +40,7 @@ async function duressOutcome(phone) {
 
 test('a kill in a PIN change leaves the old PIN or the new, on the same key', async () => {
   const { phone, real } = await guardedPhone();
-  const outcomes = await outcomesOf(
+  const outcomes = await collectOutcomes(
     phone,
     (ports) => changePin(ports, real, '1111'),
     async ({ ports }) => {
@@ -56,18 +56,18 @@ test('a kill in a PIN change leaves the old PIN or the new, on the same key', as
 test('a kill while a duress PIN is set leaves none, a warning, or one that works', async () => {
   const { phone, real } = await guardedPhone({ duressPin: null });
   const work = (ports) => setDuressPin(ports, real, DURESS_PIN);
-  expect(await outcomesOf(phone, work, duressOutcome)).toEqual(['none', 'broken', 'set']);
+  expect(await collectOutcomes(phone, work, duressOutcome)).toEqual(['none', 'broken', 'set']);
 });
 
 test('a kill while a duress PIN is removed leaves no decoy out of its parent’s reach', async () => {
   const { phone, ports, real, decoy } = await guardedPhone();
   await setDuressPin(ports, decoy, '3333');
   const work = (dying) => removeDuressPin(dying, real);
-  expect(await outcomesOf(phone, work, duressOutcome)).toEqual(['set', 'broken', 'none']);
+  expect(await collectOutcomes(phone, work, duressOutcome)).toEqual(['set', 'broken', 'none']);
 });
 
 test('a kill in Setup never drops a chosen protection in silence', async () => {
-  const outcomes = await outcomesOf(
+  const outcomes = await collectOutcomes(
     quickPhone(),
     (ports) => setUp(ports, { ...CHOICES, disguise: true }),
     async (phone) => {
