@@ -1,24 +1,73 @@
 import { useNavigation, type RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import type { readings } from '../storage/schema/insights';
 
-/** Every screen of the unlocked app, with its parameters: ids and choices, never content. */
+type ReadingType = (typeof readings.$inferSelect)['type'];
+
+/** Without `id`, the form creates a record. */
+interface InsightParams {
+  profileId: string;
+  id?: string;
+}
+
+/** Every screen of the unlocked app, with its parameters: ids and enums, never content. */
 export interface Routes {
   Home: undefined;
-  Settings: undefined;
-  Trash: undefined;
-  About: undefined;
+  Search: undefined;
+
   Vault: { folderId: string } | undefined;
   VaultCamera: { folderId: string | null };
   Viewer: { id: string };
+
+  Notes: undefined;
   Note: { id: string };
-  Assistant: { task: 'summarize' | 'grammar' | 'email'; noteId: string } | undefined;
+
+  Contacts: undefined;
   Contact: { id: string };
-  Hint: { id: string } | undefined;
+  /** Without `id`, creates a contact, with `groupId` preselected. */
+  EditContact: { id?: string; groupId?: string };
+  ContactGroups: undefined;
+
+  Reminders: undefined;
   Reminder: { id: string } | undefined;
+
+  Insights:
+    { tab?: 'expenses' | 'health' | 'medications' | 'habits'; type?: ReadingType } | undefined;
+  Expense: InsightParams;
+  Reading: InsightParams & { type: ReadingType };
+  Medication: InsightParams;
+  Habit: InsightParams;
+  HabitCalendar: Required<InsightParams>;
+
+  Hints: undefined;
+  Hint: { id: string } | undefined;
+  Generator: undefined;
+
+  Assistant: { task: 'summarize' | 'grammar' | 'email'; noteId: string } | undefined;
+
+  Tools: undefined;
+  Scanner: undefined;
+  ScanCamera: undefined;
+  ScanPage: { id: string };
+  ScanCrop: { id: string };
+  ScanSave: undefined;
+  Qr: undefined;
+  Translate: undefined;
+
+  Transfer: undefined;
+
+  Settings: undefined;
+  Protection: undefined;
+  IntruderLog: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  LanguagePacks: undefined;
+  Trash: undefined;
+  About: undefined;
 }
 
 export type RouteName = keyof Routes;
-export type RouteParams = Pick<Routes, RouteName>;
+type RouteParams = Pick<Routes, RouteName>;
 type Navigation = NativeStackNavigationProp<RouteParams>;
 
 export interface ScreenProps<Name extends RouteName> {

@@ -6,7 +6,6 @@ import { ContactScreen } from '../../features/contacts/screens/ContactScreen';
 import { ContactsScreen } from '../../features/contacts/screens/ContactsScreen';
 import { EditContactScreen } from '../../features/contacts/screens/EditContactScreen';
 import { GroupsScreen } from '../../features/contacts/screens/GroupsScreen';
-import '../../features/contacts/screens/routes';
 import type { Feature } from '../feature';
 
 export const contacts: Feature = {

@@ -3,7 +3,6 @@ import { hintSearch, hintTrash } from '../../features/hints';
 import { HintScreen } from '../../features/hints/screens/HintScreen';
 import { HintsScreen } from '../../features/hints/screens/HintsScreen';
 import { GeneratorScreen } from '../../features/hints/screens/GeneratorScreen';
-import '../../features/hints/screens/routes';
 import type { Feature } from '../feature';
 
 export const hints: Feature = {

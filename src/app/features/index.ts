@@ -14,7 +14,7 @@ import { transfer } from './transfer';
 import { vault } from './vault';
 
 /** In the order of their tiles and cards on Home, and of their sections in Settings. */
-export const features: Feature[] = [
+const features: Feature[] = [
   search,
   protection,
   vault,

@@ -7,7 +7,6 @@ import { InsightsScreen } from '../../features/insights/screens/InsightsScreen';
 import { MedicationScreen } from '../../features/insights/screens/medications/MedicationScreen';
 import { ProfileSettings } from '../../features/insights/screens/profiles/ProfileSettings';
 import { ProfileSwitcher } from '../../features/insights/screens/profiles/ProfileSwitcher';
-import '../../features/insights/screens/routes';
 import { Today } from '../../features/insights/screens/Today';
 import type { Feature } from '../feature';
 

@@ -3,7 +3,6 @@ import { IntruderCollector, UnfinishedSetup } from '../../features/lock/screens/
 import { IntruderLogScreen } from '../../features/lock/screens/settings/IntruderLogScreen';
 import { ProtectionScreen } from '../../features/lock/screens/settings/ProtectionScreen';
 import { SecuritySettings } from '../../features/lock/screens/settings/SecuritySettings';
-import '../../features/lock/screens/routes';
 import type { Feature } from '../feature';
 
 export const protection: Feature = {

@@ -4,7 +4,6 @@ import { AlarmKeeper } from '../../features/reminders/screens/AlarmKeeper';
 import { ReminderScreen } from '../../features/reminders/screens/ReminderScreen';
 import { RemindersScreen } from '../../features/reminders/screens/RemindersScreen';
 import { RemindersToday } from '../../features/reminders/screens/RemindersToday';
-import '../../features/reminders/screens/routes';
 import type { Feature } from '../feature';
 
 export const reminders: Feature = {

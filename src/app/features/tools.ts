@@ -4,7 +4,6 @@ import {
   LanguageSettings,
 } from '../../features/tools/screens/LanguagePacksScreen';
 import { QrScreen } from '../../features/tools/screens/qr/QrScreen';
-import '../../features/tools/screens/routes';
 import { CropScreen } from '../../features/tools/screens/scanner/CropScreen';
 import { PageScreen } from '../../features/tools/screens/scanner/PageScreen';
 import { SaveScreen } from '../../features/tools/screens/scanner/SaveScreen';

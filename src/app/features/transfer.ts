@@ -1,5 +1,4 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import '../../features/transfer/screens/routes';
 import { TransferScreen } from '../../features/transfer/screens/TransferScreen';
 import type { Feature } from '../feature';
 

@@ -1,7 +1,8 @@
 import type { PickedFolder } from '../../../device/pickers';
 import { definePick } from '../../../shell/picking';
 import { useSession } from '../../../shell/session';
-import type { BackupRoute } from './routes';
+
+type BackupRoute = 'Backup' | 'Restore';
 
 export const DirectoryPick = definePick<PickedFolder>('backup-directory');
 export const FilePick = definePick('backup-file');

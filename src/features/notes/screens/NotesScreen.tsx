@@ -20,7 +20,6 @@ import { useExport } from './files/useExport';
 import { useImport } from './files/useImport';
 import { NoteRow } from './NoteRow';
 import { NotesEmptyState } from './NotesEmptyState';
-import './routes';
 import { SelectionActions } from './SelectionActions';
 
 interface Filter {

@@ -1,8 +1,0 @@
-export type BackupRoute = 'Backup' | 'Restore';
-
-declare module '../../../shell/routes' {
-  interface Routes {
-    Backup: undefined;
-    Restore: undefined;
-  }
-}

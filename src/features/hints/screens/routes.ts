@@ -1,8 +1,0 @@
-export {};
-
-declare module '../../../shell/routes' {
-  interface Routes {
-    Hints: undefined;
-    Generator: undefined;
-  }
-}

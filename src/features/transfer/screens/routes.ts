@@ -1,7 +1,0 @@
-export {};
-
-declare module '../../../shell/routes' {
-  interface Routes {
-    Transfer: undefined;
-  }
-}
