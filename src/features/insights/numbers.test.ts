@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { localeFor } from '../../../dev/stand-ins/simulation/locale';
 import { sum } from './decimal';
-import { editableNumber, readNumber } from './numbers';
+import { editableNumber, readNumber, roundToDecimal } from './numbers';
 import { writeMoney } from './wording';
 
 const [english, german, arabic] = ['en-GB', 'de-DE', 'ar-EG'].map(localeFor);
@@ -108,4 +108,12 @@ test('money has the digits of its currency, and loses none', () => {
   expect(writeMoney('1234', 'JPY', english)).toBe('1,234 JPY');
   expect(writeMoney('1.5', 'KWD', english)).toBe('1.500 KWD');
   expect(writeMoney('1234.567', 'EUR', german)).toBe('1\u202f234,567 EUR');
+});
+
+test.each([
+  [(6 + 7 + 8 + 7.2) / 4, '7.1'],
+  [7.04, '7'],
+  [8.25, '8.3'],
+])('the average %d rounds half up to %s', (value, expected) => {
+  expect(roundToDecimal(value, 1)).toBe(expected);
 });

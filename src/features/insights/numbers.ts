@@ -75,6 +75,9 @@ export function writeNumber(value: Decimal, locale: NumberLocale, fractionDigits
 export const editableNumber = (value: Decimal, locale: NumberLocale): string =>
   value.replace('.', pointOf(locale));
 
-/** An average or the like, to so many digits. */
-export const rounded = (value: number, fractionDigits: number): Decimal =>
-  String(Number(value.toFixed(fractionDigits)));
+/** Rounds a non-negative `value` half up, to `fractionDigits` digits. */
+export function roundToDecimal(value: number, fractionDigits: number): Decimal {
+  const scale = 10 ** fractionDigits;
+  // `toPrecision` removes the floating-point error that would round 7.05 down.
+  return String(Math.round(Number((value * scale).toPrecision(12))) / scale);
+}

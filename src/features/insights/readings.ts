@@ -15,7 +15,7 @@ import {
   type ReadingDraft,
   type ReadingType,
 } from './measures';
-import { editableNumber, rounded, type NumberLocale } from './numbers';
+import { editableNumber, roundToDecimal, type NumberLocale } from './numbers';
 import { writeRecords } from './profiles';
 
 export interface Reading extends Measure {
@@ -109,14 +109,14 @@ export interface ReadingSummary {
   daily: ({ average: Measure; count: number } | null)[];
 }
 
-function averageOf(measures: Measure[], unit: Measure['unit']): Measure {
+function computeAverage(measures: Measure[], unit: Measure['unit']): Measure {
   const [only] = measures;
   if (measures.length === 1 && only?.unit === unit) return { values: only.values, unit };
   const totals = measures
     .map((measure) => valuesIn(measure, unit))
     .reduce((a, b) => a.map((value, index) => value + (b[index] ?? 0)));
   const digits = unit === 'mmHg' ? 0 : 1;
-  return { values: totals.map((total) => rounded(total / measures.length, digits)), unit };
+  return { values: totals.map((total) => roundToDecimal(total / measures.length, digits)), unit };
 }
 
 /** Null when the range has no reading of this type. */
@@ -134,12 +134,12 @@ export async function readingSummary(
   return {
     count: all.length,
     latest,
-    average: averageOf(all, latest.unit),
+    average: computeAverage(all, latest.unit),
     lowest: all.reduce((a, b) => (rank(b) <= rank(a) ? b : a)),
     highest: all.reduce((a, b) => (rank(b) >= rank(a) ? b : a)),
     daily: daysIn(range).map((day) => {
       const ofDay = byDay.get(day);
-      return ofDay ? { average: averageOf(ofDay, latest.unit), count: ofDay.length } : null;
+      return ofDay ? { average: computeAverage(ofDay, latest.unit), count: ofDay.length } : null;
     }),
   };
 }
