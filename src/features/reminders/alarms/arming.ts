@@ -7,7 +7,7 @@ import type { Device } from '../../../device';
 import type { Unsubscribe } from '../../../device/system';
 import type { Session } from '../../../session/session';
 import { idOf, planAlarms } from './plan';
-import { lastSchedules, MOST_DELAY, readSchedules } from './schedules';
+import { lastSchedules, MOST_DELAY, readSchedules, redactSchedules } from './schedules';
 
 type AlarmPorts = Pick<Device, 'alarms' | 'clock' | 'files' | 'lifecycle' | 'permissions'>;
 
@@ -84,34 +84,35 @@ async function persistSchedules(
   }
 }
 
-/** Gives the alarms to this space, and keeps them in step with whatever is written to it. */
+/** Replaces the system's alarms with those of the open space, and updates them after each write. */
 export function followSpace(
   ports: AlarmPorts,
   { space, beforeClose }: Pick<Session, 'space' | 'beforeClose'>,
   attempt: (work: () => Promise<void>) => void,
 ): Unsubscribe {
-  let armed: Schedule[] | undefined;
-  let waiting: Promise<void> | undefined;
+  let appliedSchedules: Schedule[] | undefined;
+  let queuedUpdate: Promise<void> | undefined;
 
-  async function apply() {
-    waiting = undefined;
+  async function applySchedules() {
+    queuedUpdate = undefined;
     const schedules = await readSchedules(space);
-    if (isEqual(schedules, armed)) return;
-    armed = undefined;
-    const persisted = await persistSchedules(ports.files, schedules);
-    await arm(ports, schedules, false);
-    if (persisted) armed = schedules;
+    if (isEqual(schedules, appliedSchedules)) return;
+    appliedSchedules = undefined;
+    const redacted = redactSchedules(schedules, space.clock);
+    const persisted = await persistSchedules(ports.files, redacted);
+    await arm(ports, redacted, false);
+    if (persisted) appliedSchedules = schedules;
   }
 
-  /** Any number of writes during one run cause one more. */
-  const follow = () => (waiting ??= inTurn(apply));
+  /** Calls during a running update are coalesced into one further update. */
+  const requestUpdate = () => (queuedUpdate ??= inTurn(applySchedules));
 
   attempt(ports.alarms.clearDelivered);
-  attempt(follow);
+  attempt(requestUpdate);
   beforeClose(() => {
     // Equal schedules can need different triggers once time has passed or the time zone has changed.
-    armed = undefined;
-    return follow();
+    appliedSchedules = undefined;
+    return requestUpdate();
   });
-  return space.onWrite(() => attempt(follow));
+  return space.onWrite(() => attempt(requestUpdate));
 }

@@ -2,6 +2,7 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import * as v from 'valibot';
 import { HOUR } from '../../../base/calendar';
 import { nextOccurrence, withoutStart, type Schedule } from '../../../base/recurrence';
+import type { Clock } from '../../../device/clock';
 import { installDocument } from '../../../storage/install-document';
 import type { Space } from '../../../storage/space';
 import { listDoseSchedules } from '../../insights';
@@ -27,26 +28,29 @@ export const lastSchedules = installDocument<Schedule[] | null>(
   null,
 );
 
-/** The times at which a space has still to ring. They tell neither its past nor a dose from a reminder. */
+/** The schedules of a space's active reminders and doses, with their start dates and history. */
 export async function readSchedules(space: Space): Promise<Schedule[]> {
-  const { clock, db } = space;
-  const [timings, doses] = await Promise.all([activeTimings(db), listDoseSchedules(space)]);
+  const [timings, doses] = await Promise.all([activeTimings(space.db), listDoseSchedules(space)]);
+  const now = space.clock.now();
+  return [...timings.flatMap((timing) => schedulesOf(timing, now)), ...doses];
+}
+
+/** Keeps only the future of `schedules`, so that neither their past nor their source can be inferred. */
+export function redactSchedules(schedules: Schedule[], clock: Clock): Schedule[] {
   const now = clock.now();
-  const bare = [...timings.flatMap((timing) => schedulesOf(timing, now)), ...doses].flatMap(
-    ({ rule, after }) => {
-      if (nextOccurrence(rule, clock, Math.max(after, now - MOST_DELAY)) === null) return [];
-      const hasBegun =
-        nextOccurrence(rule, clock, now) === nextOccurrence(withoutStart(rule), clock, now);
-      return { rule: hasBegun ? withoutStart(rule) : rule, after: after > now ? after : 0 };
-    },
-  );
-  const text = (schedule: Schedule) => JSON.stringify(schedule);
-  return sortBy(uniqBy(bare, text), [text]);
+  const redacted = schedules.flatMap(({ rule, after }) => {
+    if (nextOccurrence(rule, clock, Math.max(after, now - MOST_DELAY)) === null) return [];
+    const hasStarted =
+      nextOccurrence(rule, clock, now) === nextOccurrence(withoutStart(rule), clock, now);
+    return { rule: hasStarted ? withoutStart(rule) : rule, after: after > now ? after : 0 };
+  });
+  const serialize = (schedule: Schedule) => JSON.stringify(schedule);
+  return sortBy(uniqBy(redacted, serialize), [serialize]);
 }
 
 /** The instant up to which every alarm is scheduled, or null if all of them repeat indefinitely. */
-export const getScheduledUntil = async (
-  space: Space,
-  limits: AlarmLimits,
-): Promise<number | null> =>
-  planAlarms(await readSchedules(space), space.clock, space.clock.now(), limits).reach;
+export async function getScheduledUntil(space: Space, limits: AlarmLimits): Promise<number | null> {
+  const { clock } = space;
+  const schedules = redactSchedules(await readSchedules(space), clock);
+  return planAlarms(schedules, clock, clock.now(), limits).reach;
+}
