@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { readAll } from '../base/bytes';
 import { closing } from '../base/closing';
 import { failure } from '../base/failure';
@@ -42,9 +42,11 @@ export function createBlobs({ cipher, files }: StoragePorts, spaceId: string, db
 
   const discardUnowned = (ids: string[]) =>
     inBatches(ids, async (batch) => {
-      const rows = await db.select({ id: blobs.id }).from(blobs).where(inArray(blobs.id, batch));
-      const owned = new Set(rows.map((row) => row.id));
-      await discard(batch.filter((id) => !owned.has(id)));
+      // One JSON parameter in, and usually no row out: the sweep passes every blob at each unlock.
+      const orphans = await db.values<[string]>(sql`
+        select value from json_each(${JSON.stringify(batch)})
+        where value not in (select ${blobs.id} from ${blobs})`);
+      await discard(orphans.flat());
     });
 
   async function storeSealed(
