@@ -1,22 +1,25 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 export type Selection = ReturnType<typeof useSelection>;
 
-/** The ids that are ticked in a list, in the order in which they were ticked. */
+/** A list's selected ids, in selection order. The result keeps its identity until they change. */
 export function useSelection() {
-  const [chosen, setChosen] = useState<ReadonlySet<string> | null>(null);
-  return {
-    /** Whether the list is in its selecting mode, which it can be with nothing ticked. */
-    active: chosen !== null,
-    ids: [...(chosen ?? [])],
-    has: (id: string) => chosen?.has(id) ?? false,
-    set: (ids: string[]) => setChosen(new Set(ids)),
-    toggle: (id: string) =>
-      setChosen((current) => {
-        const next = new Set(current);
-        if (!next.delete(id)) next.add(id);
-        return next;
-      }),
-    end: () => setChosen(null),
-  };
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  return useMemo(
+    () => ({
+      /** Whether the list is in selection mode, which it can be with no id selected. */
+      active: selectedIds !== null,
+      ids: [...(selectedIds ?? [])],
+      has: (id: string) => selectedIds?.has(id) ?? false,
+      set: (ids: string[]) => setSelectedIds(new Set(ids)),
+      toggle: (id: string) =>
+        setSelectedIds((current) => {
+          const next = new Set(current);
+          if (!next.delete(id)) next.add(id);
+          return next;
+        }),
+      end: () => setSelectedIds(null),
+    }),
+    [selectedIds],
+  );
 }

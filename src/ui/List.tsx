@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { END_CLEARANCE } from './Screen';
 import { Text } from './Text';
@@ -7,6 +7,7 @@ import { radius, spacing, useTheme } from './theme';
 interface ListProps<Item> {
   /** Undefined while loading, when neither rows nor `empty` are shown. */
   items: readonly Item[] | undefined;
+  /** While this function keeps its identity, only the rows whose item has changed re-render. */
   render: (item: Item) => ReactElement;
   empty?: ReactElement;
   header?: ReactElement;
@@ -15,7 +16,14 @@ interface ListProps<Item> {
   onEndReached?: () => void;
 }
 
-/** A long list of rows on one card, drawn only as far as it is seen. */
+/** Enough two-line rows to fill a tall phone in the first render. */
+const INITIAL_ROW_COUNT = 13;
+
+function RowContent<Item>({ item, render }: { item: Item } & Pick<ListProps<Item>, 'render'>) {
+  return useMemo(() => render(item), [item, render]);
+}
+
+/** A virtualized list of rows on one card. */
 export function List<Item extends { id: string }>({
   items,
   render,
@@ -26,15 +34,15 @@ export function List<Item extends { id: string }>({
 }: ListProps<Item>) {
   const { color } = useTheme();
 
-  function headingAt(index: number) {
+  function getHeading(index: number) {
     const item = items?.[index];
     return item && (headingOf?.(item) ?? '');
   }
 
   function renderRow({ item, index }: { item: Item; index: number }) {
-    const heading = headingAt(index);
-    const first = heading !== headingAt(index - 1);
-    const last = heading !== headingAt(index + 1);
+    const heading = getHeading(index);
+    const first = heading !== getHeading(index - 1);
+    const last = heading !== getHeading(index + 1);
     return (
       <>
         {first && heading ? (
@@ -54,7 +62,7 @@ export function List<Item extends { id: string }>({
             last && styles.last,
           ]}
         >
-          {render(item)}
+          <RowContent item={item} render={render} />
         </View>
       </>
     );
@@ -68,7 +76,8 @@ export function List<Item extends { id: string }>({
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={items && empty}
       onEndReached={onEndReached}
-      windowSize={7}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

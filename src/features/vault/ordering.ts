@@ -17,6 +17,7 @@ const MAX_IN_MEMORY_SORT_COUNT = 200;
 
 const WINDOW_SIZE = 100;
 const WINDOW_MARGIN = 10;
+const NAME_LOOKAHEAD = 300;
 
 const rowid = sql`${vaultItems}.rowid`;
 
@@ -94,7 +95,7 @@ async function findItemIndex(
 ): Promise<number> {
   if (sort === 'name') {
     // The file is usually near its last known index, which avoids listing the whole folder.
-    for (const page of [{ offset: 0, limit: item.index + WINDOW_SIZE }, ALL_ROWS]) {
+    for (const page of [{ offset: 0, limit: item.index + NAME_LOOKAHEAD }, ALL_ROWS]) {
       const index = (await listItemIds(space, folderId, sort, page)).indexOf(item.id);
       if (index >= 0) return index;
     }

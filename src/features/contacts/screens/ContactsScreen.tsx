@@ -6,8 +6,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
-import { findContact, listContactIds, listContacts, listGroups, ME } from '..';
+import { useCallback, useState } from 'react';
+import { findContact, listContactIds, listContacts, listGroups, ME, type ListedContact } from '..';
 import { useBackButton } from '../../../shell/leaving';
 import { useLive, useLiveList } from '../../../shell/live';
 import type { ScreenProps } from '../../../shell/routes';
@@ -57,6 +57,11 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
   const hasRows = Boolean(items?.length);
   const hasNoContacts = items?.length === 0 && !isFiltered;
   useBackButton(selection.active, selection.end);
+
+  const renderContact = useCallback(
+    (item: ListedContact) => <ContactRow item={item} selection={selection} />,
+    [selection],
+  );
 
   const createCommand = {
     label: 'New contact',
@@ -119,7 +124,7 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
         headingOf={(item) => item.section}
         onEndReached={loadMore}
         header={isFiltered || me === undefined ? undefined : <MeCard me={me} />}
-        render={(item) => <ContactRow item={item} selection={selection} />}
+        render={renderContact}
         empty={
           query ? (
             <NoMatches />

@@ -43,6 +43,8 @@ function HintRow({ id, site, username, hint, hit }: ListedHint) {
   );
 }
 
+const renderHint = (hint: ListedHint) => <HintRow {...hint} />;
+
 export function HintsScreen() {
   const navigation = useAppNavigation();
   const [searchText, setSearchText] = useState('');
@@ -66,7 +68,7 @@ export function HintsScreen() {
         items={items}
         onEndReached={loadMore}
         header={query ? undefined : <GeneratorLink />}
-        render={(item) => <HintRow {...item} />}
+        render={renderHint}
         empty={
           query ? (
             <NoMatches />

@@ -5,8 +5,8 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
-import { listNoteIds, listNotes, searchNotes, type NoteColor } from '..';
+import { useCallback, useState } from 'react';
+import { listNoteIds, listNotes, searchNotes, type NoteColor, type NoteSummary } from '..';
 import { useBackButton } from '../../../shell/leaving';
 import { useLive, useLiveList } from '../../../shell/live';
 import type { ScreenProps } from '../../../shell/routes';
@@ -47,6 +47,17 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>) {
   const { items, loadMore } = useLiveList(queryNotes, query, filter.color);
   const selectedNotes = items?.filter((note) => selection.has(note.id)) ?? [];
   useBackButton(selection.active, selection.end);
+
+  const renderNote = useCallback(
+    (note: NoteSummary) => (
+      <NoteRow
+        note={note}
+        selection={selection}
+        onOpen={() => navigation.navigate('Note', { id: note.id })}
+      />
+    ),
+    [navigation, selection],
+  );
 
   /** Clears the selection, so that an action cannot apply to a note that the filter hides. */
   function applyFilter(nextFilter: Filter) {
@@ -137,13 +148,7 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>) {
           />
         }
         onEndReached={loadMore}
-        render={(note) => (
-          <NoteRow
-            note={note}
-            selection={selection}
-            onOpen={() => navigation.navigate('Note', { id: note.id })}
-          />
-        )}
+        render={renderNote}
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import { HitRow } from '../../../shell/HitRow';
 import { useLiveList } from '../../../shell/live';
 import { RECORD_KINDS } from '../../../shell/record-kinds';
 import type { Page } from '../../../storage/paging';
-import { search, type SearchKind } from '../../../storage/search';
+import { search, type SearchHit, type SearchKind } from '../../../storage/search';
 import type { Space } from '../../../storage/space';
 import { EmptyState, IconBadge, List, NoMatches, Screen, SearchBox } from '../../../ui';
 import { FilterChips } from '../../../ui/FilterChips';
@@ -27,16 +27,11 @@ function KindBadge({ kind }: { kind: SearchKind }) {
   );
 }
 
+const renderHit = (hit: SearchHit) => <HitRow hit={hit} leading={<KindBadge kind={hit.kind} />} />;
+
 function SearchResults({ query, kind }: { query: string; kind?: SearchKind }) {
   const { items, loadMore } = useLiveList(searchRecords, query, kind);
-  return (
-    <List
-      items={items}
-      onEndReached={loadMore}
-      empty={<NoMatches />}
-      render={(hit) => <HitRow hit={hit} leading={<KindBadge kind={hit.kind} />} />}
-    />
-  );
+  return <List items={items} onEndReached={loadMore} empty={<NoMatches />} render={renderHit} />;
 }
 
 export function SearchScreen() {

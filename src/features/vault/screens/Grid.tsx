@@ -1,7 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FolderIcon from 'lucide-react-native/icons/folder';
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Folder, VaultItem } from '..';
 import { Thumbnail } from '../../../shell/blobs';
@@ -37,7 +37,8 @@ function Caption({ icon, tint, name }: { icon: Glyph; tint: Tint; name: string }
   );
 }
 
-function ItemFace({ item }: { item: VaultItem }) {
+/** Memoized, because scrolling, selecting and typing in the search box all re-render the grid. */
+const ItemPreview = memo(function ItemPreview({ item }: { item: VaultItem }) {
   const { color } = useTheme();
   const caption = <Caption {...KINDS[item.kind]} name={item.name} />;
   if (!item.thumbnailId) return caption;
@@ -51,7 +52,7 @@ function ItemFace({ item }: { item: VaultItem }) {
       )}
     </>
   );
-}
+});
 
 interface GridProps {
   folders: Folder[] | undefined;
@@ -106,7 +107,7 @@ export function Grid({
       onLongPress={onHoldItem && (() => onHoldItem(item))}
       style={face}
     >
-      <ItemFace item={item} />
+      <ItemPreview item={item} />
       {selection.active && (
         <View style={styles.check}>
           <CheckMark checked={selection.has(item.id)} />

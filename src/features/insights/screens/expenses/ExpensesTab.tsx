@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { counted } from '../../../../base/format';
 import { useLive, useLiveList } from '../../../../shell/live';
 import { useDevice } from '../../../../shell/phone';
@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../../../shell/routes';
 import { useCalendar } from '../../../../shell/time';
 import { ChipChoice, Column, List, ListRow, Row, Text, useTheme } from '../../../../ui';
 import { isNegative } from '../../decimal';
-import { listExpenses } from '../../expenses';
+import { listExpenses, type Expense } from '../../expenses';
 import { spendingOverview, type SpendingOverview, type Total } from '../../totals';
 import { dotted, writeMoney } from '../../wording';
 import { ChartCard, type Span } from '../chart/ChartCard';
@@ -56,12 +56,34 @@ function SpendingChart({ overview, span }: { overview: SpendingOverview; span: S
   );
 }
 
-export function ExpensesTab({ profileId, span }: TabProps) {
+function ExpenseRow({ expense, profileId }: { expense: Expense; profileId: string }) {
+  const { id, amount, currency, category, note } = expense;
   const { locale } = useDevice();
   const navigation = useAppNavigation();
+  return (
+    <ListRow
+      title={category}
+      detail={dotted(isNegative(amount) && 'Refund', note)}
+      lines={2}
+      trailing={
+        <Text variant="label" tone={isNegative(amount) ? 'success' : 'text'} figures>
+          {writeMoney(amount, currency, locale)}
+        </Text>
+      }
+      onPress={() => navigation.navigate('Expense', { profileId, id })}
+    />
+  );
+}
+
+export function ExpensesTab({ profileId, span }: TabProps) {
+  const { locale } = useDevice();
   const calendar = useCalendar();
   const overview = useLive(spendingOverview, profileId, span.range, locale.firstWeekday);
   const { items, loadMore } = useLiveList(listExpenses, profileId);
+  const renderExpense = useCallback(
+    (expense: Expense) => <ExpenseRow expense={expense} profileId={profileId} />,
+    [profileId],
+  );
   if (!overview) return null;
 
   return (
@@ -78,19 +100,7 @@ export function ExpensesTab({ profileId, span }: TabProps) {
           <SpendingChart overview={overview} span={span} />
         </Column>
       }
-      render={({ id, amount, currency, category, note }) => (
-        <ListRow
-          title={category}
-          detail={dotted(isNegative(amount) && 'Refund', note)}
-          lines={2}
-          trailing={
-            <Text variant="label" tone={isNegative(amount) ? 'success' : 'text'} figures>
-              {writeMoney(amount, currency, locale)}
-            </Text>
-          }
-          onPress={() => navigation.navigate('Expense', { profileId, id })}
-        />
-      )}
+      render={renderExpense}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import type { DayRange } from '../../../../base/calendar';
 import { counted } from '../../../../base/format';
 import { useLive, useLiveList } from '../../../../shell/live';
@@ -10,7 +11,7 @@ import { Column, List, ListRow, useTheme } from '../../../../ui';
 import { readingChart } from '../../chart/readings';
 import type { ReadingType } from '../../measures';
 import type { NumberLocale } from '../../numbers';
-import { listReadings, readingSummary, type ReadingSummary } from '../../readings';
+import { listReadings, readingSummary, type Reading, type ReadingSummary } from '../../readings';
 import { dotted, MOODS, READING_NAMES, writeMeasure, writeValues } from '../../wording';
 import { ChartCard } from '../chart/ChartCard';
 import type { TabProps } from '../parts';
@@ -36,13 +37,34 @@ function chartOf(type: ReadingType, summary: ReadingSummary, locale: NumberLocal
   };
 }
 
+function ReadingRow({ reading, profileId }: { reading: Reading; profileId: string }) {
+  const { id, type, values, day, time, note } = reading;
+  const { locale } = useDevice();
+  const navigation = useAppNavigation();
+  const calendar = useCalendar();
+  return (
+    <ListRow
+      title={dotted(writeMeasure(reading, locale), type === 'mood' && MOODS[values.join()])}
+      detail={dotted(`${calendar.day(day)}, ${calendar.time(time)}`, note)}
+      lines={2}
+      onPress={() => navigation.navigate('Reading', { profileId, id, type })}
+    />
+  );
+}
+
 export function HealthTab({ profileId, span, type }: TabProps & { type: ReadingType }) {
   const { locale } = useDevice();
   const { tint } = useTheme();
   const navigation = useAppNavigation();
-  const calendar = useCalendar();
   const shown = useLive(summarise, profileId, type, span.range);
   const { items, loadMore } = useLiveList(listReadings, profileId, type);
+  const renderReading = useCallback(
+    // The key remounts the rows at midnight, when "Today" becomes "Yesterday".
+    (reading: Reading) => (
+      <ReadingRow key={span.range.to} reading={reading} profileId={profileId} />
+    ),
+    [profileId, span.range.to],
+  );
   if (!shown) return null;
 
   const keys = {
@@ -71,20 +93,7 @@ export function HealthTab({ profileId, span, type }: TabProps & { type: ReadingT
           />
         </Column>
       }
-      render={(reading) => (
-        <ListRow
-          title={dotted(
-            writeMeasure(reading, locale),
-            reading.type === 'mood' && MOODS[reading.values.join()],
-          )}
-          detail={dotted(
-            `${calendar.day(reading.day)}, ${calendar.time(reading.time)}`,
-            reading.note,
-          )}
-          lines={2}
-          onPress={() => navigation.navigate('Reading', { profileId, id: reading.id, type })}
-        />
-      )}
+      render={renderReading}
     />
   );
 }
