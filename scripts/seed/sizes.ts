@@ -12,6 +12,7 @@ export interface SeedSize {
   insightDayCount: number;
 }
 
+/** Every list fills one screen, so that its opening time is comparable with the heavy size's. */
 export const SMALL_SIZE: SeedSize = {
   photoCount: 12,
   noteCount: 0,
@@ -19,7 +20,7 @@ export const SMALL_SIZE: SeedSize = {
   hintCount: 0,
   activeReminderCount: 0,
   doneReminderCount: 2,
-  trashedCount: 2,
+  trashedCount: 7,
   insightDayCount: 90,
 };
 
