@@ -74,11 +74,11 @@ function selectWords(cluster: Candidate[], passCount: number): Word[] {
   return words;
 }
 
-/** A `|` with no word within one line height is a table rule or the edge of the paper. */
-function removeIsolatedBars(words: Word[], lineHeight: number): Word[] {
+/** A `|` that is farther from every word than that word's height is a table rule or a paper edge. */
+function removeIsolatedBars(words: Word[]): Word[] {
   const getGap = (a: Word, b: Word) => Math.max(a.left - b.right, b.left - a.right);
   const hasNeighbor = (word: Word) =>
-    words.some((other) => other !== word && getGap(word, other) < lineHeight);
+    words.some((other) => other !== word && getGap(word, other) < other.height);
   return words.filter((word) => word.text !== '|' || hasNeighbor(word));
 }
 
@@ -101,7 +101,7 @@ export function mergePasses(passes: Paragraph[][]): Paragraph[] {
   function mergeLine(line: Line): Line {
     const clusters = clusterCandidates(candidatesByLine.get(line) ?? []);
     const words = clusters.flatMap((cluster) => selectWords(cluster, passes.length));
-    return { ...line, words: removeIsolatedBars(words, line.height) };
+    return { ...line, words: removeIsolatedBars(words) };
   }
   const isText = ({ words }: Line) => getMeanConfidence(words) >= NOISE_THRESHOLD;
   return referencePass
