@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import MarkdownIt, { type Env, type StateBlock, type StateCore, type Token } from 'markdown-it';
 import { noteFailure } from '../failures';
 
@@ -6,6 +7,9 @@ const MAX_NESTING = 100;
 
 /** Bounds memory use. A few megabytes of dense syntax would produce millions of tokens. */
 const MAX_TOKEN_COUNT = 400_000;
+
+/** Bounds a note's stored size, because every node inside a link repeats its URL and title. */
+const MAX_LINK_CHARACTER_COUNT = 4_000_000;
 
 const FOOTNOTE_OR_MATH_START = /^(?:\$\$|\[\^[^\]\s]+\]:)/;
 const TASK_CHECKBOX = /^\[([ xX])\](?:\s+|$)/;
@@ -65,9 +69,25 @@ parser.inline.State = class extends parser.inline.State {
   }
 };
 
+function countLinkCharacters(blockTokens: Token[]): number {
+  let characterCount = 0;
+  let openLinkLength = 0;
+  for (const token of blockTokens.flatMap(({ children }) => children ?? [])) {
+    if (token.type === 'link_open')
+      openLinkLength = sumBy(['href', 'title'], (name) => getAttribute(token, name)?.length ?? 0);
+    else if (token.type === 'link_close') openLinkLength = 0;
+    else characterCount += openLinkLength;
+  }
+  return characterCount;
+}
+
 export function tokenizeMarkdown(markdown: string): Token[] {
+  // markdown-it caches a lookahead for each "[", even one that produces no token.
+  const bracketCount = markdown.split('[', MAX_TOKEN_COUNT + 2).length - 1;
+  if (bracketCount > MAX_TOKEN_COUNT) throw noteFailure('tooManyTokens');
   const tokens = parser.parse(markdown, { tokenCount: 0 });
   if (tokens.some((token) => token.level >= MAX_NESTING - 1)) throw noteFailure('nestingTooDeep');
+  if (countLinkCharacters(tokens) > MAX_LINK_CHARACTER_COUNT) throw noteFailure('tooManyTokens');
   return tokens;
 }
 
