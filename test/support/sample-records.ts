@@ -75,7 +75,7 @@ async function populateInsights({ phone, space }) {
   await tickHabit(space, habit.id, day, true);
 }
 
-async function addScanPage(space) {
+export async function addScanPage(space) {
   const [photo, preview] = await storeBlobs(space, ['scan photo', 'scan preview']);
   const row = {
     id: space.newId(),
