@@ -1,5 +1,5 @@
 /** Merges several OCR passes over one page, by a confidence-weighted vote on each word. */
-import { groupBy, maxBy, minBy, sortBy, sumBy } from 'es-toolkit';
+import { dropRightWhile, dropWhile, groupBy, maxBy, minBy, sortBy, sumBy } from 'es-toolkit';
 import {
   getBaselineY,
   getMeanConfidence,
@@ -74,12 +74,10 @@ function selectWords(cluster: Candidate[], passCount: number): Word[] {
   return words;
 }
 
-/** A `|` that is farther from every word than that word's height is a table rule or a paper edge. */
-function removeIsolatedBars(words: Word[]): Word[] {
-  const getGap = (a: Word, b: Word) => Math.max(a.left - b.right, b.left - a.right);
-  const hasNeighbor = (word: Word) =>
-    words.some((other) => other !== word && getGap(word, other) < other.height);
-  return words.filter((word) => word.text !== '|' || hasNeighbor(word));
+/** A `|` at either end of a line separates nothing: it is a table rule or the edge of the paper. */
+function trimBars(words: Word[]): Word[] {
+  const isBar = (word: Word) => word.text === '|';
+  return dropRightWhile(dropWhile(words, isBar), isBar);
 }
 
 /** The highest-scoring pass is the reference, which defines the lines and paragraphs of the result. */
@@ -101,7 +99,7 @@ export function mergePasses(passes: Paragraph[][]): Paragraph[] {
   function mergeLine(line: Line): Line {
     const clusters = clusterCandidates(candidatesByLine.get(line) ?? []);
     const words = clusters.flatMap((cluster) => selectWords(cluster, passes.length));
-    return { ...line, words: removeIsolatedBars(words) };
+    return { ...line, words: trimBars(words) };
   }
   const isText = ({ words }: Line) => getMeanConfidence(words) >= NOISE_THRESHOLD;
   return referencePass
