@@ -8,7 +8,7 @@ import { SEED_PIN, seedSpace, SMALL_SIZE } from '../scripts/seed';
 import { daysUpTo } from '../src/base/calendar';
 import { contactTrash, listContacts } from '../src/features/contacts';
 import { hintTrash, listHints } from '../src/features/hints';
-import { habitProgress, listReadings, readingSummary } from '../src/features/insights';
+import { habitProgress, listReadings, getReadingSummary } from '../src/features/insights';
 import { adherenceIn } from '../src/features/insights/adherence';
 import { getAgenda } from '../src/features/insights/agenda';
 import { expenseChoices, listExpenses } from '../src/features/insights/expenses';
@@ -81,7 +81,7 @@ const BOUNDED_QUERIES = {
     'expenses_by_day (profile_id=? AND day>? AND day<?)',
   ],
   'readings chart': [
-    (space) => readingSummary(space, PROFILE_ID, 'bp', RANGE),
+    (space) => getReadingSummary(space, PROFILE_ID, 'bp', RANGE),
     'readings_by_day (profile_id=? AND type=? AND day>? AND day<?)',
   ],
   'adherence chart': [

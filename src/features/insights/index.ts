@@ -4,9 +4,22 @@ export { dosesIn, logDose, type Dose } from './doses';
 export { expensesIn, saveExpense, type Expense } from './expenses';
 export { habitProgress, habitsIn, saveHabit, tickHabit } from './habits';
 export { type ReadingType } from './measures';
-export { listMedications, saveMedication } from './medications';
+export { listMedications, saveMedication, type Medication } from './medications';
 export { readNumber } from './numbers';
 export { activeProfile, listProfiles, saveProfile, switchProfile, type Profile } from './profiles';
-export { listReadings, readingsIn, readingSummary, saveReading, type Reading } from './readings';
+export {
+  listReadings,
+  readingsIn,
+  getReadingSummary,
+  saveReading,
+  summarizeReadings,
+  type Reading,
+} from './readings';
 export { expenseTotals, totalsOf, type CurrencyTotal } from './totals';
-export { READING_NAMES, writeMeasure, writeMoney, formatDoseSummary } from './wording';
+export {
+  READING_NAMES,
+  writeMeasure,
+  writeMoney,
+  writeRegimen,
+  formatDoseSummary,
+} from './wording';

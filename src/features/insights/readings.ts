@@ -119,27 +119,35 @@ function computeAverage(measures: Measure[], unit: Measure['unit']): Measure {
   return { values: totals.map((total) => roundToDecimal(total / measures.length, digits)), unit };
 }
 
-/** Null when the range has no reading of this type. */
-export async function readingSummary(
+/** `sortedReadings` are of one type, oldest first. Returns null if there are none. */
+export function summarizeReadings(sortedReadings: Reading[]): Omit<ReadingSummary, 'daily'> | null {
+  const latest = sortedReadings.at(-1);
+  if (!latest) return null;
+  const getRank = (reading: Reading) => valuesIn(reading, latest.unit)[0] ?? 0;
+  return {
+    count: sortedReadings.length,
+    latest,
+    average: computeAverage(sortedReadings, latest.unit),
+    lowest: sortedReadings.reduce((a, b) => (getRank(b) <= getRank(a) ? b : a)),
+    highest: sortedReadings.reduce((a, b) => (getRank(b) >= getRank(a) ? b : a)),
+  };
+}
+
+/** Returns null if `range` has no reading of `type`. */
+export async function getReadingSummary(
   space: Space,
   profileId: string,
   type: ReadingType,
   range: DayRange,
 ): Promise<ReadingSummary | null> {
-  const all = await readingsIn(space, profileId, type, range);
-  const latest = all.at(-1);
-  if (!latest) return null;
-  const rank = (reading: Reading) => valuesIn(reading, latest.unit)[0] ?? 0;
-  const byDay = grouped(all, ({ day }) => day);
-  return {
-    count: all.length,
-    latest,
-    average: computeAverage(all, latest.unit),
-    lowest: all.reduce((a, b) => (rank(b) <= rank(a) ? b : a)),
-    highest: all.reduce((a, b) => (rank(b) >= rank(a) ? b : a)),
-    daily: daysIn(range).map((day) => {
-      const ofDay = byDay.get(day);
-      return ofDay ? { average: computeAverage(ofDay, latest.unit), count: ofDay.length } : null;
-    }),
-  };
+  const rangeReadings = await readingsIn(space, profileId, type, range);
+  const summary = summarizeReadings(rangeReadings);
+  if (!summary) return null;
+  const readingsByDay = grouped(rangeReadings, ({ day }) => day);
+  const daily = daysIn(range).map((day) => {
+    const dayReadings = readingsByDay.get(day);
+    if (!dayReadings) return null;
+    return { average: computeAverage(dayReadings, summary.latest.unit), count: dayReadings.length };
+  });
+  return { ...summary, daily };
 }

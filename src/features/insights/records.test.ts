@@ -17,7 +17,7 @@ import {
   saveProfile,
   switchProfile,
 } from './profiles';
-import { deleteReading, readingSummary } from './readings';
+import { deleteReading, getReadingSummary } from './readings';
 import { spendingOverview } from './totals';
 
 const TODAY = '2027-03-10';
@@ -100,7 +100,7 @@ describe('readings', () => {
     const { space, profileId, measure } = await insightsPhone();
     await measure({ type: 'weight', value1: '150', weightUnit: 'lb', day: '2027-03-09' });
     const latest = await measure({ type: 'weight', value1: '70,25' });
-    expect(await readingSummary(space, profileId, 'weight', WEEK)).toMatchObject({
+    expect(await getReadingSummary(space, profileId, 'weight', WEEK)).toMatchObject({
       average: { values: ['69.1'], unit: 'kg' },
       lowest: { values: ['150'], unit: 'lb' },
       daily: [
@@ -110,8 +110,8 @@ describe('readings', () => {
       ],
     });
     await deleteReading(space, latest);
-    expect((await readingSummary(space, profileId, 'weight', WEEK)).average.unit).toBe('lb');
-    expect(await readingSummary(space, profileId, 'bp', WEEK)).toBe(null);
+    expect((await getReadingSummary(space, profileId, 'weight', WEEK)).average.unit).toBe('lb');
+    expect(await getReadingSummary(space, profileId, 'bp', WEEK)).toBe(null);
   });
 });
 

@@ -6,17 +6,33 @@ const TIME_RANGES = {
   midday: { from: '11:00', to: '14:59' },
   afternoon: { from: '12:00', to: '16:59' },
   evening: { from: '17:00', to: '23:59' },
+  'afternoon or evening': { from: '12:00', to: '23:59' },
 };
 
 export type DayPart = keyof typeof TIME_RANGES;
 
-export const consumeDayPart = (scanner: Scanner): DayPart | undefined =>
-  scanner.consumeFirstOf({
-    morning: 'mornings?|(?:at |with )?breakfast',
+export function consumeDayPart(scanner: Scanner): DayPart | undefined {
+  const isMeridiem = !scanner.contains('i am|am i');
+  return scanner.consumeFirstOf({
+    morning: `mornings?|(?:at |with )?breakfast(?: time)?|first thing${isMeridiem ? '|am' : ''}`,
     midday: '(?:at |with )?(?:midday|noon|lunch(?: ?time)?)',
     afternoon: 'afternoons?',
-    evening: 'evenings?|(?:at |with )?(?:night(?: ?time)?|bed ?time|dinner(?: ?time)?|supper)',
+    evening:
+      'evenings?|(?:at |with )?(?:night(?: ?time)?|bed ?time|dinner(?: ?time)?|supper|tea ?time)|before bed',
+    'afternoon or evening': 'pm',
   });
+}
+
+/** Consumes "8pm", "8:30am" or "20:00". "8:00" stays unconsumed, because it could be either half of the day. */
+export function consumeClockTime(scanner: Scanner): Time | undefined {
+  const twentyFourHourTime = scanner.consume('(?:at )?((?:0\\d|1[3-9]|2[0-3]):[0-5]\\d)')?.[1];
+  if (twentyFourHourTime) return twentyFourHourTime;
+  const match = scanner.consume('(?:at )?([1-9]|1[0-2])(?::([0-5]\\d))?(am|pm)');
+  if (!match) return undefined;
+  const [, hour, minute = '00', meridiem] = match;
+  const hourOfDay = (Number(hour) % 12) + (meridiem === 'pm' ? 12 : 0);
+  return `${String(hourOfDay).padStart(2, '0')}:${minute}`;
+}
 
 export const isInDayPart = (time: Time, dayPart: DayPart | undefined): boolean =>
   !dayPart || (time >= TIME_RANGES[dayPart].from && time <= TIME_RANGES[dayPart].to);

@@ -1,12 +1,16 @@
-import { today, type Day } from '../../../base/calendar';
+import { today } from '../../../base/calendar';
 import type { Locale } from '../../../device/system';
 import type { Space } from '../../../storage/space';
-import { activeProfile, listProfiles, type Profile } from '../../insights';
-import { consumeComparisonPeriod, consumePeriod } from './periods';
+import { activeProfile, listProfiles } from '../../insights';
+import { splitAsides } from './asides';
+import { parseAsTopic, type Candidate, type Environment } from './candidate';
+import { stripCourtesy } from './courtesy';
+import { containsPeriod } from './periods';
 import { consumeProfiles } from './profiles';
-import { createScanner, tokenize } from './scanner';
-import { TOPIC_NAMES, TOPICS, type FigureQuery, type TopicName } from './topics';
-import type { TopicMatch } from './topics/topic';
+import { createScanner } from './scanner';
+import { correctSpelling } from './spelling';
+import { tokenize } from './tokens';
+import { TOPIC_NAMES, type FigureQuery } from './topics';
 
 /** Bounds the cost of the patterns. No figure question needs more characters. */
 const MAX_QUESTION_LENGTH = 200;
@@ -14,99 +18,18 @@ const MAX_QUESTION_LENGTH = 200;
 const MAX_FRAGMENT_TOKENS = 2;
 /** With more unknown tokens than this, a question is more likely to be about the text of a record. */
 const MAX_UNKNOWN_TOKENS = 3;
+/** A topic may load its names only after the first round has corrected its keyword. */
+const MAX_SPELLING_ROUNDS = 2;
 
-const COURTESY_PREFIX = new RegExp(
-  `^(?:(?:${[
-    'hey|hi|hello|ok|okay|so|please|quick question|(?:can|could|would|will) you',
-    '(?:tell|show|give) me|let me (?:know|see)|do you know|can i see|show|list|pull up|calculate|work out',
-    'i (?:would like|want|need) to (?:know|see)|i wonder|if|whether',
-    '(?:check|remind me)(?= (?:if|whether|what|when|how) )',
-  ].join('|')}) )+`,
-);
-const COURTESY_WORDS =
-  / (?:please|pls|thanks|thank you|so far|to date|(?:up to|until) now|again|exactly|roughly)(?= |$)/g;
-const CONTINUATION_PREFIX = /^(?:(?:and )?(?:what|how) about|and) /;
-
-/** Only words that cannot change an answer: not "before", "than", "not", "per", "or" or "should". */
-const FILLER_WORDS =
-  'the|is|are|was|were|am|been|do|does|did|has|have|had|of|in|on|for(?! $)|during|over|across|within|recorded|logged';
+const CONTINUATION_PREFIX = /^(?:(?:and )?(?:(?:what|how) about|same for)|and) /;
 
 /** The assistant changes no records, so it must not appear to have obeyed a command. */
-const COMMAND_VERBS = 'add|set|log|record|tick|take|skip|pay|buy|change(?! in )|delete';
+const COMMAND_VERBS =
+  'add|set|log|record|tick|mark|take|give|skip|pay|buy|change(?! in )|delete|remove|cancel|start|stop|(?:in|de)crease(?! in )|schedule(?= an? )';
 const ASKS_FOR_NUMBER = 'how much|how many|totals?|average';
 const ASKS_FOR_TEXT = 'say|says|said|write|wrote|notes?|mention\\w*|about|who|why';
 
-interface Environment {
-  space: Space;
-  locale: Locale;
-  today: Day;
-  profiles: Profile[];
-  activeProfileId: string;
-  previousQuery: FigureQuery | undefined;
-}
-
-interface Candidate {
-  /** Null unless every token was consumed and the topic supports the result. */
-  query: FigureQuery | null;
-  keyword: TopicMatch<object>['keyword'];
-  unknownTokens: string[];
-}
-
-const omitUndefined = (params: object) =>
-  Object.fromEntries(Object.entries(params).filter(([, value]) => value !== undefined));
-
-/** Whatever `text` leaves out is inherited from `baseQuery`, the query that it follows up. */
-async function parseAsTopic(
-  environment: Environment,
-  topicName: TopicName,
-  text: string,
-  baseQuery?: FigureQuery,
-): Promise<Candidate> {
-  const { space, locale, profiles, previousQuery } = environment;
-  const topic = TOPICS[topicName];
-  const scanner = createScanner(text);
-
-  const antecedent = profiles.find(({ id }) => id === previousQuery?.profileId);
-  const [profile, ...otherProfiles] = consumeProfiles(scanner, profiles, antecedent);
-  const calendar = {
-    today: environment.today,
-    firstWeekday: locale.firstWeekday,
-    prefersFuture: topic.prefersFuture?.(scanner) ?? false,
-  };
-  const comparisonPeriod = consumeComparisonPeriod(scanner, calendar);
-  const period = consumePeriod(scanner, calendar) ?? baseQuery?.period;
-  const scope = {
-    profileId: profile?.id ?? baseQuery?.profileId ?? environment.activeProfileId,
-    period: period === 'invalid' ? undefined : period,
-    today: environment.today,
-  };
-
-  const isFollowUp = baseQuery?.topic === topicName;
-  const { keyword, ...match } = await topic.parse(scanner, { ...scope, space, isFollowUp });
-  // "And what did I spend today?" is a whole question, so it does not inherit a category.
-  const isWholeQuestion = keyword !== undefined && scanner.contains('did|do|does|is|was|has|have');
-  const inheritedParams = isFollowUp && !isWholeQuestion ? baseQuery.params : {};
-  const params = { ...inheritedParams, ...omitUndefined(match.params) };
-  scanner.consumeAll(FILLER_WORDS);
-  const unknownTokens = scanner.getRemainingTokens();
-
-  const rejected = { query: null, keyword, unknownTokens };
-  if (unknownTokens.length > 0 || otherProfiles.length > 0) return rejected;
-  if (!keyword && !isFollowUp) return rejected;
-  // "What is blood pressure?" asks for a definition, not for anyone's records.
-  const asksForDefinition = !profile && !period && scanner.startsWith('what (?:is|are)(?! the )');
-  if (asksForDefinition && topicName !== 'reminders') return { ...rejected, keyword: undefined };
-  if (period === 'invalid' || comparisonPeriod === 'invalid') return rejected;
-  // What is due for another person is their doses, which the medications topic answers.
-  if (topicName === 'reminders' && profile?.isSelf === false) return rejected;
-  if (!topic.isSupported(params, scope)) return rejected;
-  if (
-    comparisonPeriod &&
-    !(period && topic.isSupported(params, { ...scope, period: comparisonPeriod }))
-  )
-    return rejected;
-  return { ...rejected, query: { topic: topicName, ...scope, params, comparisonPeriod } };
-}
+type ParseResult = Pick<Candidate, 'query' | 'unknownTokens'> | null;
 
 /** Returns the closest rejected candidate if `text` was clearly meant as a figure question. */
 function findNearMiss(candidates: Candidate[], text: string): Candidate | undefined {
@@ -121,43 +44,111 @@ function findNearMiss(candidates: Candidate[], text: string): Candidate | undefi
     .sort((a, b) => a.unknownTokens.length - b.unknownTokens.length)[0];
 }
 
+/** Parses a question that names nobody, but a medication that only one other profile has. */
+async function parseForMedicationOwner(environment: Environment, text: string) {
+  const matches: Candidate[] = [];
+  for (const { id } of environment.profiles) {
+    if (id === environment.defaultProfileId) continue;
+    const forProfile = { ...environment, defaultProfileId: id };
+    const candidate = await parseAsTopic(forProfile, 'medications', text);
+    if (candidate.query) matches.push(candidate);
+  }
+  return matches.length === 1 ? matches : [];
+}
+
+/** Tries each way to parse `question` in order of precedence, and stops at the first with a query. */
+async function listCandidates(environment: Environment, question: string): Promise<Candidate[]> {
+  const { previousQuery } = environment;
+  const text = question.replace(CONTINUATION_PREFIX, '');
+  if (!text || createScanner(text).startsWith(`(?:${COMMAND_VERBS})(?! up )`)) return [];
+
+  const baseQuery = CONTINUATION_PREFIX.test(question) ? previousQuery : undefined;
+  const candidates: Candidate[] = [];
+  for (const topicName of new Set([baseQuery?.topic ?? TOPIC_NAMES[0], ...TOPIC_NAMES])) {
+    const candidate = await parseAsTopic(environment, topicName, text, { baseQuery });
+    if (candidate.query) return [candidate];
+    candidates.push(candidate);
+  }
+
+  if (previousQuery && tokenize(text).length <= MAX_FRAGMENT_TOKENS) {
+    const options = { baseQuery: previousQuery };
+    const candidate = await parseAsTopic(environment, previousQuery.topic, text, options);
+    // After a figure, "and in Paris?" is a figure question although it has no keyword.
+    if (candidate.query ?? baseQuery) return [{ ...candidate, keyword: 'strong' }, ...candidates];
+  }
+
+  for (const topicName of ['reminders', 'expenses'] as const) {
+    const candidate = await parseAsTopic(environment, topicName, text, { isFallback: true });
+    if (candidate.query) return [candidate];
+    candidates.push(candidate);
+  }
+  return [...candidates, ...(await parseForMedicationOwner(environment, text))];
+}
+
+/** Maps each token that every candidate left unknown to its correction, if it has one. */
+function findCorrections(candidates: Candidate[]): Map<string, string> {
+  const nameWords = candidates.flatMap(({ knownNames = [] }) => knownNames.flatMap(tokenize));
+  const corrections = new Map<string, string>();
+  for (const token of candidates[0]?.unknownTokens ?? []) {
+    const isUnknown = candidates.every(({ unknownTokens }) => unknownTokens.includes(token));
+    const correction = isUnknown && correctSpelling(token, nameWords);
+    if (correction) corrections.set(token, correction);
+  }
+  return corrections;
+}
+
+async function parseWithCorrections(
+  environment: Environment,
+  question: string,
+): Promise<ParseResult> {
+  let tokens = tokenize(question);
+  const assumptions: string[] = [];
+  for (let round = 0; ; round++) {
+    const text = stripCourtesy(tokens.join(' '));
+    const candidates = await listCandidates(environment, text);
+    const query = candidates.find((candidate) => candidate.query)?.query;
+    if (query) return { query: { ...query, assumptions }, unknownTokens: [] };
+
+    const corrections = findCorrections(candidates);
+    if (corrections.size === 0 || round === MAX_SPELLING_ROUNDS)
+      return findNearMiss(candidates, text) ?? null;
+    for (const [token, correction] of corrections)
+      assumptions.push(`“${token}” as “${correction}”`);
+    tokens = tokens.map((token) => corrections.get(token) ?? token);
+  }
+}
+
+async function parseWithoutAsides(environment: Environment, message: string): Promise<ParseResult> {
+  const { question, asides } = splitAsides(message);
+  const query = asides.length > 0 && (await parseWithCorrections(environment, question))?.query;
+  if (!query) return null;
+  // In "I was in Paris last week. How much did I spend?", the aside supplies the period.
+  if (!query.period && (query.topic === 'expenses' || asides.some(containsPeriod))) return null;
+  const [mentioned] = consumeProfiles(createScanner(asides.join(' ')), environment.profiles);
+  if (mentioned?.isSelf === false && mentioned.id !== query.profileId) return null;
+  const assumptions = [...(query.assumptions ?? []), `Ignoring “${asides.join(' ')}”`];
+  return { query: { ...query, assumptions }, unknownTokens: [] };
+}
+
 /**
- * Returns a query only if every token of `question` is understood. `query` is null for a figure
- * question that is not, and the result is null for any other question.
+ * Returns a query only if every token of the question in `message` is understood. `query` is null
+ * for a figure question that is not, and the result is null for any other message.
  */
 export async function parseFigureQuestion(
   space: Space,
   locale: Locale,
-  question: string,
+  message: string,
   previousQuery?: FigureQuery,
-): Promise<Pick<Candidate, 'query' | 'unknownTokens'> | null> {
-  if (question.length > MAX_QUESTION_LENGTH) return null;
-  const normalized = tokenize(question)
-    .join(' ')
-    .replace(COURTESY_PREFIX, '')
-    .replace(COURTESY_WORDS, '');
-  const text = normalized.replace(CONTINUATION_PREFIX, '');
-  if (!text || createScanner(text).startsWith(`(?:${COMMAND_VERBS})(?! up )`)) return null;
-
+): Promise<ParseResult> {
+  if (message.length > MAX_QUESTION_LENGTH) return null;
   const environment = {
     space,
     locale,
     previousQuery,
     today: today(space.clock),
     profiles: await listProfiles(space),
-    activeProfileId: (await activeProfile(space)).id,
+    defaultProfileId: (await activeProfile(space)).id,
   };
-  const baseQuery = CONTINUATION_PREFIX.test(normalized) ? previousQuery : undefined;
-  const candidates: Candidate[] = [];
-  for (const topicName of new Set([baseQuery?.topic ?? TOPIC_NAMES[0], ...TOPIC_NAMES])) {
-    const candidate = await parseAsTopic(environment, topicName, text, baseQuery);
-    if (candidate.query) return candidate;
-    candidates.push(candidate);
-  }
-
-  if (previousQuery && tokenize(text).length <= MAX_FRAGMENT_TOKENS) {
-    const candidate = await parseAsTopic(environment, previousQuery.topic, text, previousQuery);
-    if (candidate.query ?? baseQuery) return candidate;
-  }
-  return findNearMiss(candidates, text) ?? null;
+  const result = await parseWithCorrections(environment, message);
+  return result?.query ? result : ((await parseWithoutAsides(environment, message)) ?? result);
 }

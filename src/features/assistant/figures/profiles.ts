@@ -2,8 +2,10 @@ import type { Profile } from '../../insights';
 import { toNamePattern, type Scanner } from './scanner';
 
 const SYNONYM_GROUPS = [
-  ['mum', 'mom', 'mam', 'mother', 'mummy', 'mommy', 'mama'],
-  ['dad', 'father', 'daddy', 'papa'],
+  ['mum', 'mom', 'mam', 'mother', 'mummy', 'mommy', 'mama', 'mammy', 'ma'],
+  ['dad', 'father', 'daddy', 'papa', 'pa'],
+  ['grandma', 'grandmother'],
+  ['grandpa', 'grandfather'],
 ];
 
 /** The optional `s` is a possessive typed without its apostrophe. */
@@ -13,9 +15,15 @@ function toWordPattern(word: string): string {
 }
 
 /** Money spent "on Mum" is not her expense, and "in May" or "5 May" is not a person named May. */
-const NOT_AFTER_PREPOSITION = '(?<! (?:on|in|since|during|last|\\d+)(?: my)? )';
+const NOT_AFTER_PREPOSITION =
+  '(?<! (?:(?<!(?:streak|status|latest|numbers|stats|progress) )on|in|since|during|last|\\d+)(?: my)? )';
 const FIRST_PERSON = `i|my|mine|${NOT_AFTER_PREPOSITION}me`;
 const THIRD_PERSON = `she|he|${NOT_AFTER_PREPOSITION}hers?|his`;
+/** The carer in "Did I give Mum her pills?", whose own records are not meant. */
+const CARER = `(?:i|we|anyone|anybody|someone)(?= (?:\\S+ ){0,3}(?:${[
+  'give|gave|given|giving|(?:check|record|weigh)(?:ed)?|measured?|log|logged',
+  '(?:take|took|taken|do|done) .*(?:pressure|bp|weight)|(?<=(?:pressure|bp|reading) .*)took',
+].join('|')}) )`;
 
 /**
  * Consumes the words that name whose records are meant, and returns the matching profiles. Words
@@ -24,7 +32,7 @@ const THIRD_PERSON = `she|he|${NOT_AFTER_PREPOSITION}hers?|his`;
 export function consumeProfiles(
   scanner: Scanner,
   profiles: Profile[],
-  antecedent: Profile | undefined,
+  antecedent?: Profile,
 ): Profile[] {
   const names = scanner.consumeName(
     profiles.map(({ name }) => name),
@@ -37,6 +45,7 @@ export function consumeProfiles(
     matches = profiles.filter(({ isSelf }) => isSelf);
 
   const [profile] = matches;
-  if (profile) scanner.consumeAll(profile.isSelf ? FIRST_PERSON : `${THIRD_PERSON}|their`);
+  if (profile?.isSelf) scanner.consumeAll(FIRST_PERSON);
+  else if (profile) scanner.consumeAll(`${THIRD_PERSON}|her(?! $)|their|${CARER}`);
   return matches;
 }

@@ -1,38 +1,7 @@
-import { fold } from '../../../storage/search';
+import { tokenize } from './tokens';
 
 /** Replaces consumed tokens, so that their neighbours cannot match as one phrase. */
 export const CONSUMED = '\ufffc';
-
-const REWRITES: [RegExp, string][] = [
-  [/\b(what|when|how|where)'?s\b/g, '$1 is'],
-  [/n't\b/g, ' not'],
-  [/'ve\b/g, ' have'],
-  [/'m\b/g, ' am'],
-  [/\b(what|when|how)'d\b/g, '$1 did'],
-  [/'d\b/g, ' would'],
-  [/'s\b/g, ''],
-  [/&/g, ' and '],
-  [/(?<=\p{L})[-/](?=\p{L})/gu, ' '],
-  [/\b(?:the )?(?:previous|prior)\b/g, 'last'],
-  [/\b(?:this |the )?(week|month|year) to date\b/g, 'this $1'],
-  [/\b(?:the )?current (week|month|year)\b/g, 'this $1'],
-  [/\bup to date\b/g, 'keeping up'],
-  [/\bytd\b/g, 'this year'],
-  [/\bcouple (?:of )?(?=days|nights|weeks|months|years)/g, 'two '],
-  [/\bsince the (?:start|beginning) of the\b/g, 'since this'],
-  [/\btonights?\b/g, 'this evening'],
-  [/\blast night\b/g, 'yesterday night'],
-];
-
-/** An ISO date, a word, or a symbol such as `>` or `%`, which changes a question's meaning. */
-const TOKEN = /\d{4}-\d\d-\d\d|[\p{L}\p{M}\p{N}]+|[^\s.,;:?!'"‘“”()\ufffc]/gu;
-
-export function tokenize(text: string): string[] {
-  let normalized = fold(text);
-  for (const [pattern, replacement] of REWRITES)
-    normalized = normalized.replace(pattern, replacement);
-  return normalized.match(TOKEN) ?? [];
-}
 
 /** Builds the pattern for a name that the owner chose. `toWordPattern` adds each word's inflections. */
 export function toNamePattern(name: string, toWordPattern = (word: string) => word): string {
@@ -95,6 +64,8 @@ export function createScanner(question: string) {
     /** `contains` and `startsWith` test the whole question, consumed tokens included. */
     contains: (pattern: string) => compile(pattern).test(original),
     startsWith: (pattern: string) => new RegExp(`^ (?:${pattern}) `).test(original),
+    /** Matches the unconsumed tokens without consuming any. */
+    peek: (pattern: string) => compile(pattern).exec(remaining),
     consume,
     consumeAll,
     /** Consumes the first of `patterns` that matches, and returns its key. The others stay. */

@@ -6,7 +6,7 @@ import { planDoses, type PlannedDose } from '../dose-plan';
 import { READING_TYPES } from '../measures';
 import { listMedications, type Medication } from '../medications';
 import type { Profile } from '../profiles';
-import { allReadingsIn, readingSummary } from '../readings';
+import { allReadingsIn, getReadingSummary } from '../readings';
 import { percentTaken, writeRegimen } from '../wording';
 import { markup, renderPrintablePage, renderTable } from './markup';
 import { renderDailyTable, renderOverview, type Formatting } from './report-readings';
@@ -71,7 +71,9 @@ export async function renderHealthReport(
     .flatMap((medication) => buildMedicationRows(medication, doses, range, formats));
   const readings = await allReadingsIn(space, profile.id, range);
   const summaries = (
-    await Promise.all(READING_TYPES.map((type) => readingSummary(space, profile.id, type, range)))
+    await Promise.all(
+      READING_TYPES.map((type) => getReadingSummary(space, profile.id, type, range)),
+    )
   ).filter((summary) => summary !== null);
   const headers = ['Name', 'Dose and times', 'Since', 'Taken', 'Skipped', 'Missed', 'Extra'];
   const emptyNotice = markup`<p>None recorded in this period.</p>`;

@@ -11,6 +11,7 @@ export type DoseMeasure =
   | 'Adherence'
   | 'Last taken'
   | 'Last missed'
+  | 'Last skipped'
   | 'Last due'
   | 'Next'
   | 'Still to take';
@@ -57,7 +58,7 @@ export function getDoseFigure(doses: Dose[], measure: DoseMeasure, context: RunC
   const [firstDose] = doses;
   if (!firstDose) return toFigure('No doses planned or logged');
   const takenDoses = filterByStatus('taken');
-  const untakenDoses = filterByStatus('missed', 'skipped', 'due');
+  const untakenDoses = filterByStatus('missed', 'skipped', 'due').reverse();
 
   switch (measure) {
     case 'Status':
@@ -99,9 +100,13 @@ export function getDoseFigure(doses: Dose[], measure: DoseMeasure, context: RunC
       const lastDoses = takenDoses.filter(({ takenAt }) => takenAt === lastTakenAt);
       return toFigure(formats.instant(lastTakenAt), lastDoses);
     }
-    case 'Last missed': {
-      const last = filterByStatus('missed').at(-1);
-      return last ? toFigure(formatDueTime(last), filterByDueTime(last)) : toFigure('None missed');
+    case 'Last missed':
+    case 'Last skipped': {
+      const status = measure === 'Last missed' ? 'missed' : 'skipped';
+      const last = filterByStatus(status).at(-1);
+      return last
+        ? toFigure(formatDueTime(last), filterByDueTime(last))
+        : toFigure(`None ${status}`);
     }
     case 'Last due': {
       const last = filterByStatus('taken', 'missed', 'skipped', 'due').at(-1);

@@ -2,7 +2,8 @@ import { counted } from '../../../../base/format';
 import { totalsOf, writeMoney, type Expense } from '../../../insights';
 import { joinFields, NOTHING_RECORDED, type Figure, type RunContext } from './topic';
 
-export type ExpenseMeasure = 'Total' | 'By category' | 'Count' | 'Largest' | 'Smallest' | 'Latest';
+export type ExpenseMeasure =
+  'Total' | 'Itemized' | 'By category' | 'Count' | 'Largest' | 'Smallest' | 'Latest';
 
 const isPurchase = ({ amount }: Expense) => Number(amount) > 0;
 
@@ -43,6 +44,17 @@ export function getExpenseFigure(
 ): Figure {
   if (expenses.length === 0) return NOTHING_RECORDED;
   if (measure === 'Total') return getTotalFigure(expenses, context);
+  if (measure === 'Itemized') {
+    const details = expenses.map(({ day, category, amount, currency, note }) =>
+      joinFields(
+        context.formats.day(day),
+        category,
+        writeMoney(amount, currency, context.locale),
+        note,
+      ),
+    );
+    return { ...getTotalFigure(expenses, context), details: details.reverse() };
+  }
   if (measure === 'By category') {
     const linesByCurrency = formatCategoryTotals(expenses, context);
     return {

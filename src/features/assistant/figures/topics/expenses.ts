@@ -1,130 +1,175 @@
 import { addDays, enclosing, type Day, type DayRange } from '../../../../base/calendar';
-import { expensesIn, expenseTotals } from '../../../insights';
-import { getAllDaysUntil, hasStarted } from '../periods';
-import { CONSUMED, toNamePattern, type Scanner } from '../scanner';
+import { expensesIn, expenseTotals, type Expense } from '../../../insights';
+import { getAllDaysUntil, hasStarted, isSingleDay } from '../periods';
+import { CONSUMED, createScanner, type Scanner } from '../scanner';
 import { getExpenseFigure, type ExpenseMeasure } from './expense-figures';
-import { undefinedIfEmpty, type Topic } from './topic';
+import { consumeCategories, consumeCurrency, consumeMerchant } from './expense-filters';
+import { undefinedIfEmpty, WHEN, type Topic, type TopicMatch } from './topic';
 
-const KEYWORDS = {
-  strong:
-    'spend|spends|spent|spendings?|expenses?|expenditures?|outgoings|outlay|(?:shell|fork|splash)(?:ed)? out',
-  weak: '(?:pay|paid|paying)(?: out)?|payments?|costs?|buy|bought|purchased?|purchases|transactions?|money|blow|blown|blew|set \\S+ back|(?:went|gone) (?:on|out)',
-};
+const STRONG_KEYWORDS = [
+  'spend|spends|spent|spendings?|expenses?|expenditures?|outgoings?|outlay|splurged?',
+  '(?:shell|fork|splash)(?:ed|ing)? out|cough(?:ed)? up',
+].join('|');
 
-const EXPENSE_NOUN = '(?:expense|purchase|payment|transaction|outlay|spend|cost|thing|item)';
+const WEAK_KEYWORDS = [
+  '(?:pay|paid|paying)(?: out)?|payments?|costs?|costing|buy|bought|purchased?|purchases|transactions?',
+  `money|(?<!in |with )cash|blow|blown|blew|set \\S+ back|(?:went|gone) (?:on|out)|out of pocket|left \\S+ (?:account|wallet|pocket)`,
+  '(?<=(?:is|was) the (?:total )?)damage|expensive|cheaper|pricier',
+].join('|');
+
+/** These mean "spend" only in a question that asks "how much" and names no other quantity. */
+const SPENDING_IDIOMS = [
+  '(?:go|gone|went|going|get|got|gotten|burn|burned|burnt|blow|blown|blew|run|ran) through',
+  '(?:rack|racked|run|ran) up|(?:lay|laid) out|hand(?:ed)? over|part(?:ed)? with|drop(?:ped)? (?:on|at)',
+  '(?:put|go|went|gone) (?:to|towards?|into)|charged',
+].join('|');
+const ASKS_HOW_MUCH_MONEY = 'how much (?:money|cash|did|have|has|was|am|is|i|went)';
+
+const PRICE_ADJECTIVES = 'pricie(?:r|st)|costliest|cheape(?:r|st)|expensive';
+
+const EXPENSE_NOUN =
+  '(?:expense|expenditure|purchase|payment|transaction|outlay|outgoing|splurge|spend|cost|buy|bill|amount|entry|entrie|thing|item)';
 /** A lookahead for the noun, past an already consumed category as in "biggest food expense". */
-const BEFORE_NOUN = `(?= (?:single )?(?:${CONSUMED} )?${EXPENSE_NOUN}s? )`;
+const BEFORE_NOUN = `(?= (?:single |individual |separate |one off )?(?:${CONSUMED} )*${EXPENSE_NOUN}s? )`;
+
+const AFTER_NOUN =
+  '(?<=^ (?:which|what) (?:of \\S+ )?(?:\\S+ )?(?:expense|purchase|payment|transaction|item|thing)s? .*)';
 
 const MEASURES: Record<ExpenseMeasure, string> = {
   'By category': [
-    '(?:by|per|each) category|(?:a )?break ?down|broken down|split',
-    '(?:biggest|largest|top|main)(?= (?:spending |expense )?categor)|categor(?:y|ies)',
-    '(?:the )?most(?: money)? on',
-    `where(?= .*(?:money|spen[dt]))`,
+    '(?:by|per|each|into) categor(?:y|ies)|break ?down|break(?= .*down )|broken down|split',
+    '(?:biggest|largest|top|main|most expensive)(?= (?:spending |expense )?(?:categor|area))|categor(?:y|ies)',
+    '(?:the )?most(?: money)? on|(?<=(?:on what|costs?|costing) .*)(?<!(?:expense|purchase|payment|transaction|item|thing) .*)the most|mostly|mainly',
+    `(?:(?:ate|eats|eating|took|takes|taking|swallowed|made)(?: up)? |account(?:s|ed) for )?(?:most|the bulk|the (?:biggest|largest) (?:chunk|share|part)) of(?= (?:the|${CONSUMED}) (?:money|cash|spending|expenses))|where(?! .*(?:at|stand|standing) )(?= .*(?:money|cash|spen[dt]))`,
   ].join('|'),
-  Largest: `(?:biggest|largest|highest|priciest|dearest|most expensive)${BEFORE_NOUN}|(?<=(?:is|was) the )most(?! recent)`,
-  Smallest: `(?:smallest|lowest|cheapest|least expensive)${BEFORE_NOUN}`,
-  Latest: `(?:last|latest|newest|most recent)${BEFORE_NOUN}|(?<=when .*)(?:last(?: time)?|most recently)`,
-  Count: `(?:how many|number of|count)${BEFORE_NOUN}|how many times|how often`,
-  Total: 'how much|totals?|sum(?: up)?|add(?:ed)? up(?: to)?|(?:come|came|comes) to',
+  Largest: `(?:biggest|largest|highest|priciest|costliest|dearest|most expensive|top|max|maximum)${BEFORE_NOUN}|${AFTER_NOUN}(?:biggest|largest|highest|priciest|most(?: expensive)?)|(?<=(?:is|was) the )most(?! recent)`,
+  Smallest: `(?:smallest|lowest|cheapest|least expensive|min|minimum)${BEFORE_NOUN}|${AFTER_NOUN}(?:smallest|lowest|cheapest|least(?: expensive)?)|(?<=(?:is|was) the )least`,
+  Latest: `(?:last|latest|newest|most recent)${BEFORE_NOUN}|last time|(?<=(?:when|what|how much) .*)(?:last|latest|most recent(?:ly)?)`,
+  Count: `(?:how many|number of)(?:${BEFORE_NOUN}| times|(?= ${CONSUMED} .*(?:buy|bought) ))|how often|count`,
+  Itemized:
+    'itemi[sz]ed?|(?<=^ )what(?= (?:did|have|has) .*(?:buy|bought|purchased?|pa(?:y|id) for$) )',
+  Total: [
+    'how (?:much|big|high|bad)|(?:grand |running )?totals?(?: up)?|totall?ed|(?:sum|tally|tot)(?: up)?',
+    'add(?:ed|s)? up(?: to)?|(?:come|came|comes|amount|amounted) to',
+  ].join('|'),
 };
 
 /** These use the same vocabulary to ask for a balance, an income, a quantity or a habitual amount. */
 const UNSUPPORTED = [
-  '(?<!spen[dt] .*)money(?!.* (?:spen[dt]|spending|go|goes|went|gone|going) )',
+  `(?<!(?:spen[dt]|most of|chunk of|share of) .*)(?:money|cash)(?!.* (?:${STRONG_KEYWORDS}|${SPENDING_IDIOMS}|blow|blown|blew|go|goes|went|gone|going|out|left my|left her|left his) )`,
   '(?:is|was|were|am|been|get|got)(?: \\S+)? paid(?! (?:for|on|out) )',
-  '(?:what (?:did|have|has)|how much(?! was )) .*(?:buy|bought|purchased?)',
+  'is .*expensive(?= $)',
+  'how much(?! was ) .*(?:buy|bought|purchased?)',
   '(?:do|does) (?!.*(?:most|come to|add up)).*(?:spend|pay|cost|buy)',
 ];
 
-const CURRENCY_PATTERNS: Partial<Record<string, string>> = {
-  EUR: 'eur|euros?|€',
-  GBP: 'gbp|pounds|sterling|£',
-  USD: 'usd|(?:us )?dollars|\\$',
-  JPY: 'jpy|yen',
-  INR: 'inr|rupees',
-  CHF: 'chf|francs',
-};
-
-/** The expense form suggests no "Food" category, so "food" falls back to these. */
-const FOOD_CATEGORY = /^(groceries|eating out|restaurants?|takeaways?)$/i;
+/** These say where or when money was spent, as in "When did Mum last go to the pharmacy?". */
+const VISIT_VERBS =
+  '(?:go|went|gone|been) to|visit(?:ed)?|(?:trip|visit)s?(?: to)?|get|got|stay(?:ed)?';
 
 interface ExpenseParams {
   measure?: ExpenseMeasure;
   /** Empty or undefined for all categories. */
   categories?: string[];
+  excludedCategories?: string[];
   currency?: string;
+  /** Tokens that the note must contain. */
+  merchant?: string;
+  /** Expenses have no time, so "this morning" is answered for the whole day, item by item. */
+  hasDayPart?: boolean;
   isUnsupported: boolean;
 }
-
-/** Matches a category named "Gifts" as "gift", and "Transport" as "transportation". */
-const toNounPattern = (word: string) =>
-  word.length < 3 ? word : `${word.replace(/(ies|y|s)$/, '')}(?:ies|y|s|ation)?`;
 
 /** Listing categories decrypts every expense in the range, so it spans only `period` and the past year. */
 const getCategoryLookupRange = (period: DayRange | undefined, today: Day): DayRange =>
   period ? enclosing(period.from, addDays(today, -365), today) : getAllDaysUntil(today);
 
-function consumeCategories(scanner: Scanner, knownCategories: string[]): string[] | null {
-  const hasFoodCategory = knownCategories.some((name) => /^food$/i.test(name));
-  return scanner.consumeNameList(knownCategories, (name) => {
-    // In "my food bill", "bill" means the total, and must not match a category named Bills.
-    const pattern = `(?!bill )(?:at (?:the )?)?${toNamePattern(name, toNounPattern)}(?: category)?`;
-    return !hasFoodCategory && FOOD_CATEGORY.test(name) ? `${pattern}|food` : pattern;
-  });
+function consumeMeasure(scanner: Scanner, hasPeriod: boolean): ExpenseMeasure | undefined {
+  // A total over all dates would read as a yes to "Did I pay the rent?".
+  const asksWhenPaid = scanner.startsWith(hasPeriod ? WHEN : `${WHEN}|did|has|have`);
+  const measure = scanner.consumeFirstOf(MEASURES) ?? (asksWhenPaid ? 'Latest' : undefined);
+  if (measure === 'By category')
+    scanner.consumeAll('which|most|biggest|highest|totals?|down|areas?|(?<=(?:go|went|gone) )to');
+  if (measure === 'Latest' || measure === 'Largest' || measure === 'Smallest')
+    scanner.consumeAll(
+      `${WHEN}|which|in (?:one|a single) go|at once|(?<=(?:on|for) )one(?= ${EXPENSE_NOUN} )`,
+    );
+  if (measure === 'Count' || measure === 'Itemized') scanner.consumeAll('totals?');
+  if (measure && measure !== 'Count') scanner.consumeAll('how much');
+  return measure;
 }
 
-function consumeMeasure(scanner: Scanner, hasPeriod: boolean): ExpenseMeasure | undefined {
-  const measure = scanner.consumeFirstOf(MEASURES);
-  if (measure === 'By category') scanner.consumeAll('which|most|biggest|highest|how much|totals?');
-  if (measure === 'Latest') scanner.consumeAll('when');
-  if (measure && measure !== 'Count') scanner.consumeAll('how much');
-  // A total over all dates would read as a yes to "Did I pay the rent?".
-  const asksWhetherPaid = !hasPeriod && scanner.startsWith('did|has|have');
-  return measure ?? (asksWhetherPaid ? 'Latest' : undefined);
+function consumeKeyword(scanner: Scanner): TopicMatch<ExpenseParams>['keyword'] {
+  const hasIdiom = scanner.contains(ASKS_HOW_MUCH_MONEY) && scanner.consumeAll(SPENDING_IDIOMS);
+  const hasWeakKeyword = scanner.consumeAll(WEAK_KEYWORDS) || hasIdiom;
+  if (scanner.consumeAll(STRONG_KEYWORDS)) return 'strong';
+  return hasWeakKeyword || scanner.contains(PRICE_ADJECTIVES) ? 'weak' : undefined;
+}
+
+/** Whether a question that names a category but has no keyword can only be about its expenses. */
+function isCategoryQuestion(scanner: Scanner, measure?: ExpenseMeasure, period?: DayRange) {
+  // "How much coffee did I have?" asks for a quantity.
+  if (measure === 'Total')
+    return !scanner.contains(
+      'how much (?:is|are)(?!.* (?:total|bill) )|how much .*(?:did|do|does|have|has|had)(?!.* (?:come to|add up|total) )',
+    );
+  if (measure ?? scanner.contains('bill|tab|log|logged')) return true;
+  return period !== undefined && !scanner.contains('did|do|does|have|has|had|how|like');
 }
 
 const normalizeName = (name: string) => name.normalize().toLowerCase();
 
 export const expensesTopic: Topic<ExpenseParams> = {
-  async parse(scanner, { space, profileId, period, today, isFollowUp }) {
-    const asksForAmount = scanner.contains('totals?|bill|how much|come to|came to');
-    const hasKeyword = scanner.contains(`${KEYWORDS.strong}|${KEYWORDS.weak}`);
-    if (!isFollowUp && !asksForAmount && !hasKeyword)
+  async parse(scanner, { space, profileId, period, today, isFollowUp, isFallback }) {
+    const hasKeyword = scanner.contains(`${STRONG_KEYWORDS}|${WEAK_KEYWORDS}`);
+    if (!hasKeyword && !isFollowUp && !isFallback)
       return { keyword: undefined, params: { isUnsupported: true } };
 
-    const totals = await expenseTotals(space, profileId, getCategoryLookupRange(period, today));
-    const knownCategories = totals.flatMap((total) =>
-      total.categories.map(({ category }) => category),
-    );
-    const categories = consumeCategories(scanner, [...new Set(knownCategories)]);
+    const lookupRange = getCategoryLookupRange(period, today);
+    const totals = await expenseTotals(space, profileId, lookupRange);
+    const knownNames = [
+      ...new Set(totals.flatMap((total) => total.categories.map(({ category }) => category))),
+    ];
+    const { included: categories, excluded } = consumeCategories(scanner, knownNames);
     if (!categories) return { keyword: 'weak', params: { isUnsupported: true } };
-    const currency = totals
-      .map((total) => total.currency)
-      .find((code) => scanner.consume(`in (?:${CURRENCY_PATTERNS[code] ?? toNamePattern(code)})`));
-    const measure = consumeMeasure(scanner, period !== undefined);
-    const isCategoryAmount = asksForAmount && categories.length > 0;
-    const keyword = scanner.consumeFirstOf(KEYWORDS) ?? (isCategoryAmount ? 'weak' : undefined);
-
-    const isForAllCategories = scanner.consumeAll('overall|altogether|everything');
-    if (categories.length > 0) scanner.consumeAll('bill|combined|together');
-    if (scanner.contains(`${EXPENSE_NOUN}s?`))
-      scanner.consumeAll('make|made|single|thing|item|bought|paid|log|record|enter|there');
-    scanner.consumeAll(
-      'what|how(?= is | are )|money|go|goes|went|gone|going|amount|all|any|anything|much|(?:look |looking )?like|looking',
+    const currency = consumeCurrency(
+      scanner,
+      totals.map((total) => total.currency),
     );
+    const measure = consumeMeasure(scanner, period !== undefined);
+    const merchant = await consumeMerchant(scanner, () =>
+      expensesIn(space, profileId, lookupRange),
+    );
+    const hasDayPart = isSingleDay(period) && scanner.consumeAll('morning|afternoon|evening|night');
+    const isImplied =
+      (categories.length > 0 ||
+        (scanner.contains('totals?|how much|categor(?:y|ies)') && period !== undefined)) &&
+      isCategoryQuestion(scanner, measure, period);
+    const keyword = consumeKeyword(scanner) ?? (isFallback && isImplied ? 'weak' : undefined);
 
-    // Without a keyword, "How much coffee did I have?" asks for a quantity.
-    const asksForQuantity =
-      !hasKeyword && scanner.contains('how much .*(?:did|do|does|have|has|had|is)(?!.* come to )');
-    const isUnsupported = UNSUPPORTED.some(scanner.contains) || asksForQuantity;
+    const isForAllCategories = scanner.consumeAll(
+      'overall|altogether|everything|all (?:told|in all|together)',
+    );
+    if (categories.length > 0) scanner.consumeAll(`tab|just|only|alone|${VISIT_VERBS}`);
+    if (categories.length > 0 && scanner.contains('it costs? .*to')) scanner.consumeAll('it|to');
+    if (scanner.contains(`${EXPENSE_NOUN}s?`))
+      scanner.consumeAll(`make|made|single|individual|separate|one off|(?!bills)${EXPENSE_NOUN}s?`);
+    scanner.consumeAll(
+      'what|where(?= .*(?:at|stand|standing) )|how(?= is | are | was | has | does )|go|goes|went|gone|going|all|anything|something|stuff|much|combined|together|(?:look |looking |looked )?like|looking|look|list|(?:after|including|net of|less|minus) (?:the |any )?refunds?|net|at(?! $)|up to(?= $)',
+    );
+    if (scanner.contains('how expensive')) scanner.consume('how');
+
     return {
       keyword,
+      knownNames,
       params: {
-        measure,
+        measure: hasDayPart && (measure ?? 'Total') === 'Total' ? 'Itemized' : measure,
+        hasDayPart,
+        merchant,
         currency,
         categories: isForAllCategories ? categories : undefinedIfEmpty(categories),
-        isUnsupported,
+        excludedCategories: isForAllCategories ? excluded : undefinedIfEmpty(excluded),
+        isUnsupported: UNSUPPORTED.some(scanner.contains),
       },
     };
   },
@@ -134,21 +179,31 @@ export const expensesTopic: Topic<ExpenseParams> = {
     hasStarted(period, today) &&
     !(measure === 'By category' && categories.length > 0),
 
-  async run({ measure = 'Total', categories = [], currency }, context) {
+  async run(
+    { measure = 'Total', categories = [], excludedCategories = [], currency, merchant, hasDayPart },
+    context,
+  ) {
     const { space, profileId, period, today } = context;
-    const categoryKeys = categories.map(normalizeName);
+    const includesCategory = (names: string[], { category }: Expense) =>
+      names.map(normalizeName).includes(normalizeName(category));
     const expenses = (await expensesIn(space, profileId, period ?? getAllDaysUntil(today))).filter(
       (expense) =>
-        (categories.length === 0 || categoryKeys.includes(normalizeName(expense.category))) &&
-        (!currency || expense.currency === currency),
+        (categories.length > 0
+          ? includesCategory(categories, expense)
+          : !includesCategory(excludedCategories, expense)) &&
+        (!currency || expense.currency === currency) &&
+        (!merchant || createScanner(expense.note).contains(merchant)),
     );
+    const exclusionLabel = undefinedIfEmpty(excludedCategories.map((name) => `Except ${name}`));
     return {
       ...getExpenseFigure(expenses, measure, context),
       labels: [
         'Expenses',
         measure,
-        undefinedIfEmpty(categories)?.join(' and '),
+        (undefinedIfEmpty(categories) ?? exclusionLabel)?.join(' and '),
         currency && `Paid in ${currency}`,
+        merchant && `With “${merchant}” in the note`,
+        hasDayPart ? 'The whole day' : undefined,
       ],
       period,
     };

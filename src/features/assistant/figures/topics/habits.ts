@@ -1,23 +1,25 @@
 import { weekOf } from '../../../../base/calendar';
 import { counted } from '../../../../base/format';
 import { habitProgress, habitsIn } from '../../../insights';
+import { toVerbPattern } from '../inflections';
 import { toDayRange } from '../period-rules';
 import { getAllDaysUntil, hasStarted, isSingleDay } from '../periods';
 import { CONSUMED, toNamePattern } from '../scanner';
 import {
   NOTHING_RECORDED,
   undefinedIfEmpty,
+  WHEN,
   type Figure,
   type RunContext,
   type Topic,
 } from './topic';
 
 const MEASURES = {
-  Streak: 'streaks?|in a row|consecutive|straight',
-  'Last done': `(?<=when .*)(?:last(?: time)?|most recent(?:ly)?)|last(?: time)?(?= ${CONSUMED})`,
+  Streak: 'streaks?|in a row|consecutive|straight|on the trot',
+  'Last done': `(?<=(?:when|what|which) .*)(?:last(?: time| day)?|most recent(?:ly)?)|(?:last(?: time| day)?|latest|most recent)(?= ${CONSUMED})`,
   'Days done': [
-    '(?:how many|number of|which|what) (?:times|days)|how often',
-    `(?:how many|number of)(?= ${CONSUMED} )`,
+    '(?:how many|number of|which|what) (?:times|days)|how (?:often|much|regularly|consistent(?:ly)?)',
+    `(?:how many|number of)(?= ${CONSUMED} )|count|tally|(?<!${CONSUMED} )total(?: number of)?(?= ${CONSUMED} )`,
   ].join('|'),
 };
 
@@ -30,24 +32,11 @@ interface HabitParams {
 
 type HabitFigure = Figure & { name: string };
 
-const PAST_TENSES = new Map([
-  ['run', 'ran'],
-  ['swim', 'swam|swum'],
-  ['drink', 'drank|drunk'],
-  ['writ', 'wrote|written'],
-  ['eat', 'ate|eaten'],
-  ['study', 'studied'],
-]);
-
-/** Matches a habit named "Running" as "run", "runs" or "ran". */
-function toVerbPattern(word: string): string {
-  const stem = word.replace(/(?<=...)(ing|ion|e|s)$/, '').replace(/(.)\1$/, '$1');
-  if (!/^[a-z]{3,}$/.test(stem)) return word;
-  return `${stem}${stem.slice(-1)}?(?:ing|ions?|ed|es|e|s)?|${PAST_TENSES.get(stem) ?? word}`;
-}
+const ACTIVITY_VERB =
+  '(?:go|went|gone|going|been|get|got|take|took|taken|fit|squeezed?|managed?|practi[cs]ed?|s[ia]t down|(?:make|made|find|found|have|had) time|(?:get|got) (?:round|around|a chance))';
 
 const toHabitPattern = (name: string) =>
-  `(?:(?:go|went|gone|been) (?:out )?(?:for a |on a |to the |to )?|a )?${toNamePattern(name, toVerbPattern)}(?: sessions?)?`;
+  `(?:${ACTIVITY_VERB} (?:out |in )?(?:for |on |to )?(?:a |the |any |${CONSUMED} )?)?${toNamePattern(name, toVerbPattern)}(?: sessions?| practice| days)?`;
 
 async function listStreakFigures({
   space,
@@ -84,36 +73,51 @@ async function listLogFigures(
 }
 
 export const habitsTopic: Topic<HabitParams> = {
-  async parse(scanner, { space, profileId, today }) {
-    const habits = await habitsIn(space, profileId, toDayRange(today));
-    const names = scanner.consumeName(
-      habits.map(({ name }) => name),
-      toHabitPattern,
+  async parse(scanner, { space, profileId, period, today }) {
+    const knownNames = (await habitsIn(space, profileId, toDayRange(today))).map(
+      ({ name }) => name,
     );
-    const measure = scanner.consumeFirstOf(MEASURES);
-    if (measure === 'Streak') scanner.consumeAll('how long|how many|days|weeks|current|at|now');
-    if (measure === 'Last done') scanner.consume('when');
-    const hasHabitNoun = scanner.consumeAll('habits?') || measure === 'Streak';
+    // In "How many days running have I meditated?", "running" is not a habit.
+    const asksForStreak = scanner.consumeAll(
+      '(?<=how many days )running(?= ha\\w+ \\S+ (?!done |logged |had )\\S)',
+    );
+    const names = scanner.consumeName(knownNames, toHabitPattern);
+    const asksWhen = scanner.startsWith('when|(?:which|what) day');
+    const measure = asksForStreak ? 'Streak' : scanner.consumeFirstOf(MEASURES);
+    if (measure === 'Streak')
+      scanner.consumeAll(
+        'how long|how many|days?|weeks|current(?:ly)?|at the moment|at|(?:right )?now|up to|still|length|kept|alive|intact',
+      );
+    if (measure === 'Last done' || (asksWhen && period)) scanner.consume(WHEN);
+    if (measure === 'Days done') scanner.consumeAll('totals?|altogether|overall');
+    // On one day, "Did I skip my run?" has the same answer as "Did I run?".
+    if (isSingleDay(period) && names.length > 0)
+      scanner.consumeAll('miss|missed|skip|skipped|(?:forget|forgot|remember) to');
+    const hasHabitNoun = scanner.consumeAll('habits?(?: tracker)?') || measure === 'Streak';
     // A bare "what" stays unconsumed: "What did I read?" is not about a habit named Reading.
     if (hasHabitNoun) scanner.consumeAll('what|which|all');
-    scanner.consumeAll('on track|(?:keep|keeping|kept) up|manage to');
     scanner.consumeAll(
-      '(?:hit|meet|met|reach|reached|weekly)(?=.* (?:goal|target)s? )|goals?|targets?',
+      '(?:every|each) (?:single )?day|daily|regularly|consistent(?:ly)?|enough|much|on track|(?:keep|keeping|kept) up|(?:stick|sticking|stuck) (?:to|with)|(?:how )?(?:well|good (?:about|at))',
     );
     scanner.consumeAll(
-      'what(?= is | are )|how(?= is | are | am | has | have )|going|doing|done|with|yet|already|progress|completed?|tick(?:ed)?(?: off)?',
+      '(?:hit|hitting|meet|meeting|met|reach|reached|make|made|weekly|how close|to|against|behind)(?=.* (?:goal|target)s? )|goals?|targets?',
+    );
+    scanner.consumeAll(
+      'what(?= is | are | was )|how(?= is | are | am | has | have | did )|go|gone|going|getting on|coming along|looking|doing|get|out(?= \\S)|done|with|progress|completed?|(?:tick|check)(?:ed)?(?: off)?',
     );
 
     const defaultsToToday =
       scanner.startsWith('did|has|have|is') &&
-      !scanner.contains('been|goals?|targets?|on track|up|going');
+      !scanner.contains('been(?! for | out )|goals?|targets?|on track|up|going|sticking|stuck');
     const params = { measure, names: undefinedIfEmpty(names), defaultsToToday };
-    if (hasHabitNoun) return { keyword: 'strong', params };
-    return { keyword: names.length > 0 ? 'weak' : undefined, params };
+    if (hasHabitNoun) return { keyword: 'strong', knownNames, params };
+    return { keyword: names.length > 0 ? 'weak' : undefined, knownNames, params };
   },
 
   isSupported: ({ measure }, { period, today }) =>
-    measure === 'Streak' ? !period : hasStarted(period, today),
+    measure === 'Streak'
+      ? !period || (period.from === today && period.to === today)
+      : hasStarted(period, today),
 
   async run({ measure, names, defaultsToToday }, context) {
     const { today, locale } = context;

@@ -1,10 +1,11 @@
 import { addDays, type DayRange } from '../../../../base/calendar';
 import { counted } from '../../../../base/format';
+import type { Space } from '../../../../storage/space';
 import {
   listReadings,
   READING_NAMES,
   readingsIn,
-  readingSummary,
+  summarizeReadings,
   writeMeasure,
   type Reading,
   type ReadingType,
@@ -13,46 +14,79 @@ import { consumeDayPart, describeDayPart, isInDayPart, type DayPart } from '../d
 import { toDayRange } from '../period-rules';
 import { getAllDaysUntil, hasStarted, isSingleDay } from '../periods';
 import { CONSUMED, type Scanner } from '../scanner';
-import { joinFields, NOTHING_RECORDED, type Figure, type RunContext, type Topic } from './topic';
+import {
+  joinFields,
+  NOTHING_RECORDED,
+  WHEN,
+  type Figure,
+  type RunContext,
+  type Topic,
+} from './topic';
+
+const WEIGHT_UNITS = { kg: 'kilos|kilograms|kgs?', lb: 'pounds|lbs?' };
 
 const READING_TYPES: Record<ReadingType, string> = {
-  bp: 'blood pressures?|bp|systolic(?: (?:blood )?pressure)?',
-  weight:
-    'weigh(?:ed)? ins?(?= $)|weights?|weighs?|weighed|weighing|how heavy|(?<=the )scales?|(?<=how many )(?:kilos|kg)(?= .*(?:los[te]|gain|put on))',
-  sleep: 'sleep|slept|sleeping|asleep',
-  mood: 'moods?|(?<=^ how .*)(?:feel|feeling|felt)',
+  bp: '(?:(?:systolic and )?(?:systolic|diastolic) )?(?:(?:blood |(?<!the ))pressures?|bloodpressure|bps?)|(?:systolic and )?(?:systolic|diastolic)',
+  weight: [
+    '(?:body )?weights?|weigh ins|weighs?|weighed|weighing|how heavy',
+    '(?:(?:step|stepped|get|got|stand|stood) on )?the scales?',
+  ].join('|'),
+  sleep: 'sleeps?|slept|sleeping|asleep|shut ?eye|kip|(?<=(?:how much|hours of) )rest',
+  mood: 'moods?|spirits|happiness|(?<=how )happy|(?<=^ (?:how|when|which) .*)(?:feel|feeling|felt)',
 };
+
+/** These name no reading type, but apply to only one. */
+const IMPLIED_TYPES: [ReadingType, string][] = [
+  [
+    'weight',
+    `heaviest|lightest|heavier|lighter|how many (?:${WEIGHT_UNITS.kg})|how many (?:${WEIGHT_UNITS.lb}) .*(?:lost|lose|gain|gained|put on)`,
+  ],
+  ['sleep', 'how many hours .*(?:get|got) .*night|(?:my|her|his) (?:shortest|longest) night'],
+  ['mood', 'happiest|happier'],
+];
 
 /** Words that add nothing to a question about that reading type. */
 const REDUNDANT_WORDS: Record<ReadingType, string> = {
-  bp: 'take|took|taken|get|got|go|numbers|how high',
-  weight: 'how much|how many(?= \\S+ (?:have|has|did) )|myself|herself|himself',
-  sleep: 'how (?:much|long|well|many hours)|hours|get|got|getting|amount|well|duration',
-  mood: 'scores?|ratings?|rated?',
+  bp: 'take|took|taken|get|got|go|done|how high|running|hit|reach(?:ed)?|checks',
+  weight:
+    'how much|how many(?= \\S+ (?:have|has|did|do|does|is|am|was) )|myself|herself|himself|take|took|taken|get|got',
+  sleep:
+    'how (?:much|long|well|good|many hours)|(?:number of )?hours|clock(?:ed)?|good|decent|get|got|gotten|getting|manage|amount|well|badly|ok|okay|much|enough|duration|length|(?<!what )time',
+  mood: 'scores?|scored|ratings?|rated?|give|gave|(?<=in a )(?:good|bad|low)|out of (?:5|five)|generally|in general',
 };
 
 const MEASURES = {
-  Average: '(?:on )?average|averaged|averaging|avg|mean|typical|typically|usual|usually|normally',
-  Lowest: 'how low(?= did| has)|lowest|minimum|min|least|shortest|lightest',
-  Highest: 'how high(?= did| has)|highest|maximum|max|peak|top|most(?! recent)|longest|heaviest',
+  Average:
+    '(?:on )?average[ds]?(?: out(?: to)?)?|averaging|avg|mean|typical|typically|usual|usually|normally',
+  Lowest:
+    'how low(?= did| has)|(?:its )?lowest(?: point)?|low point|minimum|min|least|fewest|shortest|lightest',
+  Highest:
+    'how high(?= did| has)|(?:its )?highest(?: point)?|high point|maximum|max|peak(?:ed)?|top|most(?! recent)|longest|heaviest|happiest',
   Count: [
-    'how many times|how often|history',
-    `(?:how many|number of)(?= (?:${CONSUMED} )?(?:readings|entries|measurements) )`,
+    'how many nights(?= .*(?:log|logged|record|recorded|tracked) )',
+    '(?:how many|number of) times|how often|history|count|all(?= .*readings )',
+    `(?:how many|number of)(?= (?:${CONSUMED} )*(?:readings|entries|measurements|checks|logs|records|ratings) )`,
   ].join('|'),
   Change: [
-    'lost|lose|losing|loss|gained|gain|gaining|put on|changed?|changing|trend|trending|progress',
-    '(?:go|goes|going|gone|went|come|coming) (?:up|down)(?: or (?:up|down))?',
-    'improv(?:e|ed|ing)|(?:in|de)creas(?:e|ed|ing)|drop|dropped|dropping|risen|rising',
+    '(?:lost|lose|losing|loss|gained|gain|gaining)(?: or \\S+(?<=lost|lose|losing|gain|gained|gaining))?',
+    '(?:put|putting) on|shed|changed?|changes|changing|difference|moved?|shifted|progress',
+    '(?:(?:go|goes|going|gone|went|come|coming|trending|creeping|crept|picked|picking|perked) )?(?<!put |noted? )(?:up|down)(?: or (?:up|down))?|trend(?:s|ed|ing)?|heading|headed|(?:which|what) (?:way|direction)|(?<=^ what (?:is|has) \\S+ \\S+ )done',
+    'improv(?:e|ed|ing)|(?:getting|got) (?:better|worse)(?: or (?:better|worse))?',
+    '(?:in|de)creas(?:e|ed|ing)|drop|dropped|dropping|risen?|rising|fall(?:en|ing)?',
   ].join('|'),
   Latest:
-    'latest|newest|last(?: time)?|most recent(?:ly)?|current|currently|(?:right )?now|at the moment',
+    'latest|newest|last(?: time| known)?|final|most recent(?:ly)?|current|currently|(?:right )?now|at the moment|(?:at|by) the end(?= of )',
+  First: 'first(?! thing)|earliest|starting|at the (?:start|beginning)(?= of )',
 };
 type Measure = keyof typeof MEASURES;
+
+const SINGLE_READING_MEASURES: Measure[] = ['Latest', 'First', 'Lowest', 'Highest'];
 
 interface HealthParams {
   type?: ReadingType;
   measure?: Measure;
   dayPart?: DayPart;
+  isUnsupported: boolean;
 }
 
 function consumeMeasure(
@@ -64,17 +98,37 @@ function consumeMeasure(
   const isMoreBetter = type === 'mood' || type === 'sleep';
   const measure =
     scanner.consumeFirstOf(MEASURES) ??
-    (isMoreBetter ? scanner.consumeFirstOf({ Lowest: 'worst', Highest: 'best' }) : undefined);
-  if (measure === 'Latest' || measure === 'Lowest' || measure === 'Highest')
-    scanner.consume('when|(?:which|what) (?:day|date|night)');
-  if (type === 'sleep' && measure) scanner.consumeAll('(?:a|per|each) night|nightly');
+    (isMoreBetter
+      ? scanner.consumeFirstOf({ Lowest: '(?:its )?(?:worst|poorest)', Highest: '(?:its )?best' })
+      : undefined);
+  if (measure && SINGLE_READING_MEASURES.includes(measure))
+    scanner.consumeAll(
+      `(?:and )?(?:${WHEN})(?: was it| was that)?|(?:which|what) night|(?:one|a single) night|which|day`,
+    );
+  if (measure === 'Change') scanner.consumeAll('(?:by )?how (?:much|far)|by|total|altogether');
+  const isPerNight = type === 'sleep' && scanner.consumeAll('(?:a|per|each) night|nightly');
   // "My longest night of sleep", as opposed to "last night", where a period precedes the word.
-  if (type === 'sleep' && scanner.contains('(?:longest|shortest|best|worst|average) night'))
+  if (type === 'sleep' && scanner.contains('(?:longest|shortest|best|worst|average|typical) night'))
     scanner.consume('night');
   // "How much do I sleep?" asks about a habit, whereas "How much do I weigh?" asks for the latest value.
   const isHabitual =
     type === 'sleep' && scanner.contains('do|does|am|is|been') && !isSingleDay(period);
-  return measure ?? (isHabitual ? 'Average' : undefined);
+  if (measure) return measure;
+  if (isHabitual || isPerNight) return 'Average';
+  // A comparison shows both periods. Without one, "Am I heavier?" asks for the change.
+  const isComparative = scanner.consumeAll(
+    '(?:heavier|lighter)(?: or (?:heavier|lighter))?|happier',
+  );
+  if (isComparative && !scanner.contains('than')) return 'Change';
+  return scanner.contains('weigh ins') && scanner.consume('how many|number of')
+    ? 'Count'
+    : undefined;
+}
+
+/** Consumes "kilos" or "pounds" only if it is the unit of the latest weight, since no answer converts. */
+async function consumeWeightUnit(scanner: Scanner, space: Space, profileId: string) {
+  const [latest] = await listReadings(space, { offset: 0, limit: 1 }, profileId, 'weight');
+  scanner.consumeAll(WEIGHT_UNITS[latest?.unit === 'lb' ? 'lb' : 'kg']);
 }
 
 function getDefaultMeasure({ period }: RunContext): Measure | undefined {
@@ -83,11 +137,11 @@ function getDefaultMeasure({ period }: RunContext): Measure | undefined {
 }
 
 /** `readings` are sorted oldest first. Without `measure`, all of them are shown. */
-async function getFigure(
+function getFigure(
   readings: Reading[],
   measure: Measure | undefined,
-  { space, profileId, locale, formats }: RunContext,
-): Promise<Figure> {
+  { locale, formats }: RunContext,
+): Figure {
   const first = readings[0];
   const last = readings.at(-1);
   if (!first || !last) return NOTHING_RECORDED;
@@ -104,16 +158,14 @@ async function getFigure(
 
   if (!measure) return toFigure(readings);
   if (measure === 'Latest') return toFigure([last]);
+  if (measure === 'First') return toFigure([first]);
   if (measure === 'Count') return { headline: readingCount, details: listNewestFirst() };
   if (measure === 'Change') {
     if (first === last) return { headline: 'Only 1 reading', details: listNewestFirst() };
     return toFigure([first, last], ' to ');
   }
 
-  const summary = await readingSummary(space, profileId, last.type, {
-    from: first.day,
-    to: last.day,
-  });
+  const summary = summarizeReadings(readings);
   if (!summary) return NOTHING_RECORDED;
   if (measure === 'Lowest') return toFigure([summary.lowest]);
   if (measure === 'Highest') return toFigure([summary.highest]);
@@ -124,21 +176,28 @@ async function getFigure(
 }
 
 export const healthTopic: Topic<HealthParams> = {
-  parse(scanner, { period }) {
-    const type = scanner.consumeFirstOf(READING_TYPES);
+  async parse(scanner, { space, profileId, period }) {
+    const type =
+      scanner.consumeFirstOf(READING_TYPES) ??
+      IMPLIED_TYPES.find(([, pattern]) => scanner.contains(pattern))?.[0];
     const measure = consumeMeasure(scanner, type, period);
+    if (type === 'weight') await consumeWeightUnit(scanner, space, profileId);
     if (type) scanner.consumeAll(REDUNDANT_WORDS[type]);
+    const dayPart = consumeDayPart(scanner);
     scanner.consumeAll(
-      'what|how(?! much| many| long)|readings?|measurements?|entry|entries|measured?|check|checked|like|look|looking|looked|doing|record|log|overall|read|say|show|at',
+      'what|where(?= .*(?:at|stand|standing|sitting) )|how(?! much| many| long)|readings?|measurements?|entry|entries|numbers?|values?|levels?|measured?|check|checked|like|look|looking|looked|doing|going|logs|overall|read|say|show|at',
     );
-    return {
-      keyword: type && 'strong',
-      params: { type, measure, dayPart: consumeDayPart(scanner) },
-    };
+    // Blood pressure readings are ranked by their systolic value.
+    const isUnsupported =
+      scanner.contains('diastolic') && (measure === 'Lowest' || measure === 'Highest');
+    return { keyword: type && 'strong', params: { type, measure, dayPart, isUnsupported } };
   },
 
-  isSupported: ({ measure, dayPart }, { period, today }) =>
-    hasStarted(period, today) && (!dayPart || (isSingleDay(period) && !measure)),
+  isSupported({ type, dayPart, isUnsupported }, { period, today }) {
+    // A sleep reading has the time of its entry, so a part of the day only identifies one night.
+    if (type === 'sleep' && dayPart && !isSingleDay(period)) return false;
+    return !isUnsupported && hasStarted(period, today);
+  },
 
   async run({ type = 'bp', ...params }, context) {
     const { space, profileId, today } = context;
@@ -157,7 +216,7 @@ export const healthTopic: Topic<HealthParams> = {
         : await readingsIn(space, profileId, type, period ?? getAllDaysUntil(today));
     const matching = readings.filter(({ time }) => isInDayPart(time, dayPart));
     return {
-      ...(await getFigure(matching, measure, context)),
+      ...getFigure(matching, measure, context),
       labels: [READING_NAMES[type], measure, describeDayPart(dayPart)],
       period,
     };

@@ -24,4 +24,6 @@ export interface FigureQuery extends Scope {
   params: object;
   /** A second period to run the same query on. */
   comparisonPeriod?: DayRange;
+  /** The spelling corrections and ignored remarks, as labels for the owner. */
+  assumptions?: string[];
 }

@@ -1,70 +1,59 @@
-import { addDays, daysUpTo, type Day, type DayRange } from '../../../../base/calendar';
-import { counted, type DateFormats } from '../../../../base/format';
-import { dosesIn, listMedications } from '../../../insights';
-import { consumeDayPart, describeDayPart, isInDayPart, type DayPart } from '../day-parts';
+import { addDays, daysUpTo, type Day, type DayRange, type Time } from '../../../../base/calendar';
+import { dosesIn, listMedications, type Dose } from '../../../insights';
+import {
+  consumeClockTime,
+  consumeDayPart,
+  describeDayPart,
+  isInDayPart,
+  type DayPart,
+} from '../day-parts';
 import { toDayRange } from '../period-rules';
-import { hasEnded, hasStarted, isWithinScheduleLimit } from '../periods';
+import { hasEnded, hasStarted, isSingleDay, isUnbounded, isWithinScheduleLimit } from '../periods';
 import { toNamePattern, type Scanner } from '../scanner';
-import { getDoseFigure, type DoseMeasure } from './dose-figures';
-import { joinFields, undefinedIfEmpty, type Topic, type TopicMatch } from './topic';
+import { getDoseFigure } from './dose-figures';
+import { consumeMeasure, type Measure } from './medication-measures';
+import { getDailyDoseFigure, getDoseHistoryFigure, getScheduleFigure } from './regimen-figures';
+import { undefinedIfEmpty, type Topic, type TopicMatch } from './topic';
 
-const MEDICATION_NOUN = 'doses?|medications?|medicines?|meds|pills?|tablets?|drugs?';
-const TAKE_VERB = '(?:remember(?:ed)? )?(?:to )?take|takes|taken|took|taking|remember(?:ed)?|given';
-const OBLIGATION = '(?:has|have|needs?|got|supposed|meant) to(?= take)';
+const YEAR_DAY_COUNT = 365;
 
-const MEASURES = {
-  'Last missed': 'last (?:miss|missed|forget)',
-  Missed: 'miss|missed|missing|forget|forgot|forgotten|forgetting',
-  Skipped: 'skip|skipped|skipping',
-  Adherence: [
-    'adherence(?: rate)?|compliance|percent|percentage|regularly|consistent|consistently',
-    '(?:keep|keeping|kept) up|(?:sticking|stuck) to|on track',
-  ].join('|'),
-  'Last taken': 'last(?: time)?|latest|most recent(?:ly)?',
-  Next: 'next',
-  'Still to take': `due|left|remaining|outstanding|pending|${OBLIGATION}|needs?`,
-  Schedule: 'dosage|schedule|scheduled|prescribed|list',
-};
-type Measure = DoseMeasure | 'Schedule';
-type Medications = Awaited<ReturnType<typeof listMedications>>;
+const MEDICATION_NOUN =
+  'doses?|medications?|medicines?|meds?|pills?|tablets?|tabs|capsules?|drugs?|prescriptions(?= .*(?:on|take|taking) )';
+const TAKE_VERB =
+  '(?:remember(?:ed|ing)? )?(?:to )?(?:take|give)|takes|(?:to be |be )?(?:taken|taking|given)|took|remember(?:ed|ing)?|gave|giving|swallow(?:ed)?|administered';
+const ORDINALS = ['first', 'second', 'third', 'fourth'];
 
 interface MedicationParams {
   measure?: Measure;
   names?: string[];
   dayPart?: DayPart;
+  /** The scheduled time of the dose. */
+  time?: Time;
+  /** Selects the day's first dose time if 0, the second if 1, and so on. */
+  timeIndex?: number;
   isUnsupported: boolean;
 }
 
-/** Owners omit the strength from a name such as "Metformin 500". */
-const toMedicationPattern = (name: string) =>
-  `${toNamePattern(name)}|${toNamePattern(name.replace(/(?<=\p{L}{3}) +\d.*/u, ''))}`;
-
-/** Infers the measure of a question in the present tense that names neither a measure nor a period. */
-function inferHabitualMeasure(scanner: Scanner): Measure | undefined {
-  if (scanner.startsWith('(?:is|am|do|does) .*(?:take|taking) (?:all )?(?:my|her|his)'))
-    return 'Adherence';
-  const asksForSchedule =
-    scanner.contains('(?:do|does) .*take|(?:is|am) .*(?:on|taking)') ||
-    scanner.startsWith('(?:what|which|when|what times?) (?:is|are)');
-  return asksForSchedule ? 'Schedule' : undefined;
+/** Owners omit the strength from "Metformin 500", and the letter from "Vitamin D". */
+function toMedicationPattern(name: string): string {
+  const shortName = name.replace(/(?<=\p{L}{3}) +(?:\d.*|\p{L}\d*)$/u, '');
+  return `(?:${toNamePattern(name)}|${toNamePattern(shortName)}s?(?! [a-z]\\d* ))`;
 }
 
-function consumeMeasure(scanner: Scanner, hasPeriod: boolean): Measure | undefined {
-  let measure: Measure | undefined = scanner.consumeFirstOf(MEASURES);
-  if (!hasPeriod) measure ??= inferHabitualMeasure(scanner);
-  if (measure === 'Still to take' && !hasPeriod && scanner.startsWith('when|what time'))
-    measure = 'Next';
-  // "Did she take her last dose?" must report a missed dose, not the one taken before it.
-  if (measure === 'Last taken' && scanner.startsWith('did|has|have|was')) measure = 'Last due';
-  if (measure === 'Schedule' && hasPeriod) measure = 'Status';
-
-  if (measure === 'Next') scanner.consumeAll(`due|scheduled|${OBLIGATION}`);
-  if (measure === 'Schedule')
-    scanner.consumeAll('how (?:much|often)|still|daily|(?:a|each|every|per) day');
-  if (measure === 'Still to take') scanner.consumeAll('still');
-  if (measure === 'Adherence') scanner.consumeAll('how(?: well| good)?|with');
-  if (measure === 'Missed' || measure === 'Skipped') scanner.consumeAll('how often');
-  return measure;
+function consumeKeyword(
+  scanner: Scanner,
+  hasName: boolean,
+  namesOtherPerson: boolean,
+): TopicMatch<object>['keyword'] {
+  const hasVerb = scanner.consumeAll(TAKE_VERB);
+  if (scanner.consumeAll(MEDICATION_NOUN) || hasName || scanner.contains('adherence|compliance'))
+    return 'strong';
+  const asksAboutGift = scanner.contains('did .*give|gave') && !scanner.contains('today|this');
+  // Asked about the owner, these could as well mean reminders, which other profiles do not have.
+  const isImplied =
+    namesOtherPerson &&
+    scanner.contains('due|prescribed|miss|missed|skip|skipped|is \\S+ (?:currently )?on(?= $)');
+  return (hasVerb && !asksAboutGift) || isImplied ? 'weak' : undefined;
 }
 
 function getDefaultPeriod(measure: Measure, today: Day): DayRange {
@@ -73,8 +62,9 @@ function getDefaultPeriod(measure: Measure, today: Day): DayRange {
       return { from: today, to: addDays(today, 1) };
     case 'Last taken':
     case 'Last missed':
+    case 'Last skipped':
     case 'Last due':
-      return daysUpTo(today, 365);
+      return daysUpTo(today, YEAR_DAY_COUNT);
     case 'Missed':
     case 'Skipped':
     case 'Adherence':
@@ -84,73 +74,101 @@ function getDefaultPeriod(measure: Measure, today: Day): DayRange {
   }
 }
 
-const formatSchedules = (
-  medications: Medications,
-  dayPart: DayPart | undefined,
-  formats: DateFormats,
-) =>
-  medications.flatMap(({ name, current: { active, dose, times } }) => {
-    const matchingTimes = times.filter((time) => isInDayPart(time, dayPart));
-    if (!active || (dayPart && matchingTimes.length === 0)) return [];
-    return joinFields(`${name} ${dose}`, matchingTimes.map(formats.time).join(', ') || 'As needed');
-  });
+function selectByTimeIndex(doses: Dose[], timeIndex: number): Dose[] {
+  const times = [...new Set(doses.map(({ time }) => time))];
+  return doses.filter(({ time }) => time === times[timeIndex]);
+}
 
 export const medicationsTopic: Topic<MedicationParams> = {
-  prefersFuture: (scanner) => scanner.contains('do|does|is|are|am|due|needs?|schedule'),
+  prefersFuture: (scanner) =>
+    scanner.contains('do|does|is|are|am|due|needs?|schedule|should|will') &&
+    !scanner.contains(
+      'did|was|were|been|had|took|(?<!be )taken|missed|skipped|adherence|compliance',
+    ),
 
-  async parse(scanner, { space, profileId, period }) {
-    const knownNames = (await listMedications(space, profileId)).map(({ name }) => name);
+  async parse(scanner, { space, namesOtherPerson, ...scope }) {
+    const knownNames = (await listMedications(space, scope.profileId)).map(({ name }) => name);
     const names = scanner.consumeNameList(knownNames, toMedicationPattern);
     if (!names) return { keyword: 'weak', params: { isUnsupported: true } };
-    const measure = consumeMeasure(scanner, period !== undefined);
+    const time = consumeClockTime(scanner);
     const dayPart = consumeDayPart(scanner);
-
-    let keyword: TopicMatch<MedicationParams>['keyword'];
-    if (scanner.consumeAll(TAKE_VERB) || scanner.contains('due')) keyword = 'weak';
-    if (scanner.consumeAll(MEDICATION_NOUN) || names.length > 0 || scanner.contains('adherence'))
-      keyword = 'strong';
+    const timeIndex = [...ORDINALS.keys()].find((index) => scanner.consume(ORDINALS[index] ?? ''));
+    const measure = consumeMeasure(scanner, scope);
+    const keyword = consumeKeyword(scanner, names.length > 0, namesOtherPerson);
+    if (keyword === 'strong')
+      scanner.consumeAll(
+        'how(?= (?:did|is|are|was|were|has|have) .*(?:go|going|gone|been) )|(?<=how .*)(?:go|going|gone)',
+      );
     scanner.consumeAll(
-      '(?:at )?what times?|what|which|when|how many(?: times)?|any|anything|all|both|a|get|got|yet|already|there|current|currently|(?:right )?now|at the moment',
+      '(?:at )?what times?|what|which|when|how many(?: times| days)?|(?:every|each) (?:single )?day|number of|count|anything|everything|all(?: (?:[2-9]|two|three|four|five|six))?|every|both|list|finish(?:ed)?|sorted|them|get|got|gotten|ones?|done|(?:ticked|checked) off|marked(?: as)?|current|currently|(?:right )?now|at the moment|log|history|ok|okay',
     );
 
     // "How many pills are left?" asks about the supply, which the app does not track.
     const asksAboutSupply =
-      !period && scanner.contains('left|remaining') && !scanner.contains('take');
+      !scope.period &&
+      scanner.contains('left|remaining|remains?|more') &&
+      !scanner.contains('take');
+    // "What does metformin do?" names a medication, but nothing in it asks about a dose.
+    const isOffTopic =
+      !(measure ?? scope.period ?? dayPart ?? time) &&
+      scanner.contains('what|which|is|are|do|does|has|have') &&
+      !scanner.contains(`${TAKE_VERB}|had|did|done|sorted|how (?:is|are)`);
     return {
       keyword,
-      params: { measure, names: undefinedIfEmpty(names), dayPart, isUnsupported: asksAboutSupply },
+      knownNames,
+      params: {
+        measure,
+        names: undefinedIfEmpty(names),
+        dayPart,
+        time,
+        timeIndex,
+        isUnsupported: asksAboutSupply || isOffTopic,
+      },
     };
   },
 
-  isSupported({ measure, isUnsupported }, { period, today }) {
+  isSupported({ measure, timeIndex, isUnsupported }, { period, today }) {
+    const isOneDay = period ? isSingleDay(period) : !measure;
+    if (timeIndex !== undefined && !isOneDay) return false;
     const isAboutFuture = measure === 'Next' || measure === 'Still to take';
-    return (
-      !isUnsupported && isWithinScheduleLimit(period) && !(isAboutFuture && hasEnded(period, today))
-    );
+    if (isUnsupported || (isAboutFuture && hasEnded(period, today))) return false;
+    return !period || isUnbounded(period) || isWithinScheduleLimit(period);
   },
 
-  async run({ names, dayPart, ...params }, context) {
+  async run({ names, dayPart, time, timeIndex, ...params }, context) {
     const { space, profileId, today, formats } = context;
     const measure =
       params.measure ?? (hasStarted(context.period, today) ? 'Status' : 'Still to take');
-    const labels = [names?.join(' and ') ?? 'All medications', measure, describeDayPart(dayPart)];
+    const labels = [
+      names?.join(' and ') ?? 'All medications',
+      measure,
+      describeDayPart(dayPart),
+      time && `Due at ${formats.time(time)}`,
+      timeIndex === undefined ? undefined : `The ${ORDINALS[timeIndex]} of the day`,
+    ];
     const isNamed = ({ name }: { name: string }) => !names || names.includes(name);
+    const matchesTime = (doseTime: Time) =>
+      isInDayPart(doseTime, dayPart) && (!time || doseTime === time);
     const medications = (await listMedications(space, profileId)).filter(isNamed);
     if (names && medications.length === 0)
       return { headline: 'No medication of that name', details: [], labels, period: undefined };
 
-    if (measure === 'Schedule') {
-      const lines = formatSchedules(medications, dayPart, formats);
-      const figure = names
-        ? { headline: lines.join('\n') || 'Not scheduled', details: [] }
-        : { headline: counted(lines.length, 'medication'), details: lines };
-      return { ...figure, labels, period: toDayRange(today) };
+    if (measure === 'Dose history')
+      return { ...getDoseHistoryFigure(medications, context), labels, period: context.period };
+    if (measure === 'Schedule' || measure === 'Doses a day') {
+      const options = { matchesTime, formats, isNamed: names !== undefined };
+      const getFigure = measure === 'Schedule' ? getScheduleFigure : getDailyDoseFigure;
+      return { ...getFigure(medications, options), labels, period: toDayRange(today) };
     }
 
-    const period = context.period ?? getDefaultPeriod(measure, today);
+    const requestedPeriod = context.period ?? getDefaultPeriod(measure, today);
+    const period = isUnbounded(requestedPeriod)
+      ? daysUpTo(requestedPeriod.to, YEAR_DAY_COUNT)
+      : requestedPeriod;
     const doses = (await dosesIn(space, profileId, period)).filter(
-      (dose) => isNamed(dose) && isInDayPart(dose.time, dayPart),
+      (dose) => isNamed(dose) && matchesTime(dose.time),
     );
-    return { ...getDoseFigure(doses, measure, { ...context, period }), labels, period };
+    const selectedDoses = timeIndex === undefined ? doses : selectByTimeIndex(doses, timeIndex);
+    return { ...getDoseFigure(selectedDoses, measure, { ...context, period }), labels, period };
   },
 };

@@ -1,5 +1,5 @@
 import { instantOf, wallClock, type DayRange } from '../../../../base/calendar';
-import { counted } from '../../../../base/format';
+import { counted, listed } from '../../../../base/format';
 import type { Space } from '../../../../storage/space';
 import { dosesIn, listProfiles } from '../../../insights';
 import { dueReminders, listReminders, remindersIn } from '../../../reminders';
@@ -10,6 +10,7 @@ import { joinFields, type Figure, type RunContext } from './topic';
 
 /** Titles are sealed, so a question is matched against those of the soonest reminders only. */
 const MAX_TITLE_CANDIDATES = 500;
+const MAX_HEADLINE_LINES = 3;
 
 export interface AgendaFilter {
   excludesDoses?: true;
@@ -47,16 +48,21 @@ export async function getNextFigure({ space, formats }: RunContext): Promise<Fig
 }
 
 export async function getTitleFigure(
-  titles: string[],
-  { space, formats }: RunContext,
+  title: string,
+  { space, formats, period }: RunContext,
 ): Promise<Figure> {
-  const lines = (await listActiveReminders(space))
-    .filter(({ title }) => titles.includes(title))
-    .flatMap(({ dueAt, nextAt }) => [
-      dueAt !== null && `Overdue since ${formats.instant(dueAt)}`,
-      nextAt !== null && formats.instant(nextAt),
-    ]);
-  return { headline: lines.filter(Boolean).join('\n') || 'No reminder to come', details: [] };
+  const hasTitle = (reminder: { title: string }) => reminder.title === title;
+  const lines = period
+    ? (await remindersIn(space, period))
+        .filter(hasTitle)
+        .flatMap(({ times }) => times.map(formats.instant))
+    : (await listActiveReminders(space))
+        .filter(hasTitle)
+        .flatMap(({ dueAt, nextAt }) => [
+          ...(dueAt === null ? [] : [`Overdue since ${formats.instant(dueAt)}`]),
+          ...(nextAt === null ? [] : [formats.instant(nextAt)]),
+        ]);
+  return { headline: listed(lines, MAX_HEADLINE_LINES) || 'Not due', details: [title] };
 }
 
 async function listReminderItems(
@@ -104,8 +110,10 @@ export async function getAgendaFigure(
   ];
   const lines = [...reminders, ...doses].sort((a, b) => a.at - b.at).map(({ line }) => line);
   const overdueLines = hasStarted(period, context.today) ? await listOverdueLines(context) : [];
+  const overdueCount =
+    overdueLines.length > 0 && `${counted(overdueLines.length, 'reminder')} overdue`;
   return {
-    headline: counts.filter(Boolean).join(' and ') || 'Nothing is due',
+    headline: counts.filter(Boolean).join(' and ') || joinFields('Nothing is due', overdueCount),
     details: [...lines, ...overdueLines.map((line) => `Overdue: ${line}`)],
   };
 }

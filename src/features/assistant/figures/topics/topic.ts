@@ -13,10 +13,14 @@ export interface Scope {
   today: Day;
 }
 
-interface ParseContext extends Scope {
+export interface ParseContext extends Scope {
   space: Space;
   /** Whether the question continues one on this topic, and so needs no keyword. */
   isFollowUp: boolean;
+  /** Whether every topic has rejected the question, so that a name alone may select this one. */
+  isFallback: boolean;
+  /** Whether the question names a profile other than the owner's. */
+  namesOtherPerson: boolean;
 }
 
 export interface RunContext extends Scope {
@@ -29,6 +33,8 @@ export interface TopicMatch<Params> {
   /** `strong` if a keyword is rarely used for anything else, undefined if none names the topic. */
   keyword: 'strong' | 'weak' | undefined;
   params: Params;
+  /** The owner's category, medication or habit names, for spelling correction. */
+  knownNames?: string[];
 }
 
 export interface Figure {
@@ -52,6 +58,8 @@ export interface Topic<Params extends object = object> {
   isSupported(params: Params, scope: Scope): boolean;
   run(params: Params, context: RunContext): Promise<TopicResult>;
 }
+
+export const WHEN = 'when|(?:at )?(?:which|what) (?:day|date|time)';
 
 export const NOTHING_RECORDED: Figure = { headline: 'Nothing recorded', details: [] };
 

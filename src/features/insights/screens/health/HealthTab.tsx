@@ -11,7 +11,7 @@ import { Column, List, ListRow, useTheme } from '../../../../ui';
 import { readingChart } from '../../chart/readings';
 import type { ReadingType } from '../../measures';
 import type { NumberLocale } from '../../numbers';
-import { listReadings, readingSummary, type Reading, type ReadingSummary } from '../../readings';
+import { listReadings, getReadingSummary, type Reading, type ReadingSummary } from '../../readings';
 import { dotted, MOODS, READING_NAMES, writeMeasure, writeValues } from '../../wording';
 import { ChartCard } from '../chart/ChartCard';
 import type { TabProps } from '../parts';
@@ -20,7 +20,7 @@ import { TypeChoice } from './TypeChoice';
 const summarise = async (space: Space, profileId: string, type: ReadingType, range: DayRange) => ({
   type,
   range,
-  summary: await readingSummary(space, profileId, type, range),
+  summary: await getReadingSummary(space, profileId, type, range),
 });
 
 function chartOf(type: ReadingType, summary: ReadingSummary, locale: NumberLocale) {
