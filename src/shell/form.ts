@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { FieldErrors } from '../base/fields';
+import { useFormValues } from './form-drafts';
 import { useLeaveGuard } from './leaving';
 
 /**
@@ -10,12 +11,11 @@ export function useForm<Draft extends object>(
   initial: Draft,
   check: (draft: Draft) => FieldErrors<Draft>,
 ) {
-  const [start] = useState(initial);
-  const [draft, setDraft] = useState(initial);
-  const [tried, setTried] = useState(false);
-  const leave = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(start));
-  const errors: FieldErrors<Draft> = tried ? check(draft) : {};
-  const change = (fields: Partial<Draft>) => setDraft((current) => ({ ...current, ...fields }));
+  const { values: draft, setValues, isDirty } = useFormValues(initial);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const leave = useLeaveGuard(isDirty);
+  const errors: FieldErrors<Draft> = wasSubmitted ? check(draft) : {};
+  const change = (fields: Partial<Draft>) => setValues((current) => ({ ...current, ...fields }));
 
   return {
     draft,
@@ -31,7 +31,7 @@ export function useForm<Draft extends object>(
     }),
     /** Shows the errors, and says whether there are none. */
     validate(): boolean {
-      setTried(true);
+      setWasSubmitted(true);
       return Object.values(check(draft)).every((error) => !error);
     },
   };

@@ -5,6 +5,7 @@ import { backup } from './backup';
 import { contacts } from './contacts';
 import { hints } from './hints';
 import { insights } from './insights';
+import { interruptions } from './interruptions';
 import { notes } from './notes';
 import { protection } from './protection';
 import { reminders } from './reminders';
@@ -17,6 +18,7 @@ import { vault } from './vault';
 const features: Feature[] = [
   search,
   protection,
+  interruptions,
   vault,
   backup,
   notes,

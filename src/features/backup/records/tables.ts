@@ -15,7 +15,14 @@ export const backedUpTables = tables.filter((table) => !EXCLUDED_TABLES.includes
  * LIKE patterns for the preferences that are local to one space. `idle-minutes` is among them because
  * a restore needs no PIN, and so must not weaken auto-lock.
  */
-const LOCAL_PREFERENCES = ['age', 'idle-minutes', 'unlocks', 'backup.%', 'notes.pendingImports'];
+const LOCAL_PREFERENCES = [
+  'age',
+  'idle-minutes',
+  'unlocks',
+  'local.%',
+  'backup.%',
+  'notes.pendingImports',
+];
 
 export const isPortablePreference = and(
   ...LOCAL_PREFERENCES.map((pattern) => notLike(preferences.name, pattern)),

@@ -9,6 +9,7 @@ import {
   type Group,
 } from '..';
 import { counted } from '../../../base/format';
+import { runExportJob } from '../../../session/export-job';
 import { useDevice } from '../../../shell/phone';
 import { useSession } from '../../../shell/session';
 import { useDialogs } from '../../../ui';
@@ -16,7 +17,8 @@ import { useGroupNamePrompt } from './useGroupNamePrompt';
 
 /** Actions on a list of contact ids. Each resolves to false if the user cancels it. */
 export function useContactActions() {
-  const { space, jobs, revealed } = useSession();
+  const session = useSession();
+  const { space, revealed } = session;
   const { pickers } = useDevice();
   const dialogs = useDialogs();
   const promptGroupName = useGroupNamePrompt();
@@ -29,12 +31,12 @@ export function useContactActions() {
           'A vCard file is not encrypted. Anyone who gets it can read names, numbers and notes, and see the photos.',
         action: 'Choose a folder',
       });
-      const directory = isConfirmed && (await pickers.folder());
-      if (!directory) return false;
-      const exportedCount = await jobs.run('Exporting contacts', (job) =>
+      if (!isConfirmed) return false;
+      const output = await runExportJob(session, pickers, 'Exporting contacts', (directory, job) =>
         exportContacts(space, ids, revealed.getState(), directory, job),
       );
-      dialogs.toast(`${counted(exportedCount, 'contact')} exported to ${directory.name}`);
+      if (!output) return false;
+      dialogs.toast(`${counted(output.result, 'contact')} exported to ${output.directoryName}`);
       return true;
     },
 

@@ -2,6 +2,7 @@ import FileIcon from 'lucide-react-native/icons/file';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { canClean, exportItems, findItems, type ExportMode, type VaultItem } from '..';
 import { counted, listed } from '../../../base/format';
+import { runExportJob } from '../../../session/export-job';
 import { useDevice } from '../../../shell/phone';
 import { failureLines } from '../../../shell/reports';
 import { useSession, useSpace } from '../../../shell/session';
@@ -49,21 +50,21 @@ export function useAskExportMode(): (itemIds: string[]) => Promise<ExportMode | 
 
 export function useExport(): (ids: string[], onStart?: () => void) => Promise<void> {
   const { pickers } = useDevice();
-  const { space, jobs } = useSession();
+  const session = useSession();
   const vault = useVault();
   const dialogs = useDialogs();
   const askMode = useAskExportMode();
 
   return async (ids, onStart) => {
     const mode = await askMode(ids);
-    const folder = mode && (await pickers.folder());
-    if (!folder) return;
-    onStart?.();
-    const items = await findItems(space, ids, true);
-    const { exported, failed } = await jobs.run('Exporting', (job) =>
-      exportItems(vault, items, folder, mode, job),
-    );
-    const summary = `${counted(exported, 'file')} exported to ${folder.name}`;
+    if (!mode) return;
+    const output = await runExportJob(session, pickers, 'Exporting', async (directory, job) => {
+      onStart?.();
+      return exportItems(vault, await findItems(session.space, ids, true), directory, mode, job);
+    });
+    if (!output) return;
+    const { exported, failed } = output.result;
+    const summary = `${counted(exported, 'file')} exported to ${output.directoryName}`;
     if (failed.length === 0) dialogs.toast(summary);
     else
       await dialogs.tell({

@@ -2,6 +2,7 @@ import FileCode from 'lucide-react-native/icons/file-code';
 import FileText from 'lucide-react-native/icons/file-text';
 import { exportNotes, type NoteFormat } from '../..';
 import { counted } from '../../../../base/format';
+import { runExportJob } from '../../../../session/export-job';
 import { useDevice } from '../../../../shell/phone';
 import { useSession } from '../../../../shell/session';
 import { useDialogs } from '../../../../ui';
@@ -10,7 +11,7 @@ import { useBatchReport } from './useBatchReport';
 /** Returns a function that asks for a format and a directory, calls `onStart`, and exports `ids`. */
 export function useExport(): (ids: string[], onStart?: () => void) => Promise<void> {
   const { pickers } = useDevice();
-  const { space, jobs } = useSession();
+  const session = useSession();
   const dialogs = useDialogs();
   const showReport = useBatchReport();
 
@@ -23,14 +24,15 @@ export function useExport(): (ids: string[], onStart?: () => void) => Promise<vo
         { value: 'txt', icon: FileText, label: 'Plain text', detail: 'Opens anywhere.' },
       ],
     });
-    const outputDirectory = format && (await pickers.folder());
-    if (!outputDirectory) return;
-    onStart?.();
-    const { exportedCount, failures } = await jobs.run('Exporting notes', (job) =>
-      exportNotes(space, ids, outputDirectory, format, job),
-    );
+    if (!format) return;
+    const output = await runExportJob(session, pickers, 'Exporting notes', (directory, job) => {
+      onStart?.();
+      return exportNotes(session.space, ids, directory, format, job);
+    });
+    if (!output) return;
+    const { exportedCount, failures } = output.result;
     await showReport({
-      summary: `${counted(exportedCount, 'note')} exported to ${outputDirectory.name}`,
+      summary: `${counted(exportedCount, 'note')} exported to ${output.directoryName}`,
       failureTitle: `${counted(failures.length, 'note')} not exported`,
       failures,
     });

@@ -1,0 +1,4 @@
+import type { Feature } from '../feature';
+import { InterruptionBanners } from '../InterruptionBanners';
+
+export const interruptions: Feature = { HomeCard: InterruptionBanners };
