@@ -21,6 +21,10 @@ main {
   min-width: 0;
   overflow: clip;
 }
+/* A native multiline input grows with its text. */
+main textarea {
+  field-sizing: content;
+}
 aside {
   display: none;
 }
