@@ -3,14 +3,14 @@ import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { wasStopped } from '../base/failure';
 import type { Page } from '../storage/paging';
 import type { Space } from '../storage/space';
-import { useSpace } from './session';
+import { useSession, useSpace } from './session';
 
 /**
  * Reads now, and again after each write. Writes during a read cause one more read, and a screen
  * that is covered waits until it is shown again. A failure goes to the screen's error boundary.
  */
 function useReading<Value>(key: string, read: () => Promise<Value>) {
-  const space = useSpace();
+  const { space, revealed } = useSession();
   const navigation = use(NavigationContext);
   const [state, setState] = useState<{ value?: Value; error?: Error }>({});
   const readLatest = useEffectEvent(read);
@@ -33,6 +33,8 @@ function useReading<Value>(key: string, read: () => Promise<Value>) {
     }
     refresh();
     const stopFocus = navigation?.addListener('focus', refresh);
+    // A back gesture exposes a covered screen before it has focus, so hiding must refresh it now.
+    const unsubscribeFromReveal = revealed.subscribe(refresh);
     const stopWrites = space.onWrite(() => {
       run.stale = true;
       if (navigation?.isFocused() ?? true) refresh();
@@ -40,9 +42,10 @@ function useReading<Value>(key: string, read: () => Promise<Value>) {
     return () => {
       run.wanted = false;
       stopFocus?.();
+      unsubscribeFromReveal();
       stopWrites();
     };
-  }, [space, navigation, key]);
+  }, [space, revealed, navigation, key]);
 
   if (state.error) throw state.error;
   return [state.value, setState] as const;

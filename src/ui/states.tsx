@@ -35,13 +35,8 @@ export function EmptyState({ icon, tint, title, message, action }: EmptyStatePro
   );
 }
 
-export const NoMatches = () => (
-  <EmptyState
-    icon={SearchX}
-    tint="grey"
-    title="No matches"
-    message="Check the spelling, or try fewer words."
-  />
+export const NoMatches = ({ message = 'Check the spelling, or try fewer words.' }) => (
+  <EmptyState icon={SearchX} tint="grey" title="No matches" message={message} />
 );
 
 export function Spinner({ label }: { label: string }) {

@@ -49,12 +49,12 @@ export async function ensureNote(tx: Tx, id: string, updatedAt: number): Promise
     .onConflictDoNothing();
 }
 
-/** Makes a note of text that stays text, whatever it looks like. Resolves to its id. */
+/** Creates a note from `text` without parsing it as Markdown. Resolves to the note's id. */
 export async function createTextNote(
   space: Space,
-  { title, text }: { title: string; text: string },
+  { id = space.newId(), title, text }: { id?: string; title: string; text: string },
 ): Promise<string> {
-  const note = { id: space.newId(), title, body: fromPlainText(text) };
+  const note = { id, title, body: fromPlainText(text) };
   await space.write((tx) => insertNotes(tx, [note], space.clock.now()));
   return note.id;
 }

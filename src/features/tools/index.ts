@@ -21,6 +21,7 @@ export {
   type ScanPage,
 } from './scanner/pages';
 export { saveScan, validateScan, type SavedScan } from './scanner/save';
+export { findScanNotes } from './scanner/text-notes';
 export { readLanguageSettings, saveLanguageSettings, setLanguageEnabled } from './settings';
 export { getTools, type Tools } from './tools';
 export { translateText, type TranslationRequest } from './translate';

@@ -12,8 +12,17 @@ interface TransferState {
   destination: { id: string | null; name: string; hidden: boolean };
   activeUploads: (FileInfo & { percent: number })[];
   /** Newest first. */
-  recentUploads: FileInfo[];
-  uploadCount: number;
+  finishedUploads: (FileInfo & { isHidden: boolean })[];
+}
+
+/** The uploads that the screen may show. Those into a hidden folder require `isRevealed`. */
+export function selectVisibleUploads(state: TransferState, isRevealed: boolean) {
+  const finishedUploads = state.finishedUploads.filter(({ isHidden }) => isRevealed || !isHidden);
+  return {
+    activeUploads: isRevealed || !state.destination.hidden ? state.activeUploads : [],
+    recentUploads: finishedUploads.slice(0, MAX_RECENT_UPLOADS),
+    uploadCount: finishedUploads.length,
+  };
 }
 
 export type TransferStore = ReturnType<typeof createTransferStore>;
@@ -25,8 +34,7 @@ export function createTransferStore() {
     downloadedIds: new Set(),
     destination: { id: null, name: 'Vault', hidden: false },
     activeUploads: [],
-    recentUploads: [],
-    uploadCount: 0,
+    finishedUploads: [],
   }));
 
   return {
@@ -58,10 +66,9 @@ export function createTransferStore() {
       state.setState(({ activeUploads }) => ({
         activeUploads: activeUploads.filter((upload) => upload.id !== id),
       })),
-    markUploaded: (file: FileInfo) =>
-      state.setState(({ recentUploads, uploadCount }) => ({
-        recentUploads: [file, ...recentUploads].slice(0, MAX_RECENT_UPLOADS),
-        uploadCount: uploadCount + 1,
+    markUploaded: (file: FileInfo, isHidden: boolean) =>
+      state.setState(({ finishedUploads }) => ({
+        finishedUploads: [{ ...file, isHidden }, ...finishedUploads],
       })),
   };
 }

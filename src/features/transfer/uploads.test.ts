@@ -1,13 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { beforeEach, expect, test } from 'vitest';
+import { selectVisibleUploads } from '.';
 import { pairWithPhone } from '../../../pages/transfer/client';
 import { filesUnder } from '../../../test/support/disk';
 import { ALL } from '../../../test/support/phone';
 import { addVaultFolder } from '../../../test/support/sample-records';
 import { CLIENT_ID, startPairedTransfer, uploadContent } from '../../../test/support/transfer';
 import { CHUNK_BYTES, SEALED_CHUNK_BYTES } from '../../crypto/sealed-stream';
-import { listItems } from '../vault';
+import { createFolder, listItems } from '../vault';
 
 const CHUNK_COUNT = 10;
 const LARGE_CONTENT = randomBytes(CHUNK_COUNT * CHUNK_BYTES);
@@ -39,6 +40,25 @@ test('files with sizes around the chunk boundary upload byte-exact', async () =>
   for (const content of contents) await uploadContent(callRpc, `${content.length}.bin`, content);
 
   await expectVaultContents(contents);
+});
+
+test('uploads into a hidden folder are listed and counted only while revealed', async () => {
+  const id = await createFolder(transfer.space, { name: 'Sources', parentId: null, hidden: true });
+  transfer.store.setDestination({ id, name: 'Sources', hidden: true });
+  await uploadContent(callRpc, 'ledger.txt', 'content');
+  transfer.store.setUploadProgress({ id: 'partial', name: 'memo.txt', size: 9 }, 0.5);
+  const state = transfer.store.state.getState();
+
+  expect(selectVisibleUploads(state, false)).toEqual({
+    activeUploads: [],
+    recentUploads: [],
+    uploadCount: 0,
+  });
+  expect(selectVisibleUploads(state, true)).toMatchObject({
+    activeUploads: [{ name: 'memo.txt' }],
+    recentUploads: [{ name: 'ledger.txt' }],
+    uploadCount: 1,
+  });
 });
 
 test('an upload goes into the destination folder', async () => {

@@ -55,9 +55,9 @@ export function createUploads(cipher: Cipher, vault: Vault, store: TransferStore
 
   async function commitUpload({ file, blob }: Upload) {
     try {
-      const folderId = store.state.getState().destination.id;
+      const { id: folderId, hidden } = store.state.getState().destination;
       await addSealedFile(vault, { name: file.name, folderId }, await blob.finish());
-      store.markUploaded(file);
+      store.markUploaded(file, hidden);
     } catch (error) {
       finishedUploads.delete(file.id);
       throw error;

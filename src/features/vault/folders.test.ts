@@ -5,6 +5,7 @@ import {
   deleteFolder,
   fileTrash,
   findItems,
+  getFolderLabel,
   listFolders,
   listItems,
   moveItems,
@@ -86,4 +87,20 @@ test('files sort by date, by size, and by name as people count', async () => {
   expect(await sorted('name')).toEqual(['Ápex', 'scan 2', 'Scan 10']);
   expect(await sorted('oldest')).toEqual(['Scan 10', 'scan 2', 'Ápex']);
   expect(await sorted('largest')).toEqual(['Ápex', 'Scan 10', 'scan 2']);
+});
+
+test.each([
+  ['Accounts', 'Accounts.txt'],
+  ['Accounts 1.2', 'Accounts 1.2.txt'],
+  ['Accounts.csv', 'Accounts.csv'],
+])('renaming ledger.txt to %j results in %j', async (input, expectedName) => {
+  const { space, file } = await nested();
+  await renameItem(space, file, input);
+  expect(await findItems(space, [file], false)).toMatchObject([{ name: expectedName }]);
+});
+
+test('the label of a hidden destination has its name only while revealed', () => {
+  const folder = { name: 'Sources', hidden: true };
+  expect(getFolderLabel(folder, true)).toBe('Sources');
+  expect(getFolderLabel(folder, false)).not.toMatch(/Sources|hidden/);
 });

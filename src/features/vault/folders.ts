@@ -93,14 +93,17 @@ async function itemsUnder(db: Db, folderId: string): Promise<string[]> {
   return rows.map((row) => row.id);
 }
 
-export function setFolderHidden(space: Space, id: string, hidden: boolean): Promise<void> {
+/** Resolves to the ids of the files in the folder and its descendants. */
+export function setFolderHidden(space: Space, id: string, hidden: boolean): Promise<string[]> {
   return space.write(async (tx) => {
     if ((await requireFolder(tx, id)).parentId !== null) throw vaultFailure('hiddenInside');
     await tx
       .update(folders)
       .set({ hidden })
       .where(inArray(folders.id, subtreeOf(id)));
-    await reindex(tx, fileSearch, await itemsUnder(tx, id));
+    const itemIds = await itemsUnder(tx, id);
+    await reindex(tx, fileSearch, itemIds);
+    return itemIds;
   });
 }
 

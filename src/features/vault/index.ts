@@ -12,6 +12,7 @@ export {
 export { pruneFolders, reviveFolder } from './folder-tree';
 export { importFiles, type ImportedFile } from './importing';
 export { findItems, listItems, moveItems, renameItem, searchItems, type VaultItem } from './items';
+export { getFolderLabel } from './names';
 export { getItemWindow, listItemIds, type Sort } from './ordering';
 export { deleteOriginals, verifyImported } from './originals';
 export { fileSearch, inPlainSight } from './search';

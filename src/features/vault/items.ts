@@ -6,7 +6,7 @@ import type { Page } from '../../storage/paging';
 import { folders, vaultItems } from '../../storage/schema/vault';
 import { reindex, search } from '../../storage/search';
 import type { Space } from '../../storage/space';
-import { requireName } from './names';
+import { preserveExtension, requireName } from './names';
 import { filterByFolder, getOrderBy, listItemIds, type Sort } from './ordering';
 import { fileSearch, inPlainSight } from './search';
 
@@ -81,8 +81,12 @@ export async function changeItems(
   await reindex(tx, fileSearch, ids);
 }
 
-export const renameItem = (space: Space, id: string, name: string): Promise<void> =>
-  space.write((tx) => changeItems(tx, [id], { name: requireName(name) }));
+/** Keeps the file's extension if `input` has none, because an exported file needs it to open. */
+export async function renameItem(space: Space, id: string, input: string): Promise<void> {
+  const [item] = await findItems(space, [id], true);
+  const name = preserveExtension(requireName(input), item?.name ?? '');
+  await space.write((tx) => changeItems(tx, [id], { name }));
+}
 
 export const moveItems = (space: Space, ids: string[], folderId: string | null): Promise<void> =>
   space.write((tx) => changeItems(tx, ids, { folderId }));

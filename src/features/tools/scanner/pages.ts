@@ -17,12 +17,15 @@ export type ScanPage = typeof scanPages.$inferSelect;
 /** `maxSide` gives about 270 dpi for an A4 page that fills the photo. */
 const JPEG_OPTIONS = { maxSide: 3200, quality: 0.95 };
 
+const filterByVisibility = (revealed: boolean) =>
+  revealed ? undefined : eq(scanPages.hidden, false);
+
 /** Includes the pages from hidden folders only if `revealed` is true. */
 export const listPages = ({ db }: { db: Db }, revealed: boolean): Promise<ScanPage[]> =>
   db
     .select()
     .from(scanPages)
-    .where(revealed ? undefined : eq(scanPages.hidden, false))
+    .where(filterByVisibility(revealed))
     .orderBy(asc(scanPages.position), asc(scanPages.id));
 
 export const getPageEdit = (page: ScanPage): PageEdit =>
@@ -112,6 +115,7 @@ export async function deletePage(space: Space, id: string): Promise<void> {
   await space.write((tx) => tx.delete(scanPages).where(eq(scanPages.id, id)));
 }
 
-export async function discardScan(space: Space): Promise<void> {
-  await space.write((tx) => tx.delete(scanPages));
+/** Deletes the pages that `listPages` returns for `revealed`. */
+export async function discardScan(space: Space, revealed: boolean): Promise<void> {
+  await space.write((tx) => tx.delete(scanPages).where(filterByVisibility(revealed)));
 }

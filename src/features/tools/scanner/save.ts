@@ -13,6 +13,7 @@ import { LANGUAGES, type Language } from '../languages';
 import { LANGUAGE_ASSET_DIRECTORY } from '../manifest';
 import type { Tools } from '../tools';
 import { getPageEdit, servePhoto, type ScanPage } from './pages';
+import { getScanNoteId } from './text-notes';
 
 interface SaveOptions {
   name: string;
@@ -83,7 +84,8 @@ export async function saveScan(
   const title = name.trim().replace(/(.)\.pdf$/i, '$1');
   const text = pageTexts.filter((pageText) => pageText !== '').join('\n\n');
   const itemId = await addFile(tools, { name: `${title}.pdf`, folderId, text }, sourceOf(pdf));
-  const noteId = shouldCreateNote && text ? await createTextNote(space, { title, text }) : null;
+  const note = { id: getScanNoteId(itemId), title, text };
+  const noteId = shouldCreateNote && text ? await createTextNote(space, note) : null;
 
   const pageIds = pages.map((page) => page.id);
   await space.write((tx) => tx.delete(scanPages).where(inArray(scanPages.id, pageIds)));

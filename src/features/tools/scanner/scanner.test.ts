@@ -1,11 +1,20 @@
 import { beforeEach, expect, test } from 'vitest';
-import { addPage, discardScan, editPage, getTools, listPages, movePage, saveScan } from '..';
+import {
+  addPage,
+  discardScan,
+  editPage,
+  findScanNotes,
+  getTools,
+  listPages,
+  movePage,
+  saveScan,
+} from '..';
 import { filesUnder } from '../../../../test/support/disk';
 import { ALL, unlockedPhone } from '../../../../test/support/phone';
 import { photo } from '../../../../test/support/samples';
 import { sourceOf } from '../../../base/bytes';
 import { FULL_FRAME } from '../../../engines/tool-messages';
-import { listNotes } from '../../notes';
+import { listNotes, noteTrash } from '../../notes';
 import { searchItems } from '../../vault';
 
 const SAVE_OPTIONS = { name: 'Lease', folderId: null, language: 'en', shouldCreateNote: true };
@@ -97,7 +106,7 @@ test('a failed save keeps the pages', async () => {
 
 test('discarding a scan deletes its blobs', async () => {
   await addPages(1);
-  await discardScan(space);
+  await discardScan(space, false);
   expect(listBlobFiles()).toEqual([]);
 });
 
@@ -105,4 +114,26 @@ test('a page from a hidden folder is listed only while hidden folders are reveal
   await addPages(1, { hidden: true });
   expect(await listPages(space, false)).toEqual([]);
   expect(await listPages(space, true)).toHaveLength(1);
+});
+
+test('discarding a scan keeps the pages that are hidden', async () => {
+  const [hiddenPage] = await addPages(1, { hidden: true });
+  await addPages(1);
+  await discardScan(space, false);
+  expect(await listPages(space, true)).toEqual([hiddenPage]);
+});
+
+test('the note of a scan is found from its PDF, also in Trash', async () => {
+  await addPages(1);
+  const { itemId, noteId } = await saveAllPages();
+  await noteTrash.put(space, [noteId]);
+  expect(await findScanNotes(space, [itemId])).toEqual([{ id: noteId, title: 'Lease' }]);
+});
+
+test('the note of another scan with the same name and text is not found', async () => {
+  await addPages(1);
+  await saveAllPages();
+  await addPages(1);
+  const { itemId } = await saveAllPages({ shouldCreateNote: false });
+  expect(await findScanNotes(space, [itemId])).toEqual([]);
 });

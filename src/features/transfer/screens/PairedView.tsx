@@ -4,7 +4,7 @@ import FolderInput from 'lucide-react-native/icons/folder-input';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useStore } from 'zustand';
-import type { TransferStore } from '..';
+import { selectVisibleUploads, type TransferStore } from '..';
 import { counted, formatSize } from '../../../base/format';
 import { useLive } from '../../../shell/live';
 import { useServices } from '../../../shell/services';
@@ -22,7 +22,7 @@ import {
   Text,
   useDialogs,
 } from '../../../ui';
-import { canClean, findItems } from '../../vault';
+import { canClean, findItems, getFolderLabel } from '../../vault';
 import { CodeWords } from './PairingSteps';
 
 const DONE_ICON = <Icon glyph={CircleCheck} tone="success" />;
@@ -72,8 +72,9 @@ function DownloadsSection({ store }: { store: TransferStore }) {
 
 function UploadsSection({ store }: { store: TransferStore }) {
   const { pickVaultFolder } = useServices();
-  const { destination, activeUploads, recentUploads, uploadCount } = useStore(store.state);
+  const state = useStore(store.state);
   const isRevealed = useRevealed();
+  const { activeUploads, recentUploads, uploadCount } = selectVisibleUploads(state, isRevealed);
 
   async function chooseDestination() {
     const folder = await pickVaultFolder('Save incoming files');
@@ -92,7 +93,7 @@ function UploadsSection({ store }: { store: TransferStore }) {
       <ListRow
         icon={FolderInput}
         title="Save to"
-        detail={destination.hidden && !isRevealed ? 'The folder that you chose' : destination.name}
+        detail={getFolderLabel(state.destination, isRevealed)}
         lines={1}
         onPress={chooseDestination}
       />

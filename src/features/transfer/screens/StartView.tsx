@@ -4,9 +4,18 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useStore } from 'zustand';
-import { IDLE_TIMEOUT_MINUTES, MAX_WRONG_CODES, type EndReason, type TransferStore } from '..';
+import {
+  IDLE_TIMEOUT_MINUTES,
+  MAX_WRONG_CODES,
+  selectVisibleUploads,
+  type EndReason,
+  type TransferStore,
+} from '..';
 import { counted } from '../../../base/format';
+import { useLive } from '../../../shell/live';
+import { useRevealed } from '../../../shell/session';
 import { Banner, Button, EmptyState, ListRow, Screen, Section } from '../../../ui';
+import { findItems } from '../../vault';
 
 const END_TITLES: Record<EndReason, string> = {
   stopped: 'Transfer stopped',
@@ -18,7 +27,11 @@ const END_TITLES: Record<EndReason, string> = {
 };
 
 function SessionSummary({ endReason, store }: { endReason: EndReason; store: TransferStore }) {
-  const { uploadCount, downloadedIds } = useStore(store.state);
+  const state = useStore(store.state);
+  const isRevealed = useRevealed();
+  const { uploadCount } = selectVisibleUploads(state, isRevealed);
+  const sentItems = useLive(findItems, [...state.downloadedIds], isRevealed);
+  if (!sentItems) return null;
   const title = END_TITLES[endReason];
   if (endReason === 'failed') {
     const message = 'Check that this app may use the local network, and try again.';
@@ -28,7 +41,7 @@ function SessionSummary({ endReason, store }: { endReason: EndReason; store: Tra
     <Banner
       kind={endReason === 'stopped' ? 'info' : 'warning'}
       title={title}
-      message={`${counted(uploadCount, 'file')} received, ${downloadedIds.size} sent. Its address and words no longer work.`}
+      message={`${counted(uploadCount, 'file')} received, ${sentItems.length} sent. Its address and words no longer work.`}
     />
   );
 }

@@ -1,11 +1,11 @@
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
-import { listFolders, listItems, type Folder, type VaultItem } from '..';
+import { findItems, listFolders, listItems, type Folder, type VaultItem } from '..';
 import { useLive, useLiveList } from '../../../shell/live';
 import { useSelection } from '../../../shell/selection';
 import type { Services } from '../../../shell/services';
-import { useRevealed } from '../../../shell/session';
+import { useRevealed, useSpace } from '../../../shell/session';
 import { Button, EmptyState, IconButton, Row, Sheet, spacing, Text, useDialogs } from '../../../ui';
 import { Grid } from './Grid';
 import { RevealButton } from './RevealButton';
@@ -18,6 +18,7 @@ function FilePicker({
   photosOnly,
   close,
 }: Request & { close: (ids: string[]) => void }) {
+  const space = useSpace();
   const revealed = useRevealed();
   const [opened, setOpened] = useState<Folder[]>([]);
   const path = opened.filter((folder) => revealed || !folder.hidden);
@@ -26,6 +27,12 @@ function FilePicker({
   const folders = useLive(listFolders, here?.id ?? null, revealed);
   const { items, loadMore } = useLiveList(listItems, here?.id ?? null, 'newest', kind);
   const selection = useSelection();
+  // Excludes selected files whose folder has been hidden again.
+  const selectedItems = useLive(findItems, selection.ids, revealed) ?? [];
+
+  async function submitSelection() {
+    close((await findItems(space, selection.ids, revealed)).map((item) => item.id));
+  }
 
   return (
     <Sheet
@@ -37,9 +44,9 @@ function FilePicker({
           {multiple && (
             <Button
               grow
-              label={`Choose ${selection.ids.length}`}
-              disabled={selection.ids.length === 0}
-              onPress={() => close(selection.ids)}
+              label={`Choose ${selectedItems.length}`}
+              disabled={selectedItems.length === 0}
+              onPress={submitSelection}
             />
           )}
         </>

@@ -49,7 +49,7 @@ export function FolderView({ folder }: { folder: Folder | null }) {
     mainAction: hasContent && importAction,
     actions: (
       <>
-        {!folder && <RevealButton />}
+        {(!folder || folder.hidden) && <RevealButton />}
         <IconButton
           label="Select"
           icon={CircleCheck}
@@ -90,7 +90,7 @@ export function FolderView({ folder }: { folder: Folder | null }) {
         onEndReached={loadMore}
         empty={
           query ? (
-            <NoMatches />
+            <NoMatches message="Check the spelling. Hidden folders and Trash are never searched." />
           ) : (
             <EmptyState
               icon={FolderLock}

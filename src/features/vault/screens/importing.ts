@@ -4,11 +4,13 @@ import Images from 'lucide-react-native/icons/images';
 import {
   deleteOriginals,
   dismissUnfinished,
+  findFolder,
   importFiles,
   verifyImported,
   type ImportedFile,
 } from '..';
 import { counted, listed } from '../../../base/format';
+import type { Session } from '../../../session/session';
 import { useDevice } from '../../../shell/phone';
 import { definePick } from '../../../shell/picking';
 import { failureLines } from '../../../shell/reports';
@@ -45,29 +47,39 @@ export function useImportMenu(folderId: string | null): () => Promise<void> {
     ]);
 }
 
+/** True if `folderId` was hidden again during the import, so that reports must omit file names. */
+async function isFolderConcealed({ space, revealed }: Session, folderId: string | null) {
+  if (folderId === null || revealed.getState()) return false;
+  return (await findFolder(space, folderId, true))?.hidden ?? false;
+}
+
 function useOfferToDeleteOriginals() {
   const { pickers } = useDevice();
-  const { space, jobs } = useSession();
+  const session = useSession();
+  const { space, jobs } = session;
   const dialogs = useDialogs();
 
-  return async (files: ImportedFile[]) => {
+  return async (files: ImportedFile[], folderId: string | null) => {
     await jobs.run('Checking the copies', (job) => verifyImported(space, files, job));
-    const wanted = await dialogs.confirm({
+    const isConfirmed = await dialogs.confirm({
       title: 'Delete the originals?',
       message: `${counted(files.length, 'file')} imported and checked. The gallery still has the originals, unencrypted.`,
       action: 'Delete originals',
       cancel: 'Keep',
       destructive: true,
     });
-    if (!wanted) return;
-    const left = await deleteOriginals(pickers, files);
-    const elsewhere = 'The gallery’s own trash and any cloud backup may hold copies too.';
+    if (!isConfirmed) return;
+    const remainingNames = await deleteOriginals(pickers, files);
+    const instruction = (await isFolderConcealed(session, folderId))
+      ? 'Delete them in the gallery.'
+      : `Delete these in the gallery:\n${listed(remainingNames)}`;
+    const copiesNotice = 'The gallery’s own trash and any cloud backup may hold copies too.';
     await dialogs.tell(
-      left.length === 0
-        ? { title: 'Originals deleted', message: elsewhere }
+      remainingNames.length === 0
+        ? { title: 'Originals deleted', message: copiesNotice }
         : {
-            title: `${counted(left.length, 'original')} not deleted`,
-            message: `The system did not allow it. Delete these in the gallery:\n${listed(left)}\n\n${elsewhere}`,
+            title: `${counted(remainingNames.length, 'original')} not deleted`,
+            message: `The system did not allow it. ${instruction}\n\n${copiesNotice}`,
           },
     );
   };
@@ -83,19 +95,23 @@ export function Importer() {
   ImportPick.useReceive(async (files, { folderId, fromGallery }) => {
     const { imported, failed } = await session.jobs.run('Importing', async (job) => {
       const report = await importFiles(vault, files, folderId, job);
-      // The owner is about to be told. Only after a lock does that have to wait.
-      if (session.isOpen() && report.unfinishedIds.length > 0)
+      // Entries that cannot be named now stay pending, and `UnfinishedImport` lists them later.
+      const canNameFiles = session.isOpen() && !(await isFolderConcealed(session, folderId));
+      if (canNameFiles && report.unfinishedIds.length > 0)
         await dismissUnfinished(session.space, report.unfinishedIds);
-      return report;
+      return { ...report, failed: canNameFiles ? report.failed : [] };
     });
-    const summary = `${counted(imported.length, 'file')} imported`;
+    const summary =
+      imported.length < files.length && failed.length === 0
+        ? `${imported.length} of ${counted(files.length, 'file')} imported`
+        : `${counted(imported.length, 'file')} imported`;
     if (failed.length > 0) {
       await dialogs.tell({
         title: `${counted(failed.length, 'file')} not imported`,
         message: `${failureLines(failed)}\n\n${summary}.`,
       });
     }
-    if (fromGallery && imported.length > 0) await offerToDeleteOriginals(imported);
+    if (fromGallery && imported.length > 0) await offerToDeleteOriginals(imported, folderId);
     else if (failed.length === 0) dialogs.toast(summary);
   });
   return null;

@@ -16,6 +16,7 @@ import { useAppNavigation } from '../../../shell/routes';
 import { useSession } from '../../../shell/session';
 import { useDialogs, type Option } from '../../../ui';
 import { useNewFolder } from './useNewFolder';
+import { useScanNotePrompt } from './useScanNotePrompt';
 
 const SORTS: Option<Sort>[] = [
   { value: 'newest', label: 'Newest first' },
@@ -28,6 +29,7 @@ export function useFolderMenu(folder: Folder | null): () => Promise<void> {
   const { space, revealed } = useSession();
   const dialogs = useDialogs();
   const navigation = useAppNavigation();
+  const promptForScanNotes = useScanNotePrompt();
   const newFolder = useNewFolder(folder?.id ?? null);
 
   async function chooseSort() {
@@ -58,10 +60,21 @@ export function useFolderMenu(folder: Folder | null): () => Promise<void> {
       save: (text) => renameFolder(space, id, text),
     });
 
-  async function hide() {
-    await setFolderHidden(space, id, true);
+  async function hideFolder() {
+    const itemIds = await setFolderHidden(space, id, true);
     revealed.setState(false);
     dialogs.toast('Folder hidden');
+    await promptForScanNotes(itemIds);
+  }
+
+  async function unhideFolder() {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Stop hiding this folder?',
+      message: 'Its files will show without your PIN, and search and the assistant will find them.',
+      action: 'Stop hiding',
+      destructive: true,
+    });
+    if (isConfirmed) await setFolderHidden(space, id, false);
   }
 
   async function remove() {
@@ -74,13 +87,9 @@ export function useFolderMenu(folder: Folder | null): () => Promise<void> {
     dialogs.menu(name, [
       ...everywhere,
       { label: 'Rename folder', icon: Pencil, onPress: rename },
-      parentId === null && !hidden && { label: 'Hide folder', icon: EyeOff, onPress: hide },
+      parentId === null && !hidden && { label: 'Hide folder', icon: EyeOff, onPress: hideFolder },
       parentId === null &&
-        hidden && {
-          label: 'Stop hiding folder',
-          icon: Eye,
-          onPress: () => setFolderHidden(space, id, false),
-        },
+        hidden && { label: 'Stop hiding folder', icon: Eye, onPress: unhideFolder },
       { label: 'Delete folder', icon: Trash, destructive: true, onPress: remove },
     ]);
 }

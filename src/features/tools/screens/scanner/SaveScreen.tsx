@@ -17,7 +17,7 @@ import {
 import { datedName } from '../../../../base/file-names';
 import { counted } from '../../../../base/format';
 import { useServices } from '../../../../shell/services';
-import { useSession } from '../../../../shell/session';
+import { useRevealed, useSession } from '../../../../shell/session';
 import {
   Button,
   EmptyState,
@@ -28,6 +28,7 @@ import {
   TextField,
   useDialogs,
 } from '../../../../ui';
+import { getFolderLabel } from '../../../vault';
 import { useErrorBanner } from '../useErrorBanner';
 import { useLanguages, useScanPages, useTools, type LanguageState } from '../useTools';
 import { SavedView, type SaveResult } from './SavedView';
@@ -45,14 +46,16 @@ function SaveForm({ pages: initialPages, languages, onSaved }: SaveFormProps) {
   const tools = useTools();
   const { space, jobs, revealed } = useSession();
   const { pickVaultFolder } = useServices();
+  const isRevealed = useRevealed();
   const dialogs = useDialogs();
   const { runAction, errorBanner } = useErrorBanner();
   // A snapshot, so that hiding the hidden folders in the folder picker does not remove pages.
   const [pages] = useState(initialPages);
+  const hasHiddenPages = pages.some((page) => page.hidden);
   const [name, setName] = useState(() => datedName('Scan', space.clock));
   const [folder, setFolder] = useState(ROOT_FOLDER);
   const [language, setLanguage] = useState<Language | null>(languages.ocrLanguage);
-  const [shouldCreateNote, setShouldCreateNote] = useState(!pages.some((page) => page.hidden));
+  const [shouldCreateNote, setShouldCreateNote] = useState(!hasHiddenPages);
   const [isSaving, setIsSaving] = useState(false);
   const errors = validateScan({ name });
 
@@ -81,17 +84,26 @@ function SaveForm({ pages: initialPages, languages, onSaved }: SaveFormProps) {
   const confirmVisibleNote = () =>
     dialogs.confirm({
       title: 'Make a visible note?',
-      message:
-        'The PDF goes into a hidden folder, but notes cannot be hidden. Its text would show in Notes and in search.',
+      message: 'Notes cannot be hidden. The scan’s text would show in Notes and in search.',
       action: 'Make the note',
     });
 
   async function toggleNote(isEnabled: boolean) {
-    const needsConfirmation = isEnabled && folder.hidden;
+    const needsConfirmation = isEnabled && (folder.hidden || hasHiddenPages);
     setShouldCreateNote(needsConfirmation ? await confirmVisibleNote() : isEnabled);
   }
 
+  const confirmVisiblePdf = () =>
+    dialogs.confirm({
+      title: 'Save to a visible folder?',
+      message: `Some pages came from a hidden folder. In ${folder.name}, the PDF shows without your PIN, and search finds it.`,
+      action: 'Save there',
+      cancel: 'Choose a folder',
+      destructive: true,
+    });
+
   async function submitForm() {
+    if (hasHiddenPages && !folder.hidden && !(await confirmVisiblePdf())) return selectFolder();
     const options = { name, folderId: folder.id, language, shouldCreateNote };
     setIsSaving(true);
     const scan = await jobs
@@ -127,9 +139,9 @@ function SaveForm({ pages: initialPages, languages, onSaved }: SaveFormProps) {
           <TextField label="Name" value={name} onChangeText={setName} error={errors.name} />
           <Section>
             <ListRow
-              icon={folder.hidden ? EyeOff : Folder}
+              icon={folder.hidden && isRevealed ? EyeOff : Folder}
               title="Folder"
-              detail={folder.name}
+              detail={getFolderLabel(folder, isRevealed)}
               onPress={selectFolder}
             />
             <ListRow

@@ -5,14 +5,14 @@ import { FlatList, StyleSheet } from 'react-native';
 import { discardScan } from '../..';
 import { counted } from '../../../../base/format';
 import type { ScreenProps } from '../../../../shell/routes';
-import { useSpace } from '../../../../shell/session';
+import { useSession } from '../../../../shell/session';
 import { Button, EmptyState, Row, Screen, spacing, useAttempt, useDialogs } from '../../../../ui';
 import { useScanPages } from '../useTools';
 import { useAddPagesMenu } from './useAddPages';
 import { PageCard } from './PageCard';
 
 export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
-  const space = useSpace();
+  const { space, revealed } = useSession();
   const dialogs = useDialogs();
   const attempt = useAttempt();
   const pages = useScanPages();
@@ -31,7 +31,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
       });
       if (!answer) return;
       navigation.dispatch(data.action);
-      if (answer === 'discard') await discardScan(space);
+      if (answer === 'discard') await discardScan(space, revealed.getState());
     }),
   );
 

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
+import { I18nManager } from 'react-native';
 import { renameItem, type VaultItem } from '../..';
 import { formatSize } from '../../../../base/format';
 import { useLeaveWhen } from '../../../../shell/leaving';
@@ -55,7 +56,7 @@ function FolderViewer({ first }: { first: VaultItem }) {
       <Row>
         <IconButton
           label="Previous file"
-          icon={ChevronLeft}
+          icon={I18nManager.isRTL ? ChevronRight : ChevronLeft}
           disabled={index <= 0}
           onPress={() => moveTo(index - 1)}
         />
@@ -69,7 +70,7 @@ function FolderViewer({ first }: { first: VaultItem }) {
         </Column>
         <IconButton
           label="Next file"
-          icon={ChevronRight}
+          icon={I18nManager.isRTL ? ChevronLeft : ChevronRight}
           disabled={index >= totalCount - 1}
           onPress={() => moveTo(index + 1)}
         />

@@ -1,0 +1,26 @@
+import { counted, listed } from '../../../base/format';
+import { useSpace } from '../../../shell/session';
+import { useDialogs } from '../../../ui';
+import { noteTrash } from '../../notes';
+import { findScanNotes } from '../../tools';
+
+/** Returns a function that offers to delete the notes that hold the text of `hiddenItemIds`. */
+export function useScanNotePrompt(): (hiddenItemIds: string[]) => Promise<void> {
+  const space = useSpace();
+  const dialogs = useDialogs();
+
+  return async (hiddenItemIds) => {
+    const notes = await findScanNotes(space, hiddenItemIds);
+    if (notes.length === 0) return;
+    const titles = listed(notes.map(({ title }) => `“${title}”`));
+    const isConfirmed = await dialogs.confirm({
+      title: 'Scanned text is still in Notes',
+      message: `Notes cannot be hidden, so this still shows in Notes and in search:\n${titles}\n\nDeleting a note here cannot be undone. The PDF keeps its text.`,
+      action: `Delete ${counted(notes.length, 'note')}`,
+      cancel: 'Keep',
+      destructive: true,
+    });
+    const noteIds = notes.map((note) => note.id);
+    if (isConfirmed) await space.write((tx) => noteTrash.deleteForever(tx, noteIds));
+  };
+}
