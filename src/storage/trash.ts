@@ -3,6 +3,7 @@ import type { Db, Tx } from './database';
 export interface TrashedRecord {
   id: string;
   title: string;
+  thumbnailId?: string | null;
   /** The space's age (`stampAge`) when the record was deleted. */
   trashedAt: number;
 }

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
-import { radius, spacing, TOUCH_SIZE, useTheme, type ColorRole } from './theme';
+import { BAR_MAX_FONT_SCALE, radius, spacing, TOUCH_SIZE, useTheme, type ColorRole } from './theme';
 import { Touchable, type Action } from './Touchable';
 
 export interface Command {
@@ -80,7 +80,7 @@ export function BarButton({
   return (
     <Touchable onPress={onPress} disabled={disabled} style={styles.bar}>
       <Icon glyph={icon} tone={tone} />
-      <Text variant="caption" tone={tone} centered>
+      <Text variant="caption" tone={tone} centered maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

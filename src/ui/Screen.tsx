@@ -1,13 +1,13 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { I18nManager, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, IconButton, type Command } from './Button';
 import { Column, Row } from './layout';
-import { Text } from './Text';
-import { CONTENT_WIDTH, radius, spacing, useTheme } from './theme';
+import { MaxFontScaleContext, Text } from './Text';
+import { BAR_MAX_FONT_SCALE, CONTENT_WIDTH, radius, spacing, useTheme } from './theme';
 
 interface ScreenProps {
   /** A screen with no title has no header. */
@@ -56,17 +56,22 @@ export function Screen({
   children,
 }: ScreenProps) {
   const { color } = useTheme();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasOverflow = scroll && contentHeight > viewportHeight + spacing.lg;
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: color.background }}>
       <SafeAreaView style={styles.page}>
         {title !== undefined && (
-          <Row gap="xs" style={styles.header}>
-            {leading ?? <BackButton />}
-            <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
-              {title}
-            </Text>
-            <Row>{actions}</Row>
-          </Row>
+          <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
+            <Row gap="xs" style={styles.header}>
+              {leading ?? <BackButton />}
+              <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+                {title}
+              </Text>
+              <Row>{actions}</Row>
+            </Row>
+          </MaxFontScaleContext>
         )}
         {top ? (
           <Column gap="md" style={styles.top}>
@@ -77,6 +82,8 @@ export function Screen({
           {scroll ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
               contentContainerStyle={[
                 styles.content,
                 mainAction && { paddingBottom: END_CLEARANCE },
@@ -94,7 +101,10 @@ export function Screen({
           )}
         </Column>
         {footer ? (
-          <Column gap="sm" style={styles.footer}>
+          <Column
+            gap="sm"
+            style={[styles.footer, { borderColor: hasOverflow ? color.border : 'transparent' }]}
+          >
             {footer}
           </Column>
         ) : null}
@@ -109,7 +119,12 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   top: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  footer: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
   mainAction: {
     position: 'absolute',
     end: spacing.lg,

@@ -1,5 +1,9 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type, useTheme, type ColorRole } from './theme';
+
+/** The default `maxFontSizeMultiplier` of the `Text` elements inside it. */
+export const MaxFontScaleContext = createContext<number | undefined>(undefined);
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof type;
@@ -20,6 +24,7 @@ export function Text({
   const { color } = useTheme();
   return (
     <NativeText
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       {...rest}
       style={[
         type[variant],

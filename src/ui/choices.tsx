@@ -46,7 +46,7 @@ export function Chip({
         style={[styles.chip, { backgroundColor: selected ? color.accent : color.fill }]}
       >
         {icon ? <Icon glyph={icon} tone={tone} size={16} /> : leading}
-        <Text variant="label" tone={tone} numberOfLines={1}>
+        <Text variant="label" tone={tone} numberOfLines={1} style={styles.chipLabel}>
           {label}
         </Text>
       </Row>
@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.full,
   },
+  chipLabel: { maxWidth: 240 },
   chips: { columnGap: spacing.sm },
   tabs: { flexGrow: 0 },
   fill: { flexGrow: 1 },

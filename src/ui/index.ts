@@ -17,5 +17,14 @@ export { CheckRow, ListRow, Section, SwitchRow } from './rows';
 export { END_CLEARANCE, Screen } from './Screen';
 export { Banner, EmptyState, NoMatches, ProgressBar, Spinner } from './states';
 export { Text } from './Text';
-export { radius, spacing, TOUCH_SIZE, type, useTheme, type ColorRole, type Tint } from './theme';
+export {
+  BAR_MAX_FONT_SCALE,
+  radius,
+  spacing,
+  TOUCH_SIZE,
+  type,
+  useTheme,
+  type ColorRole,
+  type Tint,
+} from './theme';
 export { Touchable, type Action } from './Touchable';

@@ -23,12 +23,12 @@ function Content({ title, detail, icon, leading, trailing, tone, lines }: RowCon
   return (
     <>
       {icon ? <Icon glyph={icon} tone={tone ?? 'muted'} /> : leading}
-      <Column grow>
-        <Text tone={tone} numberOfLines={lines}>
+      <Column grow style={styles.text}>
+        <Text tone={tone} numberOfLines={lines} style={styles.line}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="small" tone="muted" numberOfLines={lines}>
+          <Text variant="small" tone="muted" numberOfLines={lines} style={styles.line}>
             {detail}
           </Text>
         ) : null}
@@ -141,6 +141,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  // Keeps a short line next to the icon, also if its script runs against the layout direction.
+  text: { alignItems: 'flex-start' },
+  line: { maxWidth: '100%' },
   grow: { flex: 1 },
   aside: { paddingHorizontal: spacing.xs },
 });

@@ -6,6 +6,9 @@ export const TOUCH_SIZE = 48;
 /** On a tablet, content stops growing here. */
 export const CONTENT_WIDTH = 720;
 
+/** The font scale limit in headers and button bars, where text cannot wrap. */
+export const BAR_MAX_FONT_SCALE = 1.3;
+
 export const type = {
   title: { fontSize: 32, lineHeight: 38, fontWeight: '700' },
   heading: { fontSize: 22, lineHeight: 28, fontWeight: '600' },

@@ -54,3 +54,10 @@ test('a trashed note is listed only in Trash', async () => {
   expect(await searchNotes(space, ALL, 'ana')).toEqual([]);
   expect(getTitles(await noteTrash.list(space.db, ALL))).toEqual(['Call Ana']);
 });
+
+test('a truncated preview ends with an ellipsis', async () => {
+  const { space } = await unlockedPhone();
+  await createTextNote(space, { title: 'Long', text: 'harbour'.repeat(50) });
+  const [{ preview }] = await listNotes(space, ALL);
+  expect(preview).toMatch(/…$/);
+});

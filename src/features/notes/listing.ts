@@ -8,6 +8,7 @@ import { notes, voiceClips } from '../../storage/schema/notes';
 import { search, type SearchHit } from '../../storage/search';
 import type { Space } from '../../storage/space';
 import type { Note, NoteColor } from './notes';
+import { PREVIEW_LENGTH } from './plain-text';
 import { untrashed } from './search';
 
 /** A note without its body. */
@@ -33,7 +34,8 @@ export async function findSummaryRow(db: Db, id: string): Promise<NoteSummary | 
 
 /** Prepares `row` for display. An empty title is replaced by the first line of the preview. */
 export function formatSummary(row: NoteSummary): NoteSummary {
-  const lines = row.preview.split('\n');
+  const ellipsis = row.preview.length === PREVIEW_LENGTH ? '…' : '';
+  const lines = (row.preview + ellipsis).split('\n');
   const defaultTitle = row.clipCount > 0 ? 'Voice note' : 'Untitled note';
   const title = row.title.trim() || (lines.shift() ?? '') || defaultTitle;
   return { ...row, title, preview: lines.join(' · ') };

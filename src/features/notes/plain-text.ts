@@ -1,6 +1,6 @@
 import { pictureLabel, type RichNode, type RichText } from '../../base/rich-text';
 
-const PREVIEW_LENGTH = 160;
+export const PREVIEW_LENGTH = 160;
 
 const TEXT_BLOCKS: RichNode['type'][] = ['paragraph', 'heading', 'codeBlock', 'sourceBlock'];
 

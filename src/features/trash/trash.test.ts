@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { deleteExpired, emptyTrash, listTrash } from '.';
 import { ALL, unlockedPhone } from '../../../test/support/phone';
+import { photo } from '../../../test/support/samples';
 import { sourceOf, toUtf8 } from '../../base/bytes';
 import { DAY } from '../../base/calendar';
 import { blobFolder } from '../../storage/paths';
@@ -39,4 +40,13 @@ test('emptying Trash deletes only what it shows', async () => {
   );
   await emptyTrash(space, [fileTrash], false);
   expect(await listTrash(space, [fileTrash], ALL, true)).toMatchObject([{ title: 'unseen' }]);
+});
+
+test('a trashed photo is listed with its thumbnail', async () => {
+  const { space, vault } = await unlockedPhone();
+  const id = await addFile(vault, { name: 'a.jpg', folderId: null }, sourceOf(await photo()));
+  await trashItems(space, [id]);
+  expect(await listTrash(space, [fileTrash], ALL, false)).toMatchObject([
+    { thumbnailId: expect.any(String) },
+  ]);
 });

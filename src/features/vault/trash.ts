@@ -15,6 +15,7 @@ export const fileTrash: TrashSource = {
       .select({
         id: vaultItems.id,
         title: vaultItems.name,
+        thumbnailId: vaultItems.thumbnailId,
         trashedAt: sql<number>`${vaultItems.trashedAt}`,
       })
       .from(vaultItems)

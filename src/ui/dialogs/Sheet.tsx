@@ -34,7 +34,7 @@ export function Sheet({ title, message, buttons, scroll = true, children }: Shee
       aria-modal
       style={[
         styles.sheet,
-        { backgroundColor: color.background, paddingBottom: bottom },
+        { backgroundColor: color.background, borderColor: color.border, paddingBottom: bottom },
         !scroll && styles.tall,
       ]}
     >
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 560,
     alignSelf: 'center',
+    borderTopWidth: 1,
     borderTopStartRadius: radius.lg,
     borderTopEndRadius: radius.lg,
   },

@@ -4,6 +4,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileUser from 'lucide-react-native/icons/file-user';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState } from 'react';
@@ -78,6 +79,7 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
       { label: 'Groups', icon: Tag, onPress: () => navigation.navigate('ContactGroups') },
       importCommand,
       canExport && { label: 'Export all', icon: Download, onPress: exportAllContacts },
+      { label: 'Trash', icon: Trash, onPress: () => navigation.navigate('Trash') },
     ]);
 
   const screenProps = selection.active

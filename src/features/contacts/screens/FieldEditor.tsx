@@ -6,6 +6,7 @@ import { checkField, formatFieldValue, parseFieldDate, type DraftField } from '.
 import { DateField } from '../../../shell/DateField';
 import { useDevice } from '../../../shell/phone';
 import {
+  BAR_MAX_FONT_SCALE,
   Icon,
   IconButton,
   Row,
@@ -62,7 +63,12 @@ function LabelButton({ name, field, onChange }: LabelButtonProps) {
       onPress={openMenu}
       style={styles.labelButton}
     >
-      <Text variant="small" tone="accent" numberOfLines={1}>
+      <Text
+        variant="small"
+        tone="accent"
+        numberOfLines={1}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      >
         {field.label || 'Label'}
       </Text>
       <Icon glyph={ChevronDown} tone="accent" size={16} />

@@ -20,7 +20,7 @@ import { KEY_ROW } from './keypad';
 import { useCountdown } from './useCountdown';
 
 const KEY_SIZE = 72;
-/** On a short screen the keys flatten, so that the whole pad shows at once. */
+/** On a short screen or with large text, the keys are shorter, so that the whole pad fits. */
 const SHORT = { screen: 680, key: TOUCH_SIZE };
 
 export interface PinPadProps {
@@ -58,7 +58,8 @@ export function PinPad({ action, onSubmit, error, busy = false, retryAt = null }
   const [pin, setPin] = useState('');
   const wait = useCountdown(retryAt);
   const shut = wait !== null;
-  const height = useWindowDimensions().height < SHORT.screen ? SHORT.key : KEY_SIZE;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const height = windowHeight / Math.max(1, fontScale) < SHORT.screen ? SHORT.key : KEY_SIZE;
 
   // Digits typed before the app was left are not there for the next person.
   useEffect(() => lifecycle.onChange(() => setPin('')), [lifecycle]);

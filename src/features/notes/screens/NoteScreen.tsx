@@ -25,7 +25,7 @@ const STATUS_LABELS = { new: '', saving: 'Saving…', saved: 'Saved' };
 function SaveStatus({ draft }: { draft: Draft }) {
   const status = useStore(draft.state, (state) => state.status);
   return (
-    <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3} style={styles.status}>
+    <Text variant="caption" tone="muted" style={styles.status}>
       {STATUS_LABELS[status]}
     </Text>
   );

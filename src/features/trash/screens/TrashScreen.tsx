@@ -1,16 +1,20 @@
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
+import { StyleSheet, View } from 'react-native';
 import { deleteEntry, emptyTrash, listTrash, restoreEntry, TRASH_DAYS, type TrashEntry } from '..';
 import { counted } from '../../../base/format';
+import { Thumbnail } from '../../../shell/blobs';
 import { useLiveList } from '../../../shell/live';
 import { useRevealed, useSpace } from '../../../shell/session';
 import type { TrashSource } from '../../../storage/trash';
 import {
   Button,
   EmptyState,
+  IconBadge,
   IconButton,
   List,
   ListRow,
+  radius,
   Screen,
   useDialogs,
   type Glyph,
@@ -21,17 +25,30 @@ export interface TrashKind {
   icon: Glyph;
 }
 
+const PREVIEW_SIZE = 40;
+
+function EntryPreview({ entry, kinds }: { entry: TrashEntry; kinds: TrashKind[] }) {
+  const icon = kinds.find((kind) => kind.source === entry.source)?.icon ?? Trash;
+  const badge = <IconBadge glyph={icon} tint="grey" size={PREVIEW_SIZE} />;
+  if (!entry.thumbnailId) return badge;
+  return (
+    <View aria-hidden style={styles.thumbnail}>
+      <Thumbnail blobId={entry.thumbnailId} fallback={badge} />
+    </View>
+  );
+}
+
 export function TrashScreen({ kinds }: { kinds: TrashKind[] }) {
   const space = useSpace();
   const dialogs = useDialogs();
   const revealed = useRevealed();
   const sources = kinds.map((kind) => kind.source);
   const { items, loadMore } = useLiveList(
-    (open, page, shown: boolean) => listTrash(open, sources, page, shown),
+    (openSpace, page, isRevealed: boolean) => listTrash(openSpace, sources, page, isRevealed),
     revealed,
   );
 
-  const sure = (title: string) =>
+  const confirmDeletion = (title: string) =>
     dialogs.confirm({
       title,
       message: 'This cannot be undone.',
@@ -39,15 +56,16 @@ export function TrashScreen({ kinds }: { kinds: TrashKind[] }) {
       destructive: true,
     });
 
-  async function empty() {
-    if (await sure('Delete everything in Trash?')) await emptyTrash(space, sources, revealed);
+  async function deleteAllEntries() {
+    if (await confirmDeletion('Delete everything in Trash?'))
+      await emptyTrash(space, sources, revealed);
   }
 
-  async function remove(entry: TrashEntry) {
-    if (await sure(`Delete “${entry.title}”?`)) await deleteEntry(space, entry);
+  async function deleteOneEntry(entry: TrashEntry) {
+    if (await confirmDeletion(`Delete “${entry.title}”?`)) await deleteEntry(space, entry);
   }
 
-  async function restore(entry: TrashEntry) {
+  async function restoreOneEntry(entry: TrashEntry) {
     await restoreEntry(space, entry);
     dialogs.toast('Restored');
   }
@@ -57,7 +75,9 @@ export function TrashScreen({ kinds }: { kinds: TrashKind[] }) {
       title="Trash"
       scroll={false}
       actions={
-        Boolean(items?.length) && <Button kind="plain" label="Empty Trash" onPress={empty} />
+        Boolean(items?.length) && (
+          <Button kind="plain" label="Empty Trash" onPress={deleteAllEntries} />
+        )
       }
     >
       <List
@@ -73,23 +93,23 @@ export function TrashScreen({ kinds }: { kinds: TrashKind[] }) {
         }
         render={(entry) => (
           <ListRow
-            icon={kinds.find((kind) => kind.source === entry.source)?.icon}
+            leading={<EntryPreview entry={entry} kinds={kinds} />}
             title={entry.title}
             detail={`${counted(entry.daysLeft, 'day')} left`}
-            lines={1}
+            lines={2}
             actions={
               <>
                 <IconButton
                   label={`Restore ${entry.title}`}
                   icon={Undo}
                   tone="accent"
-                  onPress={() => restore(entry)}
+                  onPress={() => restoreOneEntry(entry)}
                 />
                 <IconButton
                   label={`Delete ${entry.title} forever`}
                   icon={Trash}
                   tone="danger"
-                  onPress={() => remove(entry)}
+                  onPress={() => deleteOneEntry(entry)}
                 />
               </>
             }
@@ -99,3 +119,12 @@ export function TrashScreen({ kinds }: { kinds: TrashKind[] }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    width: PREVIEW_SIZE,
+    height: PREVIEW_SIZE,
+    borderRadius: radius.md,
+    overflow: 'hidden',
+  },
+});

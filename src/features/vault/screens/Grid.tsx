@@ -17,6 +17,7 @@ import {
   spacing,
   Text,
   Touchable,
+  type,
   useTheme,
   type Glyph,
   type Tint,
@@ -27,10 +28,12 @@ const MIN_CELL_WIDTH = 96;
 const MAX_COLUMNS = 5;
 
 function Caption({ icon, tint, name }: { icon: Glyph; tint: Tint; name: string }) {
+  // Reserves both lines, so that the icons of one row are aligned.
+  const minHeight = 2 * type.caption.lineHeight * useWindowDimensions().fontScale;
   return (
-    <Center gap="sm" padding="sm">
+    <Center gap="xs" style={styles.caption}>
       <IconBadge glyph={icon} tint={tint} />
-      <Text variant="caption" centered numberOfLines={2} style={styles.name}>
+      <Text variant="caption" centered numberOfLines={2} style={[styles.name, { minHeight }]}>
         {name}
       </Text>
     </Center>
@@ -146,6 +149,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: END_CLEARANCE },
   cell: { aspectRatio: 1, padding: spacing.xs },
   face: { flex: 1, borderRadius: radius.md, overflow: 'hidden' },
+  caption: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
   name: { maxWidth: '100%' },
   play: {
     position: 'absolute',

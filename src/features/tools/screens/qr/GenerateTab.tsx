@@ -1,6 +1,7 @@
 import ImageDown from 'lucide-react-native/icons/image-down';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { saveCode, toolFailure } from '../..';
 import { drawQr } from '../../../../base/qr-code';
 import { QrPicture } from '../../../../shell/QrCode';
@@ -11,6 +12,8 @@ import { useTools } from '../useTools';
 
 /** Encoding a large code is too slow to run on every keystroke. */
 const DEBOUNCE_MS = 200;
+/** Of the window height. The whole code then fits between the text field and the footer. */
+const CODE_HEIGHT_RATIO = 0.38;
 
 interface GenerateTabProps {
   tabs: ReactNode;
@@ -24,6 +27,7 @@ export function GenerateTab({ tabs, text, onChange, onSaved }: GenerateTabProps)
   const { jobs, revealed } = useSession();
   const { pickVaultFolder } = useServices();
   const { toast } = useDialogs();
+  const codeSize = useWindowDimensions().height * CODE_HEIGHT_RATIO;
   const [debouncedText, setDebouncedText] = useState(text);
   const drawing = useMemo(
     () => (debouncedText ? drawQr(debouncedText) : undefined),
@@ -66,7 +70,7 @@ export function GenerateTab({ tabs, text, onChange, onSaved }: GenerateTabProps)
         error={drawing === null ? toolFailure('tooLongForQr').message : null}
         style={{ maxHeight: 180 }}
       />
-      {drawing && <QrPicture drawing={drawing} label="QR code of the text" maxSide={360} />}
+      {drawing && <QrPicture drawing={drawing} label="QR code of the text" maxSide={codeSize} />}
       {drawing === undefined && (
         <EmptyState
           icon={QrCode}

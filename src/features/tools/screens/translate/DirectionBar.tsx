@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { LANGUAGES, saveLanguageSettings, type Direction } from '../..';
 import { useSpace } from '../../../../shell/session';
 import {
+  BAR_MAX_FONT_SCALE,
   Icon,
   IconButton,
   radius,
@@ -43,7 +44,7 @@ function LanguageButton({ side, languages }: { side: keyof Direction; languages:
       onPress={selectLanguage}
       style={[styles.button, { backgroundColor: color.surface }]}
     >
-      <Text variant="strong" numberOfLines={1}>
+      <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
         {LANGUAGES[selected].name}
       </Text>
       <Icon glyph={ChevronDown} tone="muted" size={16} />
