@@ -143,3 +143,11 @@ test('the Lock screen leads to Setup only if a key is lost', async () => {
   await ports.keyStore.remove(slotName(real.id));
   expect(await explained()).toBe('Setup');
 });
+
+test('the protections chosen in Setup are in the context before the first lock', async () => {
+  const app = await launch(quickPhone());
+  const protections = { disguise: true, capture: true };
+  const choices = { ...CHOICES, ...protections };
+  const { install } = await app.send({ type: 'setUp', choices, restoring: false });
+  expect(install).toMatchObject(protections);
+});

@@ -96,9 +96,11 @@ export const lockMachine = setup({
     },
     creating: {
       tags: 'busy',
-      entry: assign({
-        error: null,
-        restoring: ({ event }) => event.type === 'setUp' && event.restoring,
+      entry: assign(({ context, event }) => {
+        assertEvent(event, 'setUp');
+        const { disguise, capture } = event.choices;
+        const install = { ...context.install, disguise, capture };
+        return { install, error: null, restoring: event.restoring };
       }),
       invoke: {
         src: 'create',
