@@ -69,6 +69,8 @@ test('a two-page scan becomes a searchable PDF and a note', async ({ app, page, 
   });
 
   await test.step('find the PDF and the note', async () => {
+    await app.tap('Back', 'Done');
+    await expect(app.heading('Tools')).toBeVisible();
     await app.goHome();
     await app.tap('Vault');
     await app.field('Search files').fill('cropped');

@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { FlatList, StyleSheet } from 'react-native';
@@ -15,11 +15,13 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
   const { space, revealed } = useSession();
   const dialogs = useDialogs();
   const attempt = useAttempt();
+  const isFocused = useIsFocused();
   const pages = useScanPages();
   const pageCount = pages?.length ?? 0;
   const addCommand = { label: 'Add pages', icon: Plus, onPress: useAddPagesMenu() };
 
-  usePreventRemove(pageCount > 0, ({ data }) =>
+  // `pages` is stale while the save screen covers this one.
+  usePreventRemove(isFocused && pageCount > 0, ({ data }) =>
     attempt(async () => {
       const answer = await dialogs.choose({
         title: `${counted(pageCount, 'page')} not saved yet`,
