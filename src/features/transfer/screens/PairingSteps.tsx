@@ -39,7 +39,7 @@ function Step({ number, title, children }: { number: number; title: string; chil
 export function AddressStep({ url }: { url: string }) {
   return (
     <Step number={1} title="Open this on the computer">
-      <Text variant="heading" figures adjustsFontSizeToFit numberOfLines={1}>
+      <Text variant="strong" figures maxFontSizeMultiplier={1.2}>
         {url}
       </Text>
       <Row wrap gap="md" style={styles.centered}>

@@ -70,16 +70,16 @@ function useOfferToDeleteOriginals() {
     });
     if (!isConfirmed) return;
     const remainingNames = await deleteOriginals(pickers, files);
-    const instruction = (await isFolderConcealed(session, folderId))
-      ? 'Delete them in the gallery.'
-      : `Delete these in the gallery:\n${listed(remainingNames)}`;
+    const remainder = (await isFolderConcealed(session, folderId))
+      ? 'They are still in the gallery.'
+      : `These are still in the gallery:\n${listed(remainingNames)}`;
     const copiesNotice = 'The gallery’s own trash and any cloud backup may hold copies too.';
     await dialogs.tell(
       remainingNames.length === 0
         ? { title: 'Originals deleted', message: copiesNotice }
         : {
             title: `${counted(remainingNames.length, 'original')} not deleted`,
-            message: `The system did not allow it. ${instruction}\n\n${copiesNotice}`,
+            message: `The system did not allow it, or they hold more than the imported picture, such as a Live Photo’s motion. ${remainder}\n\n${copiesNotice}`,
           },
     );
   };
