@@ -43,3 +43,12 @@ export function listed(entries: string[], most = 20): string {
   const rest = entries.length - most;
   return (rest > 0 ? [...entries.slice(0, most), `and ${rest} more`] : entries).join('\n');
 }
+
+const RIGHT_TO_LEFT_LETTER = /[\u05d0-\u08c9]/;
+
+/**
+ * Wraps right-to-left `text` in a Unicode bidi isolate, so that it cannot reorder an adjacent "5 mg".
+ * The left-to-right mark keeps the direction of a line that starts with `text`.
+ */
+export const isolateRightToLeft = (text: string): string =>
+  RIGHT_TO_LEFT_LETTER.test(text) ? `\u200e\u2068${text}\u2069` : text;

@@ -11,8 +11,8 @@ import type { TopicMatch } from './topics/topic';
 /** Only words that cannot change an answer: not "before", "than", "not", "per", "or" or "should". */
 const FILLER_WORDS = [
   'the|an?|is|are|was|were|am|been|do|does|did|has|have|had|there|any|yet|already|-',
-  'of|in|on|for(?! $)|during|over|across|within|throughout',
-  '(?:end|clock|notch|rack)(?:ed)? up|managed? to|record|recorded|log|logged|enter|entered|tracked',
+  'of|in|on|for(?! $)|during|over|across|within|throughout|inclusive',
+  '(?:end|clock|notch|rack)(?:ed)? up|managed? to|(?<=(?:did|do|does) .*)record|recorded|log|logged|enter|entered|tracked',
   'summary|overview|rundown|recap|status|stats|statistics|figures?|data|records|results?',
 ].join('|');
 
@@ -21,8 +21,8 @@ const LIGHT_WORDS = [
   '(?:come|comes|came|coming|work|works|worked|turn|turned) (?:out|in)(?: at| as| to be| to)?',
   '(?:stand|stands|standing|sit|sits|sitting)(?: at)?|shaping up|(?:put|noted?|jot|jotted) down',
   'look|looks|looked|looking|like|seems?|happened|happening|with(?! $)|things?|wise',
-  '(?<!(?:on|for|of|in|with|at) )it|own|even|different|actual|exact|whole|entire|full|info|details',
-  'go|goes|gone|went|going|got|gotten|done|doing|remember(?:ed)? to|(?<=^ )out(?= of )|lots?|single|in the app|on file',
+  '(?<!(?:on|for|of|in|with|at) )it|own|even|different|actual|exact|(?:on the )?whole|entire|full|altogether|overall|related|info|details',
+  'go|goes|gone|went|going|got|gotten|done|doing|remember(?:ed)? to|(?<=^ )out(?= of )|out of (?:those|how many)|lots?|single|in the app|on file',
 ].join('|');
 
 export interface Environment {

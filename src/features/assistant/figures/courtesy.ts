@@ -8,7 +8,8 @@ const INTERJECTIONS = [
 const REQUESTS = [
   '(?:can|could|would|will) you|(?:tell|show|give|get|remind(?! me to )|help) me|gimme',
   '(?:let me|lemme|lets?) (?:know|see|check)|(?:can|could|may) i (?:see|get|have|check|ask|know)',
-  'do you (?:happen to )?(?:know|remember)|any idea',
+  'do you (?:happen to )?(?:know|remember)|any (?:idea|clue)|(?:are you|be) able to|mind (?:telling|showing) me',
+  'what (?:do|does) (?:my|the) (?:records|log|logs|data|app) (?:say|show) (?:about|for)',
   '(?:i (?:would like|would love|want|need)|need|want) to (?:know|see|check)|(?:i )?wanna (?:know|see)',
   'i (?:would like|want|need)(?= (?:the|a|an|my) )',
   '(?:i )?(?:am |was )?(?:just )?(?:wonder|wondering|wondered|curious|checking)',
@@ -28,12 +29,17 @@ const ANYWHERE = new RegExp(
   ` (?:${[
     'please|pls|plz|thanks|thx|thank you|cheers|lol|by any chance|by the way|btw',
     '(?:so|thus) far|to date|(?:up to|up until|until|till|as of) now',
-    'again|exactly|roughly|approximately|approx|actually|really|definitely|anyway|at all|(?<!(?:set|pay|paid|get|got)(?: \\S+)? )back(?= (?:in|on) )',
+    'again|exactly|precisely|specifically|roughly|approximately|approx|ballpark|give or take',
+    'actually|really|definitely|basically|literally|kindly|maybe|perhaps|anyway|at all|real quick|on earth',
+    'if (?:any|anything|possible|you can|you do not mind)|do you think|would you say|for the record',
+    'according to (?:my|the) (?:records|log|logs|data|app)',
+    '(?<!(?:set|pay|paid|get|got)(?: \\S+)? )back(?= (?:in|on) )',
   ].join('|')})(?= |$)`,
   'g',
 );
 
-const QUESTION_TAG = / (?:right|or not|yes or no|(?:did|has|have|is|was) not (?:she|he|i|it))$/;
+const QUESTION_TAG =
+  / (?:right|eh|huh|or not|or what|yes or no|any idea|i wonder|do you know|remind me|(?:did|has|have|is|was) not (?:she|he|i|it))$/;
 
 /** An answer about one record already gives its amount, its name and its time. */
 const SECOND_QUESTION =

@@ -23,13 +23,17 @@ export function consumeDayPart(scanner: Scanner): DayPart | undefined {
   });
 }
 
-/** Consumes "8pm", "8:30am" or "20:00". "8:00" stays unconsumed, because it could be either half of the day. */
+/** Consumes "8pm", "20:00" or "at 8 this evening". A bare "at 8" could be in either half of the day. */
 export function consumeClockTime(scanner: Scanner): Time | undefined {
   const twentyFourHourTime = scanner.consume('(?:at )?((?:0\\d|1[3-9]|2[0-3]):[0-5]\\d)')?.[1];
   if (twentyFourHourTime) return twentyFourHourTime;
-  const match = scanner.consume('(?:at )?([1-9]|1[0-2])(?::([0-5]\\d))?(am|pm)');
+  const twelveHourTime = '([1-9]|1[0-2])(?::([0-5]\\d))?';
+  const match =
+    scanner.consume(`(?:at )?${twelveHourTime}(am|pm)`) ??
+    (scanner.contains('morning|afternoon|evening|night') &&
+      scanner.consume(`(?:at |(?=\\S+ o clock|\\d+:))${twelveHourTime}(?: o clock)?`));
   if (!match) return undefined;
-  const [, hour, minute = '00', meridiem] = match;
+  const [, hour, minute = '00', meridiem = scanner.contains('morning') ? 'am' : 'pm'] = match;
   const hourOfDay = (Number(hour) % 12) + (meridiem === 'pm' ? 12 : 0);
   return `${String(hourOfDay).padStart(2, '0')}:${minute}`;
 }

@@ -227,6 +227,12 @@ describe('with names that resemble other words', () => {
     },
   });
 
+  test('a right-to-left category is isolated from its amount', async () => {
+    expect((await getFigure('spending on طعام')).details).toContain(
+      '\u200e\u2068طعام\u2069: 2.20 GBP',
+    );
+  });
+
   test.each([
     ['How much did May spend?', '8.00 GBP', 'May'],
     ['Spending in May', 'Nothing recorded', '1 May 2026 to 31 May 2026'],

@@ -6,3 +6,4 @@
 export { parseFigureQuestion } from './parse';
 export { runFigureQuery } from './run';
 export type { FigureQuery } from './topics';
+export { joinFields } from './topics/topic';

@@ -1,5 +1,6 @@
 const IRREGULAR_FORMS = new Map([
   ['run', 'ran|jog(?:s|ged|ging)?'],
+  ['walk', 'strolls?'],
   ['swim', 'swam|swum'],
   ['drink', 'drank|drunk'],
   ['writ', 'wrote|written'],

@@ -198,6 +198,13 @@ export const PERIOD_RULES: PeriodRule[] = [
     },
   },
   {
+    pattern: `the weekend of ${DATE}(?: of)? ${MONTH}`,
+    resolve(calendar, [date, month]) {
+      const day = resolveDate(calendar, month, date)?.from;
+      return day ? daysUpTo(weekOf(day, MONDAY).to, 2) : null;
+    },
+  },
+  {
     pattern: 'lately|(?<!most )recent(?:ly)?|these days',
     resolve: ({ today }) => daysUpTo(today, RECENT_DAY_COUNT),
   },

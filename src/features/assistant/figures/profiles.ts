@@ -16,7 +16,7 @@ function toWordPattern(word: string): string {
 
 /** Money spent "on Mum" is not her expense, and "in May" or "5 May" is not a person named May. */
 const NOT_AFTER_PREPOSITION =
-  '(?<! (?:(?<!(?:streak|status|latest|numbers|stats|progress) )on|in|since|during|last|\\d+)(?: my)? )';
+  '(?<! (?:(?<!(?:what is|streak|status|latest|numbers|stats|progress) )on|in|since|during|last|\\d+)(?: my)? )';
 const FIRST_PERSON = `i|my|mine|${NOT_AFTER_PREPOSITION}me`;
 const THIRD_PERSON = `she|he|${NOT_AFTER_PREPOSITION}hers?|his`;
 /** The carer in "Did I give Mum her pills?", whose own records are not meant. */

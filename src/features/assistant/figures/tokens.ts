@@ -37,7 +37,7 @@ const SYNONYMS: Rewrite[] = [
   [/\b(?:what|which) (?:is|was) the (?:total )?number of\b/g, 'how many'],
   [/\b(?:on )?how many occasions\b|\bhow frequently\b/g, 'how many times'],
   [
-    /\b(?:at present|presently|nowadays|at the minute|as it stands|as things stand)\b/g,
+    /\b(?:at present|presently|atm(?=\W*$)|rn|nowadays|at the minute|as it stands|as things stand)\b/g,
     'currently',
   ],
   [

@@ -1,13 +1,13 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import { listed } from '../../../base/format';
 import { useLive } from '../../../shell/live';
 import { useDevice } from '../../../shell/phone';
 import { useAppNavigation } from '../../../shell/routes';
 import { useSpace } from '../../../shell/session';
 import { Card, Column, IconButton, radius, Text, useTheme } from '../../../ui';
 import { switchProfile } from '../../insights';
-import { runFigureQuery, type FigureQuery } from '../figures';
+import { joinFields, runFigureQuery, type FigureQuery } from '../figures';
 import { AnswerFooter } from './AnswerFooter';
+import { FigureDetails } from './FigureDetails';
 
 /** It has no "Save as note": notes enter the search index and prompts, and Insights values must not. */
 export function FigureView({ query }: { query: FigureQuery }) {
@@ -31,19 +31,13 @@ export function FigureView({ query }: { query: FigureQuery }) {
     );
   }
   const { headline, details } = figure;
-  const interpretation = figure.interpretation.join(' · ');
+  const interpretation = joinFields(...figure.interpretation);
   return (
     <Card>
-      <Column gap="xs">
-        <Text variant="heading" figures>
-          {headline}
-        </Text>
-        {details.length > 0 && (
-          <Text variant="small" figures>
-            {listed(details)}
-          </Text>
-        )}
-      </Column>
+      <Text variant="heading" figures>
+        {headline}
+      </Text>
+      {details.length > 0 && <FigureDetails lines={details} />}
       <Column padding="md" style={{ backgroundColor: color.background, borderRadius: radius.md }}>
         <Text variant="caption" tone="muted">
           How I read your question

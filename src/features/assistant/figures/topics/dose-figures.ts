@@ -1,5 +1,5 @@
 import { wallClock } from '../../../../base/calendar';
-import { counted } from '../../../../base/format';
+import { counted, isolateRightToLeft } from '../../../../base/format';
 import { adherenceOf, type Dose } from '../../../insights';
 import { isSingleDay } from '../periods';
 import { joinFields, type Figure, type RunContext } from './topic';
@@ -32,10 +32,13 @@ function formatStatus({ status, takenAt, day }: Dose, { space, formats }: RunCon
     : `Taken on ${formats.instant(takenAt)}`;
 }
 
+export const formatMedication = (name: string, dose: string): string =>
+  `${isolateRightToLeft(name)} ${dose}`;
+
 /** The day is omitted when `period` is a single day. */
 export function formatDose({ name, dose, day, time }: Dose, { period, formats }: RunContext) {
   const dayPrefix = isSingleDay(period) ? '' : `${formats.day(day)}, `;
-  return joinFields(dayPrefix + formats.time(time), `${name} ${dose}`);
+  return joinFields(dayPrefix + formats.time(time), formatMedication(name, dose));
 }
 
 /** `doses` are those of `context.period`, in order of time. */

@@ -1,4 +1,4 @@
-import { counted } from '../../../../base/format';
+import { counted, isolateRightToLeft } from '../../../../base/format';
 import { totalsOf, writeMoney, type Expense } from '../../../insights';
 import { joinFields, NOTHING_RECORDED, type Figure, type RunContext } from './topic';
 
@@ -10,7 +10,10 @@ const isPurchase = ({ amount }: Expense) => Number(amount) > 0;
 /** Returns one list per currency, largest category first. */
 const formatCategoryTotals = (expenses: Expense[], { locale }: RunContext) =>
   totalsOf(expenses).map(({ categories, currency }) =>
-    categories.map(({ category, total }) => `${category}: ${writeMoney(total, currency, locale)}`),
+    categories.map(
+      ({ category, total }) =>
+        `${isolateRightToLeft(category)}: ${writeMoney(total, currency, locale)}`,
+    ),
   );
 
 function getTotalFigure(expenses: Expense[], context: RunContext): Figure {

@@ -8,27 +8,27 @@ import { undefinedIfEmpty, WHEN, type Topic, type TopicMatch } from './topic';
 
 const STRONG_KEYWORDS = [
   'spend|spends|spent|spendings?|expenses?|expenditures?|outgoings?|outlay|splurged?',
-  '(?:shell|fork|splash)(?:ed|ing)? out|cough(?:ed)? up',
+  '(?:shell|fork|splash)(?:ed|ing)? (?:out|over)|(?:cough|stump)(?:ed)? up',
 ].join('|');
 
 const WEAK_KEYWORDS = [
-  '(?:pay|paid|paying)(?: out)?|payments?|costs?|costing|buy|bought|purchased?|purchases|transactions?',
+  '(?:pay|paid|paying)(?: out)?|payments?|costs?|costing|buy|bought|purchased?|purchases|transactions?|charges|outflows?',
   `money|(?<!in |with )cash|blow|blown|blew|set \\S+ back|(?:went|gone) (?:on|out)|out of pocket|left \\S+ (?:account|wallet|pocket)`,
-  '(?<=(?:is|was) the (?:total )?)damage|expensive|cheaper|pricier',
+  '(?<=(?:is|was) the (?:total )?)damage|(?<=was the )price|expensive|cheaper|pricier',
 ].join('|');
 
 /** These mean "spend" only in a question that asks "how much" and names no other quantity. */
 const SPENDING_IDIOMS = [
   '(?:go|gone|went|going|get|got|gotten|burn|burned|burnt|blow|blown|blew|run|ran) through',
   '(?:rack|racked|run|ran) up|(?:lay|laid) out|hand(?:ed)? over|part(?:ed)? with|drop(?:ped)? (?:on|at)',
-  '(?:put|go|went|gone) (?:to|towards?|into)|charged',
+  '(?:put|go|went|gone|sink|sunk|pour|poured) (?:to|towards?|into)|(?:throw|thrown) at|wasted?|charged',
 ].join('|');
 const ASKS_HOW_MUCH_MONEY = 'how much (?:money|cash|did|have|has|was|am|is|i|went)';
 
-const PRICE_ADJECTIVES = 'pricie(?:r|st)|costliest|cheape(?:r|st)|expensive';
+const PRICE_ADJECTIVES = 'pricie(?:r|st)|costliest|cheape(?:r|st)|expensive|costly';
 
 const EXPENSE_NOUN =
-  '(?:expense|expenditure|purchase|payment|transaction|outlay|outgoing|splurge|spend|cost|buy|bill|amount|entry|entrie|thing|item)';
+  '(?:expense|expenditure|purchase|payment|transaction|outlay|outgoing|splurge|spend|cost|charge|buy|bill|amount|entry|entrie|thing|item)';
 /** A lookahead for the noun, past an already consumed category as in "biggest food expense". */
 const BEFORE_NOUN = `(?= (?:single |individual |separate |one off )?(?:${CONSUMED} )*${EXPENSE_NOUN}s? )`;
 
@@ -37,19 +37,19 @@ const AFTER_NOUN =
 
 const MEASURES: Record<ExpenseMeasure, string> = {
   'By category': [
-    '(?:by|per|each|into) categor(?:y|ies)|break ?down|break(?= .*down )|broken down|split',
+    '(?:by|per|each|into) categor(?:y|ies)|break ?down|break(?= .*down )|broken down|split|rank|ranked|ranking',
     '(?:biggest|largest|top|main|most expensive)(?= (?:spending |expense )?(?:categor|area))|categor(?:y|ies)',
     '(?:the )?most(?: money)? on|(?<=(?:on what|costs?|costing) .*)(?<!(?:expense|purchase|payment|transaction|item|thing) .*)the most|mostly|mainly',
     `(?:(?:ate|eats|eating|took|takes|taking|swallowed|made)(?: up)? |account(?:s|ed) for )?(?:most|the bulk|the (?:biggest|largest) (?:chunk|share|part)) of(?= (?:the|${CONSUMED}) (?:money|cash|spending|expenses))|where(?! .*(?:at|stand|standing) )(?= .*(?:money|cash|spen[dt]))`,
   ].join('|'),
-  Largest: `(?:biggest|largest|highest|priciest|costliest|dearest|most expensive|top|max|maximum)${BEFORE_NOUN}|${AFTER_NOUN}(?:biggest|largest|highest|priciest|most(?: expensive)?)|(?<=(?:is|was) the )most(?! recent)`,
-  Smallest: `(?:smallest|lowest|cheapest|least expensive|min|minimum)${BEFORE_NOUN}|${AFTER_NOUN}(?:smallest|lowest|cheapest|least(?: expensive)?)|(?<=(?:is|was) the )least`,
+  Largest: `(?:biggest|largest|highest|greatest|heftiest|steepest|priciest|costliest|dearest|most (?:expensive|costly)|number one|top|max|maximum)${BEFORE_NOUN}|${AFTER_NOUN}(?:biggest|largest|highest|priciest|most(?: expensive)?)|(?<=(?:is|was) the )most(?! recent)`,
+  Smallest: `(?:smallest|lowest|tiniest|cheapest|least (?:expensive|costly)|min|minimum)${BEFORE_NOUN}|${AFTER_NOUN}(?:smallest|lowest|cheapest|least(?: expensive)?)|(?<=(?:is|was) the )least`,
   Latest: `(?:last|latest|newest|most recent)${BEFORE_NOUN}|last time|(?<=(?:when|what|how much) .*)(?:last|latest|most recent(?:ly)?)`,
   Count: `(?:how many|number of)(?:${BEFORE_NOUN}| times|(?= ${CONSUMED} .*(?:buy|bought) ))|how often|count`,
   Itemized:
     'itemi[sz]ed?|(?<=^ )what(?= (?:did|have|has) .*(?:buy|bought|purchased?|pa(?:y|id) for$) )',
   Total: [
-    'how (?:much|big|high|bad)|(?:grand |running )?totals?(?: up)?|totall?ed|(?:sum|tally|tot)(?: up)?',
+    'how (?:much|big|high|bad)|(?:grand |running |cumulative )?totals?(?: up)?|totall?ed(?: up)?|(?:sum|tally|tot)(?: up)?',
     'add(?:ed|s)? up(?: to)?|(?:come|came|comes|amount|amounted) to',
   ].join('|'),
 };
@@ -155,7 +155,7 @@ export const expensesTopic: Topic<ExpenseParams> = {
     if (scanner.contains(`${EXPENSE_NOUN}s?`))
       scanner.consumeAll(`make|made|single|individual|separate|one off|(?!bills)${EXPENSE_NOUN}s?`);
     scanner.consumeAll(
-      'what|where(?= .*(?:at|stand|standing) )|how(?= is | are | was | has | does )|go|goes|went|gone|going|all|anything|something|stuff|much|combined|together|(?:look |looking |looked )?like|looking|look|list|(?:after|including|net of|less|minus) (?:the |any )?refunds?|net|at(?! $)|up to(?= $)',
+      'what|where(?= .*(?:at|stand|standing) )|how(?= is | are | was | has | does )|go|goes|went|gone|going|all|anything|something|stuff|much|combined|together|(?:look |looking |looked )?like|looking|look|list|(?:after|including|net of|less|minus) (?:the |any )?refunds?|net|towards?(?! $)|worth|at(?! $)|up to(?= $)',
     );
     if (scanner.contains('how expensive')) scanner.consume('how');
 

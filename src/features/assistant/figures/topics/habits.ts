@@ -1,5 +1,5 @@
 import { weekOf } from '../../../../base/calendar';
-import { counted } from '../../../../base/format';
+import { counted, isolateRightToLeft } from '../../../../base/format';
 import { habitProgress, habitsIn } from '../../../insights';
 import { toVerbPattern } from '../inflections';
 import { toDayRange } from '../period-rules';
@@ -15,7 +15,7 @@ import {
 } from './topic';
 
 const MEASURES = {
-  Streak: 'streaks?|in a row|consecutive|straight|on the trot',
+  Streak: 'streaks?|in a row|consecutive|straight|on the trot|back to back|unbroken',
   'Last done': `(?<=(?:when|what|which) .*)(?:last(?: time| day)?|most recent(?:ly)?)|(?:last(?: time| day)?|latest|most recent)(?= ${CONSUMED})`,
   'Days done': [
     '(?:how many|number of|which|what) (?:times|days)|how (?:often|much|regularly|consistent(?:ly)?)',
@@ -23,12 +23,25 @@ const MEASURES = {
   ].join('|'),
 };
 
+/** Ways to ask how a habit is going. All are answered with its ticked days. */
+const PROGRESS_WORDS = [
+  '(?:every|each) (?:single )?day|daily|regularly|consistent(?:ly)?|enough|much|(?:at least |even )once',
+  'on track|(?:keep|keeping|kept) (?:up|to|on top)|(?:stick|sticking|stuck) (?:to|with)|slacking',
+  '(?:how )?(?:well|good (?:about|at|with))|routine|numbers|history',
+  '(?:hit|hitting|meet|meeting|met|reach|reached|make|made|weekly|how close|to|against|behind)(?=.* (?:goal|target)s? )|goals?|targets?',
+  'what(?= is | are | was )|how(?= is | are | am | has | have | did | was )|getting on|coming along|look(?:ing)?(?: like)?|like',
+  'go|gone|going|doing|get|got|out(?= \\S)|done|with|progress|completed?|finish(?:ed)?|(?:tick|check)(?:ed)?(?: off)?',
+  '(?<=how many .*)(?:take|taken|managed?(?! to )|fit|squeezed?)|marked(?: as)?',
+].join('|');
+
 interface HabitParams {
   measure?: keyof typeof MEASURES;
   names?: string[];
   /** "Did I run?" is about today, whereas "How is my running going?" is about this week. */
   defaultsToToday: boolean;
 }
+
+const NOT_TICKED = 'Not ticked';
 
 type HabitFigure = Figure & { name: string };
 
@@ -61,7 +74,7 @@ async function listLogFigures(
   return habits.map(({ name, days, targetPerWeek }) => {
     const target = `Target: ${counted(targetPerWeek, 'day')} a week`;
     const lastDay = days.at(-1);
-    if (!lastDay) return { name, headline: 'Not ticked', details: [target] };
+    if (!lastDay) return { name, headline: NOT_TICKED, details: [target] };
     if (measure === 'Last done') return { name, headline: formats.day(lastDay), details: [] };
     if (isSingleDay(period)) return { name, headline: 'Done', details: [target] };
     return {
@@ -95,16 +108,8 @@ export const habitsTopic: Topic<HabitParams> = {
       scanner.consumeAll('miss|missed|skip|skipped|(?:forget|forgot|remember) to');
     const hasHabitNoun = scanner.consumeAll('habits?(?: tracker)?') || measure === 'Streak';
     // A bare "what" stays unconsumed: "What did I read?" is not about a habit named Reading.
-    if (hasHabitNoun) scanner.consumeAll('what|which|all');
-    scanner.consumeAll(
-      '(?:every|each) (?:single )?day|daily|regularly|consistent(?:ly)?|enough|much|on track|(?:keep|keeping|kept) up|(?:stick|sticking|stuck) (?:to|with)|(?:how )?(?:well|good (?:about|at))',
-    );
-    scanner.consumeAll(
-      '(?:hit|hitting|meet|meeting|met|reach|reached|make|made|weekly|how close|to|against|behind)(?=.* (?:goal|target)s? )|goals?|targets?',
-    );
-    scanner.consumeAll(
-      'what(?= is | are | was )|how(?= is | are | am | has | have | did )|go|gone|going|getting on|coming along|looking|doing|get|out(?= \\S)|done|with|progress|completed?|(?:tick|check)(?:ed)?(?: off)?',
-    );
+    if (hasHabitNoun) scanner.consumeAll('what|which|how many|all|list');
+    scanner.consumeAll(PROGRESS_WORDS);
 
     const defaultsToToday =
       scanner.startsWith('did|has|have|is') &&
@@ -137,7 +142,14 @@ export const habitsTopic: Topic<HabitParams> = {
     }
     if (names && figures.length === 1)
       return { headline: firstFigure.headline, details: firstFigure.details, labels, period };
-    const details = figures.map(({ name, headline }) => `${name}: ${headline}`);
-    return { headline: `${counted(figures.length, 'habit')} tracked`, details, labels, period };
+    const details = figures.map(({ name, headline }) => `${isolateRightToLeft(name)}: ${headline}`);
+    const tickedCount = figures.filter(({ headline }) => headline !== NOT_TICKED).length;
+    const suffix = measure === 'Streak' ? '' : `, ${tickedCount} ticked`;
+    return {
+      headline: `${counted(figures.length, 'habit')} tracked${suffix}`,
+      details,
+      labels,
+      period,
+    };
   },
 };

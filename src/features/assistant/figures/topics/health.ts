@@ -29,7 +29,7 @@ const READING_TYPES: Record<ReadingType, string> = {
   bp: '(?:(?:systolic and )?(?:systolic|diastolic) )?(?:(?:blood |(?<!the ))pressures?|bloodpressure|bps?)|(?:systolic and )?(?:systolic|diastolic)',
   weight: [
     '(?:body )?weights?|weigh ins|weighs?|weighed|weighing|how heavy',
-    '(?:(?:step|stepped|get|got|stand|stood) on )?the scales?',
+    '(?:(?:step|stepped|get|got|stand|stood|hop|hopped|jump|jumped) on |tip(?:ped)? )?the scales?',
   ].join('|'),
   sleep: 'sleeps?|slept|sleeping|asleep|shut ?eye|kip|(?<=(?:how much|hours of) )rest',
   mood: 'moods?|spirits|happiness|(?<=how )happy|(?<=^ (?:how|when|which) .*)(?:feel|feeling|felt)',
@@ -39,29 +39,31 @@ const READING_TYPES: Record<ReadingType, string> = {
 const IMPLIED_TYPES: [ReadingType, string][] = [
   [
     'weight',
-    `heaviest|lightest|heavier|lighter|how many (?:${WEIGHT_UNITS.kg})|how many (?:${WEIGHT_UNITS.lb}) .*(?:lost|lose|gain|gained|put on)`,
+    `heaviest|lightest|heavier|lighter|how many (?:${WEIGHT_UNITS.kg})|how (?:much|many (?:${WEIGHT_UNITS.lb})) .*(?:lost|lose|gain|gained|put on)`,
   ],
   ['sleep', 'how many hours .*(?:get|got) .*night|(?:my|her|his) (?:shortest|longest) night'],
-  ['mood', 'happiest|happier'],
+  ['mood', 'happiest|happier|saddest|(?:best|worst|lowest) .*felt'],
 ];
 
 /** Words that add nothing to a question about that reading type. */
 const REDUNDANT_WORDS: Record<ReadingType, string> = {
-  bp: 'take|took|taken|get|got|go|done|how high|running|hit|reach(?:ed)?|checks',
+  bp: 'take|took|taken|get|got|go|done|how (?:high|much|bad|good)|running|hit|reach(?:ed)?|checks|tests?|tested',
   weight:
     'how much|how many(?= \\S+ (?:have|has|did|do|does|is|am|was) )|myself|herself|himself|take|took|taken|get|got',
   sleep:
     'how (?:much|long|well|good|many hours)|(?:number of )?hours|clock(?:ed)?|good|decent|get|got|gotten|getting|manage|amount|well|badly|ok|okay|much|enough|duration|length|(?<!what )time',
-  mood: 'scores?|scored|ratings?|rated?|give|gave|(?<=in a )(?:good|bad|low)|out of (?:5|five)|generally|in general',
+  mood: 'scores?|scored|ratings?|rated?|give|gave|(?<=in a )(?:good|bad|low)|out of (?:5|five)|felt|feel|how (?:good|bad)',
 };
 
 const MEASURES = {
   Average:
     '(?:on )?average[ds]?(?: out(?: to)?)?|averaging|avg|mean|typical|typically|usual|usually|normally',
+  Range:
+    'range|ranged|(?:highest|max) and (?:lowest|min)|(?:lowest|min) and (?:highest|max)|highs? and lows?',
   Lowest:
-    'how low(?= did| has)|(?:its )?lowest(?: point)?|low point|minimum|min|least|fewest|shortest|lightest',
+    'how low(?= did| has)|record low|smallest|saddest|bottom(?:ed)? out|(?:its )?lowest(?: point)?|low point|minimum|min|least|fewest|shortest|lightest',
   Highest:
-    'how high(?= did| has)|(?:its )?highest(?: point)?|high point|maximum|max|peak(?:ed)?|top|most(?! recent)|longest|heaviest|happiest',
+    'how high(?= did| has)|(?:its )?highest(?: point)?|high point|record high|biggest|largest|greatest|maximum|max|peak(?:ed)?|top|most(?! recent)|longest|heaviest|happiest',
   Count: [
     'how many nights(?= .*(?:log|logged|record|recorded|tracked) )',
     '(?:how many|number of) times|how often|history|count|all(?= .*readings )',
@@ -72,7 +74,7 @@ const MEASURES = {
     '(?:put|putting) on|shed|changed?|changes|changing|difference|moved?|shifted|progress',
     '(?:(?:go|goes|going|gone|went|come|coming|trending|creeping|crept|picked|picking|perked) )?(?<!put |noted? )(?:up|down)(?: or (?:up|down))?|trend(?:s|ed|ing)?|heading|headed|(?:which|what) (?:way|direction)|(?<=^ what (?:is|has) \\S+ \\S+ )done',
     'improv(?:e|ed|ing)|(?:getting|got) (?:better|worse)(?: or (?:better|worse))?',
-    '(?:in|de)creas(?:e|ed|ing)|drop|dropped|dropping|risen?|rising|fall(?:en|ing)?',
+    '(?:in|de)creas(?:e|ed|ing)|drop|dropped|dropping|risen?|rose|rising|fall(?:en|ing)?|fell|stable|steady',
   ].join('|'),
   Latest:
     'latest|newest|last(?: time| known)?|final|most recent(?:ly)?|current|currently|(?:right )?now|at the moment|(?:at|by) the end(?= of )',
@@ -101,6 +103,7 @@ function consumeMeasure(
     (isMoreBetter
       ? scanner.consumeFirstOf({ Lowest: '(?:its )?(?:worst|poorest)', Highest: '(?:its )?best' })
       : undefined);
+  if (type === 'sleep' && isSingleDay(period)) scanner.consume('total');
   if (measure && SINGLE_READING_MEASURES.includes(measure))
     scanner.consumeAll(
       `(?:and )?(?:${WHEN})(?: was it| was that)?|(?:which|what) night|(?:one|a single) night|which|day`,
@@ -167,6 +170,7 @@ function getFigure(
 
   const summary = summarizeReadings(readings);
   if (!summary) return NOTHING_RECORDED;
+  if (measure === 'Range') return toFigure([summary.lowest, summary.highest], ' to ');
   if (measure === 'Lowest') return toFigure([summary.lowest]);
   if (measure === 'Highest') return toFigure([summary.highest]);
   return {
@@ -185,11 +189,13 @@ export const healthTopic: Topic<HealthParams> = {
     if (type) scanner.consumeAll(REDUNDANT_WORDS[type]);
     const dayPart = consumeDayPart(scanner);
     scanner.consumeAll(
-      'what|where(?= .*(?:at|stand|standing|sitting) )|how(?! much| many| long)|readings?|measurements?|entry|entries|numbers?|values?|levels?|measured?|check|checked|like|look|looking|looked|doing|going|logs|overall|read|say|show|at',
+      `what|where(?= is | was | does )(?! is ${CONSUMED} $)|generally|in general|as(?= of )|both|how(?! much| many| long)|readings?|measurements?|entry|entries|numbers?|values?|levels?|measured?|check|checked|like|look|looking|looked|doing|going|logs|overall|read|say|show|at`,
     );
     // Blood pressure readings are ranked by their systolic value.
-    const isUnsupported =
-      scanner.contains('diastolic') && (measure === 'Lowest' || measure === 'Highest');
+    const ranksByDiastolic =
+      scanner.contains('diastolic') && ['Lowest', 'Highest', 'Range'].includes(measure ?? '');
+    const asksForSum = type === 'sleep' && !isSingleDay(period) && scanner.contains('altogether');
+    const isUnsupported = ranksByDiastolic || asksForSum;
     return { keyword: type && 'strong', params: { type, measure, dayPart, isUnsupported } };
   },
 

@@ -18,11 +18,12 @@ const MEASURES = {
   'Last missed': `(?:last(?: time)?|latest|most recent)(?: ${CONSUMED})? (?:miss|missed|forget|forgot)`,
   'Last skipped': `(?:last(?: time)?|latest|most recent)(?: ${CONSUMED})? skip(?:ped)?`,
   Missed:
-    '(?:miss|missed)(?: (?:or|and) skip(?:ped)?)?|skip(?:ped)? (?:or|and) miss(?:ed)?|misses|missing|behind|gaps?|(?:went |go |gone )?untaken|forget|forgot|forgotten|forgetting|fail(?:ed)?(?= to take )',
-  Skipped: 'skips?|skipped|skipping',
+    '(?:miss|missed)(?: (?:or|and) skip(?:ped)?)?|skip(?:ped)? (?:or|and) miss(?:ed)?|misses|missing|behind|gaps?|lapses?|slip(?:ped)? ups?|overlook(?:ed)?|(?:go|gone|went) without|(?:went |go |gone )?untaken|forget|forgot|forgotten|forgetting|fail(?:ed)?(?= to take )',
+  Skipped: 'skips?|skipped|skipping|refused?|(?:leave|left) out',
   Adherence: [
     '(?:adherence|compliance)(?: rate| percentage)?|adherent|compliant|percent|percentage|proportion|share|fraction|%',
-    'regular(?:ly)?|reliabl[ey]|consistent(?:ly)?|consistency|(?:good|diligent) (?:about|at|with)',
+    'regularly|(?<=how )regular|regular(?= with )|properly|correctly|faithfully|religiously|diligently|on schedule',
+    'reliabl[ey]|consistent(?:ly)?|consistency|(?:good|diligent) (?:about|at|with)',
     '(?:keep|keeping|kept) (?:up|on top)|on top|(?:stick|sticking|stuck) to|on track|track record',
     '(?<=^ how .*)(?:do|doing|done|getting on|get on|been) with|(?<=^ how )(?:well|good)',
   ].join('|'),
@@ -56,6 +57,7 @@ function refineMeasure(scanner: Scanner, measure: Measure | undefined, { period,
   switch (measure) {
     case undefined:
       if (period) return undefined;
+      if (scanner.consume('it time(?: for| to)?')) return 'Next';
       return asksWhen && scanner.contains('did|was') ? 'Last taken' : inferHabitualMeasure(scanner);
     case 'Still to take':
       if (scanner.contains('not') && (period ? period.from < today : scanner.contains('did')))
@@ -75,9 +77,9 @@ function refineMeasure(scanner: Scanner, measure: Measure | undefined, { period,
 /** Words that add nothing to a question with that measure. */
 const REDUNDANT_WORDS: Partial<Record<Measure, string>> = {
   Next: `${OBLIGATION}|thing|one|due|scheduled|needs?|coming up`,
-  Schedule: `how (?:much|often)|mg|milligrams|(?<!what )times|and(?= (?:doses|times) )|still|daily|(?:a|each|every|per) day|usually|normally|${OBLIGATION}`,
+  Schedule: `how (?:much|often)|mg|milligrams|size|how (?:big|strong)|(?<!what )times|and(?= (?:doses|times) )|still|daily|(?:a|each|every|per) day|usually|normally|${OBLIGATION}`,
   'Still to take': 'still|more|else|scheduled',
-  Adherence: 'how|with|about|at|like|looking|all right',
+  Adherence: 'how|with|about|at|rate|score',
   Missed: 'how often|(?:which|what) days?|totals?',
   Skipped: 'how often|(?:which|what) days?|totals?|on purpose|deliberately',
   'Last missed': '(?:which|what) day',

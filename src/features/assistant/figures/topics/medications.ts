@@ -20,7 +20,18 @@ const YEAR_DAY_COUNT = 365;
 const MEDICATION_NOUN =
   'doses?|medications?|medicines?|meds?|pills?|tablets?|tabs|capsules?|drugs?|prescriptions(?= .*(?:on|take|taking) )';
 const TAKE_VERB =
-  '(?:remember(?:ed|ing)? )?(?:to )?(?:take|give)|takes|(?:to be |be )?(?:taken|taking|given)|took|remember(?:ed|ing)?|gave|giving|swallow(?:ed)?|administered';
+  '(?:remember(?:ed|ing)? )?(?:to )?(?:take|give)|takes|(?:to be |be )?(?:taken|taking|given)|took|remember(?:ed|ing)?|gave|giving|swallow(?:ed)?|administer(?:ed)?';
+const QUESTION_WORDS = [
+  '(?:at )?what times?|what|which|when|how many(?: times| days)?|number of|count|list|log|history',
+  '(?:every|each) (?:single )?day|anything|everything|all(?: (?:[2-9]|two|three|four|five|six))?|every|both(?: times)?',
+  'get|got|gotten|them|ones?|done|finish(?:ed)?|sorted|(?:ticked|checked) off|marked(?: as)?|ok|okay',
+  'current|currently|(?:right )?now|at the moment',
+].join('|');
+/** These add nothing once the question is known to be about doses. */
+const DOSE_FILLER_WORDS = [
+  'usual|regular|daily|received?|supplements?|round|batch|set(?= of )|in total|record',
+  '(?<=(?:logged|recorded) )as|how(?= (?:did|is|are|was|were|has|have) .*(?:go|going|gone|been|looking) )',
+].join('|');
 const ORDINALS = ['first', 'second', 'third', 'fourth'];
 
 interface MedicationParams {
@@ -95,13 +106,8 @@ export const medicationsTopic: Topic<MedicationParams> = {
     const timeIndex = [...ORDINALS.keys()].find((index) => scanner.consume(ORDINALS[index] ?? ''));
     const measure = consumeMeasure(scanner, scope);
     const keyword = consumeKeyword(scanner, names.length > 0, namesOtherPerson);
-    if (keyword === 'strong')
-      scanner.consumeAll(
-        'how(?= (?:did|is|are|was|were|has|have) .*(?:go|going|gone|been) )|(?<=how .*)(?:go|going|gone)',
-      );
-    scanner.consumeAll(
-      '(?:at )?what times?|what|which|when|how many(?: times| days)?|(?:every|each) (?:single )?day|number of|count|anything|everything|all(?: (?:[2-9]|two|three|four|five|six))?|every|both|list|finish(?:ed)?|sorted|them|get|got|gotten|ones?|done|(?:ticked|checked) off|marked(?: as)?|current|currently|(?:right )?now|at the moment|log|history|ok|okay',
-    );
+    if (keyword === 'strong') scanner.consumeAll(DOSE_FILLER_WORDS);
+    scanner.consumeAll(QUESTION_WORDS);
 
     // "How many pills are left?" asks about the supply, which the app does not track.
     const asksAboutSupply =

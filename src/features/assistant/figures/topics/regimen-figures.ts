@@ -1,6 +1,7 @@
 import { isIn, type Time } from '../../../../base/calendar';
 import { counted, type DateFormats } from '../../../../base/format';
 import { writeRegimen, type Medication } from '../../../insights';
+import { formatMedication } from './dose-figures';
 import { joinFields, type Figure, type RunContext } from './topic';
 
 interface ScheduleOptions {
@@ -19,7 +20,10 @@ function listSchedules(medications: Medication[], { matchesTime, formats }: Sche
     const matchingTimes = times.filter(matchesTime);
     if (!active || (!coversWholeDay && matchingTimes.length === 0)) return [];
     const timeList = matchingTimes.map(formats.time).join(', ') || 'As needed';
-    return { line: joinFields(`${name} ${dose}`, timeList), doseCount: matchingTimes.length };
+    return {
+      line: joinFields(formatMedication(name, dose), timeList),
+      doseCount: matchingTimes.length,
+    };
   });
 }
 

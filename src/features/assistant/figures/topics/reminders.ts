@@ -15,22 +15,23 @@ import { WHEN, type ParseContext, type Topic } from './topic';
 
 const MEASURES = {
   Overdue: [
-    'should (?:\\S+ )?have done(?: by now)?|not (?:done|dealt with|completed|finished|ticked off)|let (?:slip|slide)|slipped',
+    'should (?:\\S+ )?have done(?: by now)?|not (?:done|dealt with|completed|finished|ticked off)|let (?:slip|slide)|slipped(?: through the cracks| by| past)?|(?<=anything )(?:running )?late(?= $)',
     'over ?due|past (?:its |their |the )?(?:due(?: date)?|deadline)|(?:running |fallen )?(?:late|behind) (?:on|with|for)(?= (?:anything )?$)',
     `(?<=(?:(?:have|did|am) ${CONSUMED}|${CONSUMED} (?:have|am)) )(?:miss|missed|forget|forgotten|forgetting)(?: to do)?(?= (?:(?:any|some)thing )?$)`,
   ].join('|'),
-  Next: '(?:up |comes )?next(?: up| thing)?|soonest|nearest',
+  Next: '(?:up |comes |very )?next(?: up| thing)?|soonest|nearest|closest',
   Upcoming: 'upcoming|coming(?: up)?(?: soon)?|(?:due )?soon|ahead',
 };
 
 const REMINDER_NOUN =
-  'reminders?|tasks?|to dos|to ?do list|todos?|appointments?|deadlines?|alarms?|alerts?';
+  'reminders?|tasks?|to dos|to ?do list|todos?|appointments?|deadlines?|alarms?|alerts?|events?|commitments?|errands?|chores?';
 
 const AGENDA_KEYWORD = [
-  'due|scheduled|planned|plans?|booked|lined up|agenda|happening|going on|in store|the cards|outstanding|pending',
+  'due|scheduled|planned|plans?|booked|lined up|agenda|happening|going on|outstanding|pending',
+  'in store|on (?:deck|tap)|the (?:cards|horizon|docket|pipeline)|radar|pencill?ed in|arranged|slated',
   `(?<=(?:^|on|in|is|does)(?: the| ${CONSUMED})* )(?:schedule|calendar|diary|plate|(?<!^ )list)`,
-  '(?:have|need|needs|got|left|supposed|meant|there|anything|things|stuff) to (?:do|be doing|be done|get done|remember)',
-  `(?<=^ )to do|(?:need to|should) (?:${CONSUMED} )?(?:know(?: about)?|be aware|deal with|take care|sort out|worry about)|(?:will (?:${CONSUMED} )?)?(?:be |being )?reminded(?: about)?|waiting`,
+  '(?:have|need|needs|got|left|still|is|supposed|meant|there|anything|things|stuff) to (?:do|be doing|be done|get done|remember)',
+  `(?<=^ )to do|(?:need to|should) (?:${CONSUMED} )?(?:know(?: about)?|be aware|deal with|take care|sort out|worry about|(?:keep|bear) in mind|prepare for|look out for)|(?:will (?:${CONSUMED} )?)?(?:be |being )?reminded(?: about)?|waiting`,
   `needs? (?:doing|${CONSUMED} attention)|(?:should|must) (?:${CONSUMED} )?(?:remember|not (?:${CONSUMED} )?forget|be doing|do)`,
 ].join('|');
 
@@ -110,6 +111,8 @@ export const remindersTopic: Topic<ReminderParams> = {
     if (hasReminderNoun)
       scanner.consumeAll('set(?: up)?|list|active|will|(?:go|goes|going) off|rings?|fires?');
     if (period ?? measure) scanner.consumeAll('how many');
+    // The agenda is listed in order of time.
+    if (period) scanner.consumeAll('first|earliest');
     if (measure === 'Next') scanner.consumeAll('when|time|day');
 
     if (hasReminderNoun && !period && !dayPart && !hasAgendaKeyword) measure ??= 'Upcoming';

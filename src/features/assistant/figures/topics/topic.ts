@@ -1,5 +1,5 @@
 import type { Day, DayRange } from '../../../../base/calendar';
-import type { DateFormats } from '../../../../base/format';
+import { isolateRightToLeft, type DateFormats } from '../../../../base/format';
 import type { Locale } from '../../../../device/system';
 import type { Space } from '../../../../storage/space';
 import type { Scanner } from '../scanner';
@@ -64,7 +64,7 @@ export const WHEN = 'when|(?:at )?(?:which|what) (?:day|date|time)';
 export const NOTHING_RECORDED: Figure = { headline: 'Nothing recorded', details: [] };
 
 export const joinFields = (...fields: (string | false)[]): string =>
-  fields.filter(Boolean).join(' · ');
+  fields.flatMap((field) => (field ? isolateRightToLeft(field) : [])).join(' · ');
 
 /** An undefined param inherits its value from the previous query, whereas `[]` would replace it. */
 export const undefinedIfEmpty = (names: string[]): string[] | undefined =>
