@@ -1,6 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Settings from 'lucide-react-native/icons/settings';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { PendingLoadsContext } from '../shell/pending-loads';
 import { useAppNavigation } from '../shell/routes';
 import { useServices } from '../shell/services';
 import {
@@ -20,12 +22,35 @@ import { Parts } from './Parts';
 
 const TILES: Tile[] = [...partsOf('tile'), { route: 'Settings', icon: Settings, tint: 'grey' }];
 
-export function HomeScreen() {
+function TileGrid() {
   const { color } = useTheme();
   const { fontScale, width } = useWindowDimensions();
   const navigation = useAppNavigation();
+  const scaledWidth = width / fontScale;
+
+  return (
+    <Row wrap gap="md">
+      {TILES.map(({ route, icon, tint }) => (
+        <Touchable
+          key={route}
+          onPress={() => navigation.navigate(route)}
+          style={[
+            styles.tile,
+            { backgroundColor: color.surface },
+            scaledWidth < 260 ? styles.wide : scaledWidth < 375 && styles.stacked,
+          ]}
+        >
+          <IconBadge glyph={icon} tint={tint} size={44} />
+          <Text variant="strong">{route}</Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+export function HomeScreen() {
   const { lock } = useServices();
-  const room = width / fontScale;
+  const [pendingCardCount, setPendingCardCount] = useState(0);
 
   return (
     <Screen
@@ -37,23 +62,11 @@ export function HomeScreen() {
         </>
       }
     >
-      <Parts name="HomeCard" />
-      <Row wrap gap="md">
-        {TILES.map(({ route, icon, tint }) => (
-          <Touchable
-            key={route}
-            onPress={() => navigation.navigate(route)}
-            style={[
-              styles.tile,
-              { backgroundColor: color.surface },
-              room < 260 ? styles.wide : room < 375 && styles.stacked,
-            ]}
-          >
-            <IconBadge glyph={icon} tint={tint} size={44} />
-            <Text variant="strong">{route}</Text>
-          </Touchable>
-        ))}
-      </Row>
+      <PendingLoadsContext value={setPendingCardCount}>
+        <Parts name="HomeCard" />
+      </PendingLoadsContext>
+      {/* A card that loaded later would move the tiles, and a tap meant for one could log a dose. */}
+      {pendingCardCount === 0 && <TileGrid />}
     </Screen>
   );
 }

@@ -32,7 +32,13 @@ export interface Routes {
   Reminder: { id: string } | undefined;
 
   Insights:
-    { tab?: 'expenses' | 'health' | 'medications' | 'habits'; type?: ReadingType } | undefined;
+    | {
+        tab?: 'expenses' | 'health' | 'medications' | 'habits';
+        type?: ReadingType;
+        /** The day that the dose log shows first, in days from today. */
+        dayOffset?: number;
+      }
+    | undefined;
   Expense: InsightParams;
   Reading: InsightParams & { type: ReadingType };
   Medication: InsightParams;

@@ -2,7 +2,7 @@ import { asUtc, daysUpTo, wallClock } from '../../base/calendar';
 import type { Space } from '../../storage/space';
 import { listDoseSummaries } from './dose-alarms';
 import { DUE_WINDOW_MS } from './dose-plan';
-import { dosesIn, type Dose } from './doses';
+import { dosesIn, isUnloggedMiss, type Dose } from './doses';
 import { habitsIn } from './habits';
 import { activeProfile } from './profiles';
 
@@ -27,6 +27,8 @@ export async function getAgenda(space: Space) {
     doses,
     /** Filtered by time and not by status, so that logging a dose never reorders the rows. */
     visibleDoses: doses.length > MAX_UNFILTERED_DOSES ? doses.filter(isInWindow) : doses,
+    yesterdayUnloggedCount: recentDoses.filter((dose) => dose.day < day && isUnloggedMiss(dose))
+      .length,
     habits,
     summary: summaries.find((summary) => summary.profile.id === profile.id),
     otherSummaries: summaries.filter(

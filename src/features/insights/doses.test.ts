@@ -3,7 +3,7 @@ import { insightsPhone } from '../../../test/support/insights';
 import { DAY, daysUpTo, HOUR, MINUTE, today } from '../../base/calendar';
 import { adherenceIn } from './adherence';
 import { getAgenda } from './agenda';
-import { dosesIn, doubledDose, extraDose, logDose } from './doses';
+import { dosesIn, doubledDose, extraDose, logDose, logDoses, selectDueDoses } from './doses';
 import { findMedication, setMedicationActive } from './medications';
 
 let phone, space, profileId, prescribe;
@@ -42,6 +42,41 @@ test('a late dose is still on Home after midnight', async () => {
     'due',
     'upcoming',
   ]);
+});
+
+test('the agenda counts yesterday’s unlogged doses, but not those logged as missed', async () => {
+  await prescribe({});
+  await logDose(space, (await doses())[0], { status: 'missed' });
+  phone.advance(DAY);
+  expect((await getAgenda(space)).yesterdayUnloggedCount).toBe(1);
+});
+
+describe('logging several doses', () => {
+  const toTakenEntry = (dose) => ({ dose, outcome: { status: 'taken', takenAt: now() } });
+  beforeEach(async () => {
+    await prescribe({ times: ['10:00', '11:00'] });
+  });
+
+  test('writes each of them', async () => {
+    await logDoses(space, (await doses()).map(toTakenEntry));
+    expect(await shown()).toEqual(['10:00 5 mg taken', '11:00 5 mg taken']);
+  });
+
+  test('is undone in one step', async () => {
+    await logDose(space, (await doses())[0], { status: 'skipped' });
+    const undo = await logDoses(space, (await doses()).map(toTakenEntry));
+    await undo();
+    expect(await shown()).toEqual(['10:00 5 mg skipped', '11:00 5 mg upcoming']);
+  });
+
+  test('offers only one due dose of each medication', async () => {
+    await prescribe({ name: 'Metformin', times: ['11:00'] });
+    phone.advance(2 * HOUR);
+    expect(selectDueDoses(await doses())).toMatchObject([
+      { name: 'Ramipril', time: '10:00' },
+      { name: 'Metformin', time: '11:00' },
+    ]);
+  });
 });
 
 test('a new dose keeps the history, and a stop leaves no missed doses', async () => {

@@ -6,6 +6,7 @@ import { doseLogs, medications, regimens } from '../../storage/schema/insights';
 import type { Space } from '../../storage/space';
 import { planDoses, UNLOGGED, type PlannedDose } from './dose-plan';
 import { checkDay, type Undo } from './entry';
+import { grouped } from './lists';
 import type { Medication } from './medications';
 
 export interface Dose extends PlannedDose {
@@ -48,24 +49,44 @@ export const checkTakenAt = (at: number, clock: Clock): string | undefined =>
     ? 'That time has not come yet.'
     : checkDay(wallClock(clock, at).day, today(clock));
 
-/** Records what became of a dose, or with null takes the record away. */
-export async function logDose(
-  space: Space,
-  { id, medicationId, regimenId, day, time, scheduled }: PlannedDose,
-  outcome: Outcome | null,
-): Promise<Undo> {
-  if (outcome?.status === 'taken')
-    requireValid({ time: checkTakenAt(outcome.takenAt, space.clock) });
-  const put = (log: typeof doseLogs.$inferInsert | null | undefined) =>
+interface DoseEntry {
+  dose: PlannedDose;
+  /** Null deletes the dose's log row. */
+  outcome: Outcome | null;
+}
+
+/** Writes all `entries` in one transaction. */
+export async function logDoses(space: Space, entries: DoseEntry[]): Promise<Undo> {
+  const newRows = entries.flatMap(({ dose, outcome }) => {
+    if (outcome?.status === 'taken')
+      requireValid({ time: checkTakenAt(outcome.takenAt, space.clock) });
+    const { id, medicationId, regimenId, day, time, scheduled } = dose;
+    return outcome ? { id, medicationId, regimenId, day, time, scheduled, ...outcome } : [];
+  });
+  const ids = entries.map(({ dose }) => dose.id);
+  const replaceRows = (rows: (typeof doseLogs.$inferInsert)[]) =>
     space.write(async (tx) => {
-      const [before] = await tx.delete(doseLogs).where(eq(doseLogs.id, id)).returning();
-      if (log) await tx.insert(doseLogs).values(log);
-      return before;
+      const deletedRows = await tx.delete(doseLogs).where(inArray(doseLogs.id, ids)).returning();
+      if (rows.length > 0) await tx.insert(doseLogs).values(rows);
+      return deletedRows;
     });
-  const before = await put(
-    outcome && { id, medicationId, regimenId, day, time, scheduled, ...outcome },
+  const previousRows = await replaceRows(newRows);
+  return () => replaceRows(previousRows);
+}
+
+export const logDose = (space: Space, dose: PlannedDose, outcome: Outcome | null): Promise<Undo> =>
+  logDoses(space, [{ dose, outcome }]);
+
+/** Whether `dose` counts as missed only because its due window ended without a log row. */
+export const isUnloggedMiss = ({ status, logged }: PlannedDose): boolean =>
+  status === 'missed' && !logged;
+
+/** The due doses to offer in one tap: one per medication, since two at once would be a double dose. */
+export function selectDueDoses(doses: Dose[]): Dose[] {
+  const dueDoses = doses.filter(({ status }) => status === 'due');
+  return [...grouped(dueDoses, ({ medicationId }) => medicationId).values()].map(
+    ([first]) => first,
   );
-  return () => put(before);
 }
 
 const AS_NEEDED_GAP = 4 * HOUR;

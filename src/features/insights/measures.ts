@@ -29,16 +29,16 @@ const LIMITS = {
   'of 5': { least: 1, most: 5, whole: true, message: 'Choose a mood from 1 to 5.' },
 };
 
-function typedValues({ type, value1, value2 }: ReadingDraft): string[] {
+function getTypedValues({ type, value1, value2 }: ReadingDraft): string[] {
   if (type !== 'bp') return [value1];
-  // Pressure is written "120/80", and may be pasted so.
+  // A pasted "120/80" is all in `value1`. A typed one has its slash in `value2`, as the focus moves on.
   const pair = value1.split('/');
-  return pair.length === 2 && !value2.trim() ? pair : [value1, value2];
+  return pair.length === 2 && !value2.trim() ? pair : [value1, value2.replace(/^\s*\//, '')];
 }
 
 /** What a draft will be saved as. A value that is no number comes out empty. */
 export const measureOf = (draft: ReadingDraft, locale: NumberLocale): Measure => ({
-  values: typedValues(draft).map((text) => readNumber(text, locale)?.value ?? ''),
+  values: getTypedValues(draft).map((text) => readNumber(text, locale)?.value ?? ''),
   unit: draft.type === 'weight' ? draft.weightUnit : UNITS[draft.type],
 });
 
@@ -67,3 +67,7 @@ export function valuesIn({ values, unit }: Measure, wanted: Measure['unit']): nu
   const factor = unit === wanted ? 1 : wanted === 'kg' ? KG_PER_LB : 1 / KG_PER_LB;
   return values.map((value) => Number(value) * factor);
 }
+
+/** Whether `text` is a valid pressure. None is a prefix of another, so no digit can follow it. */
+export const isCompletePressure = (text: string): boolean =>
+  /^\d+$/.test(text) && Number(text) >= LIMITS.mmHg.least && Number(text) <= LIMITS.mmHg.most;

@@ -9,6 +9,7 @@ import { listDoseSchedules } from './dose-alarms';
 import { logDose } from './doses';
 import { deleteExpense, expenseChoices, expenseDraft, findExpense, listExpenses } from './expenses';
 import { habitProgress, tickHabit, ticksIn } from './habits';
+import { isCompletePressure } from './measures';
 import {
   activeProfile,
   deleteProfile,
@@ -18,11 +19,37 @@ import {
   switchProfile,
 } from './profiles';
 import { deleteReading, getReadingSummary } from './readings';
+import { topicsInUse } from './topics';
 import { spendingOverview } from './totals';
 
 const TODAY = '2027-03-10';
 const WEEK = daysUpTo(TODAY, 7);
 const MONDAY = 1;
+
+test('the default topic is the first that has records', async () => {
+  const { space, prescribe } = await insightsPhone();
+  await prescribe({});
+  expect((await topicsInUse(space)).defaultTopic).toBe('medications');
+});
+
+describe('typing a blood pressure', () => {
+  test.each([
+    ['12', false],
+    ['30', false],
+    ['95', true],
+    ['120', true],
+    ['120/80', false],
+  ])('isCompletePressure(%j) is %s', (text, expected) => {
+    expect(isCompletePressure(text)).toBe(expected);
+  });
+
+  test('a slash typed before the diastolic value is ignored', async () => {
+    const { space, profileId, measure } = await insightsPhone();
+    await measure({ value1: '120', value2: '/80' });
+    const { latest } = await getReadingSummary(space, profileId, 'bp', WEEK);
+    expect(latest.values).toEqual(['120', '80']);
+  });
+});
 
 describe('expenses', () => {
   test('totals are exact, per currency, net of refunds, and follow the first day of the week', async () => {

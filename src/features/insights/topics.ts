@@ -33,5 +33,6 @@ export async function topicsInUse(space: Space) {
     medications: anyMedication,
     habits: anyHabit,
   };
-  return { profile, inUse, readingTypes };
+  const defaultTopic = (Object.keys(inUse) as Topic[]).find((topic) => inUse[topic]) ?? 'expenses';
+  return { profile, inUse, defaultTopic, readingTypes };
 }

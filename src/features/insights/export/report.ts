@@ -88,6 +88,6 @@ ${medicationRows.length > 0 ? renderTable('medications', headers, medicationRows
 ${summaries.length > 0 ? renderOverview(summaries, range, formatting) : emptyNotice}
 ${renderDailyTable(readings, AVAILABLE_LINES - estimateLineCount(medicationRows), formatting)}
 <footer><p>Recorded at home. A dose that was not logged counts as missed. Extra doses were taken outside the schedule or as needed.
-Blood pressure is ranked by its systolic value.</p></footer>`,
+“Since” is the day on which a dose was entered in the app. Blood pressure is ranked by its systolic value.</p></footer>`,
   );
 }

@@ -4,7 +4,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { daysUpTo } from '../../../base/calendar';
 import { useLive } from '../../../shell/live';
 import type { ScreenProps } from '../../../shell/routes';
@@ -60,10 +60,17 @@ export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>) {
   const [days, setDays] = useState(7);
   const found = useLive(topicsInUse);
   const exportMenu = useExportMenu();
-  if (!found) return <Screen title="Insights" />;
+  const tab = route.params?.tab ?? found?.defaultTopic;
+
+  // Pins the default tab, so that a profile switch or a deletion does not change it.
+  useEffect(() => {
+    if (tab) navigation.setParams({ tab });
+  }, [navigation, tab]);
+
+  if (!found || !tab) return <Screen title="Insights" />;
 
   const { profile, inUse, readingTypes } = found;
-  const { tab = 'expenses', type = readingTypes[0] ?? 'bp' } = route.params ?? {};
+  const { dayOffset = 0, type = readingTypes[0] ?? 'bp' } = route.params ?? {};
   const { Tab, form, icon, message } = TABS[tab];
   const noun = form.toLowerCase();
   const target = { profileId: profile.id };
@@ -105,6 +112,7 @@ export function InsightsScreen({ route, navigation }: ScreenProps<'Insights'>) {
           {...target}
           owner={profile.name}
           type={type}
+          initialDayOffset={dayOffset}
           span={{ days, range: daysUpTo(today, days), onChange: setDays }}
         />
       ) : (

@@ -1,16 +1,20 @@
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pill from 'lucide-react-native/icons/pill';
 import { counted } from '../../../base/format';
+import { useReportLoading } from '../../../shell/pending-loads';
 import { useAppNavigation } from '../../../shell/routes';
 import { useSpace } from '../../../shell/session';
 import { useCalendar, useLiveNow } from '../../../shell/time';
 import { Chip, Icon, ListRow, Row, Section, spacing } from '../../../ui';
 import { getAgenda } from '../agenda';
+import { selectDueDoses } from '../doses';
 import { tickHabit } from '../habits';
 import { switchProfile } from '../profiles';
 import { formatDoseSummary } from '../wording';
 import { DoseRow } from './medications/DoseRow';
+import { TakeAllRow } from './medications/TakeAllRow';
 import { useDoseLog } from './medications/useDoseLog';
 
 /** Home's card: the active profile's doses and habits, and other profiles' due or missed doses. */
@@ -20,9 +24,20 @@ export function Today() {
   const { moment } = useCalendar();
   const agenda = useLiveNow(getAgenda);
   const log = useDoseLog(agenda?.profile.name ?? '');
+  useReportLoading(!agenda);
   if (!agenda) return null;
 
-  const { profile, day, doses, visibleDoses, habits, summary, otherSummaries } = agenda;
+  const {
+    profile,
+    day,
+    doses,
+    visibleDoses,
+    habits,
+    summary,
+    otherSummaries,
+    yesterdayUnloggedCount,
+  } = agenda;
+  const dueDoses = selectDueDoses(doses);
   const taken = doses.filter(({ status }) => status === 'taken').length;
   const openLog = () => navigation.navigate('Insights', { tab: 'medications' });
   return (
@@ -45,12 +60,20 @@ export function Today() {
           {visibleDoses.map((dose) => (
             <DoseRow key={dose.id} dose={dose} log={log} />
           ))}
+          {dueDoses.length > 1 && <TakeAllRow doses={dueDoses} log={log} />}
           {doses.length > visibleDoses.length && (
             <ListRow
               leading={<Icon glyph={Pill} tone={summary?.missedCount ? 'danger' : 'accent'} />}
               title={`${taken} of ${counted(doses.length, 'dose')} taken`}
               detail={summary && formatDoseSummary({ ...summary, dueCount: 0 }, moment)}
               onPress={openLog}
+            />
+          )}
+          {yesterdayUnloggedCount > 0 && (
+            <ListRow
+              leading={<Icon glyph={CircleAlert} tone="warning" />}
+              title={`${counted(yesterdayUnloggedCount, 'dose')} not logged yesterday`}
+              onPress={() => navigation.navigate('Insights', { tab: 'medications', dayOffset: -1 })}
             />
           )}
           {habits.length > 0 && (

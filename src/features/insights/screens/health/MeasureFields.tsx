@@ -1,8 +1,10 @@
+import { useRef, type ComponentRef } from 'react';
+import type { TextInput } from 'react-native';
 import type { useForm } from '../../../../shell/form';
 import { useDevice } from '../../../../shell/phone';
 import { Column, Field, Row, TextField } from '../../../../ui';
 import { Segments } from '../../../../ui/Segments';
-import { measureOf, type ReadingDraft } from '../../measures';
+import { isCompletePressure, measureOf, type ReadingDraft } from '../../measures';
 import { MOODS, writeMeasure } from '../../wording';
 import { NumberField } from '../NumberField';
 
@@ -13,33 +15,56 @@ const UNITS = [
 
 const SCORES = Object.keys(MOODS).map((value) => ({ value, label: value }));
 
-export function MeasureFields({ form }: { form: ReturnType<typeof useForm<ReadingDraft>> }) {
+interface MeasureFieldsProps {
+  form: ReturnType<typeof useForm<ReadingDraft>>;
+  autoFocus: boolean;
+}
+
+function PressureFields({ form, autoFocus }: MeasureFieldsProps) {
+  const diastolicRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const systolicField = form.text('value1');
+
+  // The iOS number pad has no Next key.
+  function changeSystolic(text: string) {
+    systolicField.onChangeText(text);
+    if (isCompletePressure(text) && form.draft.value2 === '') diastolicRef.current?.focus();
+  }
+
+  return (
+    <Row gap="md" style={{ alignItems: 'flex-start' }}>
+      <Column grow>
+        <TextField
+          label="Systolic"
+          help="Upper, in mmHg"
+          inputMode="numeric"
+          autoFocus={autoFocus}
+          {...systolicField}
+          onChangeText={changeSystolic}
+        />
+      </Column>
+      <Column grow>
+        <TextField
+          ref={diastolicRef}
+          label="Diastolic"
+          help="Lower, in mmHg"
+          inputMode="numeric"
+          {...form.text('value2')}
+        />
+      </Column>
+    </Row>
+  );
+}
+
+export function MeasureFields({ form, autoFocus }: MeasureFieldsProps) {
   const { locale } = useDevice();
   const { type, value1, weightUnit } = form.draft;
-  const write = () => writeMeasure(measureOf(form.draft, locale), locale);
+  const numberField = {
+    ...form.text('value1'),
+    autoFocus,
+    write: () => writeMeasure(measureOf(form.draft, locale), locale),
+  };
 
-  if (type === 'bp') {
-    return (
-      <Row gap="md" style={{ alignItems: 'flex-start' }}>
-        <Column grow>
-          <TextField
-            label="Systolic"
-            help="Upper, in mmHg"
-            inputMode="numeric"
-            {...form.text('value1')}
-          />
-        </Column>
-        <Column grow>
-          <TextField
-            label="Diastolic"
-            help="Lower, in mmHg"
-            inputMode="numeric"
-            {...form.text('value2')}
-          />
-        </Column>
-      </Row>
-    );
-  }
+  if (type === 'bp') return <PressureFields form={form} autoFocus={autoFocus} />;
   if (type === 'mood') {
     return (
       <Field
@@ -56,11 +81,10 @@ export function MeasureFields({ form }: { form: ReturnType<typeof useForm<Readin
       </Field>
     );
   }
-  if (type === 'sleep')
-    return <NumberField label="Hours of sleep" write={write} {...form.text('value1')} />;
+  if (type === 'sleep') return <NumberField label="Hours of sleep" {...numberField} />;
   return (
     <>
-      <NumberField label="Weight" write={write} {...form.text('value1')} />
+      <NumberField label="Weight" {...numberField} />
       <Segments
         label="Unit"
         options={UNITS}

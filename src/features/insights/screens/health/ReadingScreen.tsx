@@ -50,7 +50,7 @@ function ReadingForm({ target, initial }: { target: Target; initial: ReadingDraf
           onChange={(next) => next !== type && form.change({ type: next, value1: '', value2: '' })}
         />
       )}
-      <MeasureFields form={form} />
+      <MeasureFields form={form} autoFocus={!target.id} />
       <PickerRow>
         <DateField label="Date" {...form.text('day')} />
         <TimeField label="Time" {...form.text('time')} />

@@ -5,6 +5,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import { StyleSheet, View } from 'react-native';
 import { wallClock } from '../../../../base/calendar';
+import { isolateRightToLeft } from '../../../../base/format';
 import { useDevice } from '../../../../shell/phone';
 import { useCalendar } from '../../../../shell/time';
 import {
@@ -28,9 +29,6 @@ const STATUSES = {
   upcoming: { label: 'Later', glyph: CircleDashed, tone: 'muted' },
 } as const;
 
-/** Wraps `text` in a Unicode bidi isolate, so that a right-to-left name cannot reorder "5 mg". */
-const isolateDirection = (text: string) => `\u2068${text}\u2069`;
-
 export function DoseRow({ dose, log }: { dose: Dose; log: DoseLog }) {
   const { clock } = useDevice();
   const { color } = useTheme();
@@ -47,7 +45,7 @@ export function DoseRow({ dose, log }: { dose: Dose; log: DoseLog }) {
   return (
     <ListRow
       leading={<Icon glyph={glyph} tone={tone} />}
-      title={`${dose.name} · ${isolateDirection(dose.dose)}`}
+      title={[dose.name, dose.dose].map(isolateRightToLeft).join(' · ')}
       detail={
         <>
           {planned} ·{' '}

@@ -66,7 +66,7 @@ function Times({ times, error, onChange }: TimesProps) {
       <Text role={error ? 'alert' : undefined} variant="small" tone={error ? 'danger' : 'muted'}>
         {error ??
           (times.length > 0
-            ? 'A reminder rings at each time, every day.'
+            ? 'A reminder rings at each time, every day from now on.'
             : 'With no time it is taken as needed, and nothing rings.')}
       </Text>
       <Button

@@ -8,40 +8,55 @@ import { useAppNavigation } from '../../../../shell/routes';
 import { useCalendar, useLiveNow } from '../../../../shell/time';
 import { IconBadge, IconButton, ListRow, Section, useTheme } from '../../../../ui';
 import { adherenceIn, type Adherence } from '../../adherence';
-import { dosesIn } from '../../doses';
+import { dosesIn, isUnloggedMiss, selectDueDoses } from '../../doses';
 import { listMedications } from '../../medications';
 import { percentTaken, writeRegimen } from '../../wording';
 import { ChartCard } from '../chart/ChartCard';
 import { Stepper, type TabProps } from '../parts';
 import { DoseRow } from './DoseRow';
+import { TakeAllRow } from './TakeAllRow';
 import { useDoseLog, type DoseLog } from './useDoseLog';
 
-function DayLog({ profileId, log }: { profileId: string; log: DoseLog }) {
+interface DayLogProps {
+  profileId: string;
+  log: DoseLog;
+  /** The day to show first, in days from today. */
+  initialDayOffset: number;
+}
+
+function DayLog({ profileId, log, initialDayOffset }: DayLogProps) {
   const calendar = useCalendar();
-  const [offset, setOffset] = useState(0);
-  const wanted = addDays(calendar.today, offset);
-  // The heading comes with its rows, so that one day's doses never stand under another's name.
-  const { day = wanted, doses } =
+  const [dayOffset, setDayOffset] = useState(initialDayOffset);
+  const selectedDay = addDays(calendar.today, dayOffset);
+  // The query returns its day, so that the heading always matches the rows while another day loads.
+  const { day = selectedDay, doses } =
     useLiveNow(
       async (space, id: string, from: string) => ({
         day: from,
         doses: await dosesIn(space, id, { from, to: from }),
       }),
       profileId,
-      wanted,
+      selectedDay,
     ) ?? {};
+  const dueDoses = selectDueDoses(doses ?? []);
+  const unloggedMisses = doses?.filter(isUnloggedMiss) ?? [];
   return (
     <Section title="Dose log">
       <Stepper
         unit="day"
         title={calendar.day(day)}
-        atEnd={offset === 0}
-        onStep={(step) => setOffset(offset + step)}
+        atEnd={dayOffset === 0}
+        onStep={(step) => setDayOffset(dayOffset + step)}
       />
       {doses?.length === 0 && <ListRow tone="muted" title="No doses on this day" />}
       {doses?.map((dose) => (
         <DoseRow key={dose.id} dose={dose} log={log} />
       ))}
+      {dueDoses.length > 1 && <TakeAllRow doses={dueDoses} log={log} />}
+      {/* Not for today, where it would take the position of the row above after a tap on that. */}
+      {day < calendar.today && unloggedMisses.length > 1 && (
+        <TakeAllRow doses={unloggedMisses} log={log} />
+      )}
     </Section>
   );
 }
@@ -82,7 +97,12 @@ function AdherenceChart({ profileId, span }: TabProps) {
   );
 }
 
-export function MedicationsTab({ profileId, owner, span }: TabProps & { owner: string }) {
+export function MedicationsTab({
+  profileId,
+  owner,
+  span,
+  initialDayOffset,
+}: TabProps & { owner: string; initialDayOffset: number }) {
   const navigation = useAppNavigation();
   const calendar = useCalendar();
   const log = useDoseLog(owner);
@@ -91,7 +111,7 @@ export function MedicationsTab({ profileId, owner, span }: TabProps & { owner: s
   return (
     <>
       {rings && <AlarmPermissions needed />}
-      <DayLog profileId={profileId} log={log} />
+      <DayLog profileId={profileId} log={log} initialDayOffset={initialDayOffset} />
       <Section title="Medications">
         {medications.map((medication) => {
           const { id, name, current } = medication;

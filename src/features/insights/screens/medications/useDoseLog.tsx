@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useState } from 'react';
 import { instantOf, wallClock } from '../../../../base/calendar';
+import { counted } from '../../../../base/format';
 import { DateField, PickerRow, TimeField } from '../../../../shell/DateField';
 import { useSpace } from '../../../../shell/session';
 import { useCalendar } from '../../../../shell/time';
@@ -14,6 +15,7 @@ import {
   doubledDose,
   extraDose,
   logDose,
+  logDoses,
   type Dose,
   type Outcome,
 } from '../../doses';
@@ -63,22 +65,39 @@ export function useDoseLog(owner: string) {
   const calendar = useCalendar();
   const { clock } = space;
 
-  async function record(dose: Dose, outcome: Outcome | null) {
+  async function logOutcome(dose: Dose, outcome: Outcome | null) {
     const undo = await logDose(space, dose, outcome);
-    dialogs.toast(outcome ? `Logged as ${outcome.status}` : 'Entry cleared', { undo });
+    const result = outcome ? `Logged as ${outcome.status}` : 'Entry cleared';
+    dialogs.toast(`${result}: ${dose.name}`, { undo });
+  }
+
+  /** Resolves to false if `dose` may be a double dose and the owner cancels. */
+  async function confirmDose(dose: Dose, takenAt: number) {
+    const otherTakenAt = await doubledDose(space, dose, takenAt);
+    if (otherTakenAt === null) return true;
+    return dialogs.confirm({
+      title: 'This may be a double dose',
+      message: `${dose.name} is already logged as taken for ${owner}: ${calendar.moment(otherTakenAt)}.`,
+      action: 'Log it anyway',
+      destructive: true,
+    });
   }
 
   async function take(dose: Dose, takenAt = clock.now()) {
-    const other = await doubledDose(space, dose, takenAt);
-    const sure =
-      other === null ||
-      (await dialogs.confirm({
-        title: 'This may be a double dose',
-        message: `${dose.name} is already logged as taken for ${owner}: ${calendar.moment(other)}.`,
-        action: 'Log it anyway',
-        destructive: true,
-      }));
-    if (sure) await record(dose, { status: 'taken', takenAt });
+    if (await confirmDose(dose, takenAt)) await logOutcome(dose, { status: 'taken', takenAt });
+  }
+
+  /** Logs due doses as taken now, and missed ones as taken at their scheduled time. */
+  async function takeDoses(doses: Dose[]) {
+    const entries = [];
+    for (const dose of doses) {
+      const takenAt = dose.status === 'due' ? clock.now() : instantOf(clock, dose.day, dose.time);
+      if (await confirmDose(dose, takenAt))
+        entries.push({ dose, outcome: { status: 'taken', takenAt } as const });
+    }
+    if (entries.length === 0) return;
+    const undo = await logDoses(space, entries);
+    dialogs.toast(`Logged as taken: ${counted(entries.length, 'dose')}`, { undo });
   }
 
   const askWhen = (name: string, initial: number) =>
@@ -107,7 +126,7 @@ export function useDoseLog(owner: string) {
     const taken = status === 'taken';
     const mark = (label: string, icon: typeof Check, next: 'skipped' | 'missed') =>
       scheduled &&
-      status !== next && { label, icon, onPress: () => record(dose, { status: next }) };
+      status !== next && { label, icon, onPress: () => logOutcome(dose, { status: next }) };
     return dialogs.menu(`${name} for ${owner}, ${calendar.time(dose.time)}`, [
       !taken &&
         (day === calendar.today || status === 'due') && {
@@ -122,9 +141,13 @@ export function useDoseLog(owner: string) {
       },
       mark('Skipped on purpose', CircleSlash, 'skipped'),
       mark('Missed', CircleX, 'missed'),
-      dose.logged && { label: 'Clear the entry', icon: Eraser, onPress: () => record(dose, null) },
+      dose.logged && {
+        label: 'Clear the entry',
+        icon: Eraser,
+        onPress: () => logOutcome(dose, null),
+      },
     ]);
   }
 
-  return { take, takeExtra, menu };
+  return { take, takeDoses, takeExtra, menu };
 }
