@@ -3,6 +3,7 @@ import Table from 'lucide-react-native/icons/table';
 import { toUtf8 } from '../../../base/bytes';
 import { daysUpTo, today } from '../../../base/calendar';
 import type { ByteSink } from '../../../device/files';
+import { runExportJob } from '../../../session/export-job';
 import type { Job } from '../../../session/jobs';
 import { useDevice, useFormats } from '../../../shell/phone';
 import { useSession } from '../../../shell/session';
@@ -22,35 +23,34 @@ const TABLES: [Topic, string][] = [
 ];
 
 export function useExportMenu() {
-  const { space, jobs } = useSession();
+  const session = useSession();
+  const { space } = session;
   const { pickers, locale, clock } = useDevice();
   const formats = useFormats();
   const dialogs = useDialogs();
 
-  async function save(
+  async function exportFile(
     name: string,
     mime: string,
-    fill: (sink: ByteSink, job: Job) => Promise<void>,
+    writeContent: (sink: ByteSink, job: Job) => Promise<void>,
   ) {
-    const folder = await pickers.folder();
-    if (!folder) return;
-    const file = await jobs.run('Exporting', async (job) =>
-      (await openOutbox(folder))(name, mime, (sink) => fill(sink, job)),
+    const output = await runExportJob(session, pickers, 'Exporting', async (directory, job) =>
+      (await openOutbox(directory))(name, mime, (sink) => writeContent(sink, job)),
     );
-    dialogs.toast(`Saved “${file.name}” to ${folder.name}`);
+    if (output) dialogs.toast(`Saved “${output.result.name}” to ${output.directoryName}`);
   }
 
-  async function report(profile: Profile) {
+  async function exportReport(profile: Profile) {
     const days = await dialogs.choose({ title: 'Report on the last', options: SPANS });
     if (!days) return;
     const range = daysUpTo(today(clock), days);
-    await save(`Health report ${range.to} ${profile.name}.html`, 'text/html', async (sink) =>
+    await exportFile(`Health report ${range.to} ${profile.name}.html`, 'text/html', async (sink) =>
       sink.write(toUtf8(await renderHealthReport(space, profile, range, { locale, formats }))),
     );
   }
 
-  const table = (profile: Profile, topic: Topic, name: string) =>
-    save(`${name} ${today(clock)} ${profile.name}.csv`, 'text/csv', (sink, job) =>
+  const exportCsv = (profile: Profile, topic: Topic, name: string) =>
+    exportFile(`${name} ${today(clock)} ${profile.name}.csv`, 'text/csv', (sink, job) =>
       writeCsv(space, profile.id, topic, sink, job),
     );
 
@@ -58,13 +58,13 @@ export function useExportMenu() {
     const options = TABLES.filter(([topic]) => inUse[topic]).map(([topic, name]) => ({
       label: `${name} as CSV`,
       icon: Table,
-      value: () => table(profile, topic, name),
+      value: () => exportCsv(profile, topic, name),
     }));
     if (inUse.health || inUse.medications)
       options.unshift({
         label: 'Report for a doctor',
         icon: Stethoscope,
-        value: () => report(profile),
+        value: () => exportReport(profile),
       });
     const chosen = await dialogs.choose({
       title: `Export for ${profile.name}`,

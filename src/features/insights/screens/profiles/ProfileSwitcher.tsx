@@ -63,7 +63,7 @@ export function ProfileSwitcher() {
     >
       <Row gap="xs" style={[styles.chip, { backgroundColor: color.accentSoft }]}>
         <Icon glyph={UserRound} tone="accent" size={16} />
-        <Text variant="label" tone="accent" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="label" tone="accent" numberOfLines={1}>
           {active.name}
         </Text>
         <Icon glyph={ChevronDown} tone="accent" size={16} />
