@@ -1,38 +1,66 @@
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useEffect, useRef, type ComponentRef } from 'react';
-import { ScrollView, StyleSheet, type NativeScrollEvent, type TextInput } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type TextInput,
+} from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton, Screen, spacing } from '../../../ui';
+import type { Turn } from '../chat/turns';
 import { Composer } from './Composer';
 import { EmptyChat } from './EmptyChat';
 import { TurnView } from './TurnView';
 import { useAssistant } from './useAssistant';
 import { useChatActions } from './useChatActions';
 
-/** Returns ScrollView props that keep the end visible until the owner scrolls up. A new turn resumes that. */
-function useAutoScroll(lastTurnId: number | undefined) {
+/**
+ * Keeps the end of `lastTurn` visible, or its start if it is a figure, whose headline comes first.
+ * Scrolling away stops that until the next turn.
+ */
+function useAutoScroll(lastTurn: Turn | undefined) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const isAutoScrolling = useRef(true);
   const lastOffset = useRef(0);
+  const lastTurnTop = useRef(0);
+  const isFigure = lastTurn?.answer?.kind === 'figure';
 
   useEffect(() => {
     isAutoScrolling.current = true;
-  }, [lastTurnId]);
+  }, [lastTurn?.id]);
 
-  function scrollToEnd() {
-    if (lastTurnId !== undefined && isAutoScrolling.current)
-      scrollViewRef.current?.scrollToEnd({ animated: false });
+  function scrollToLastTurn() {
+    if (!lastTurn || !isAutoScrolling.current) return;
+    if (isFigure) scrollViewRef.current?.scrollTo({ y: lastTurnTop.current, animated: false });
+    else scrollViewRef.current?.scrollToEnd({ animated: false });
   }
 
   function onScroll({ nativeEvent }: { nativeEvent: NativeScrollEvent }) {
     const offset = nativeEvent.contentOffset.y;
     const maxOffset = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
-    if (maxOffset - offset < spacing.lg) isAutoScrolling.current = true;
+    if (isFigure && offset > lastTurnTop.current + spacing.lg) isAutoScrolling.current = false;
+    else if (maxOffset - offset < spacing.lg) isAutoScrolling.current = true;
     else if (offset < lastOffset.current) isAutoScrolling.current = false;
     lastOffset.current = offset;
   }
 
-  return { ref: scrollViewRef, onScroll, onLayout: scrollToEnd, onContentSizeChange: scrollToEnd };
+  function onLastTurnLayout({ nativeEvent }: LayoutChangeEvent) {
+    lastTurnTop.current = nativeEvent.layout.y;
+    scrollToLastTurn();
+  }
+
+  return {
+    onLastTurnLayout,
+    scrollViewProps: {
+      ref: scrollViewRef,
+      onScroll,
+      onLayout: scrollToLastTurn,
+      onContentSizeChange: scrollToLastTurn,
+    },
+  };
 }
 
 export function ChatView() {
@@ -40,7 +68,8 @@ export function ChatView() {
   const turns = useStore(chat.state, (state) => state.turns);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const actions = useChatActions(() => inputRef.current?.focus());
-  const autoScrollProps = useAutoScroll(turns.at(-1)?.id);
+  const lastTurn = turns.at(-1);
+  const { scrollViewProps, onLastTurnLayout } = useAutoScroll(lastTurn);
 
   return (
     <Screen
@@ -54,14 +83,16 @@ export function ChatView() {
       footer={<Composer actions={actions} inputRef={inputRef} />}
     >
       <ScrollView
-        {...autoScrollProps}
+        {...scrollViewProps}
         scrollEventThrottle={50}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         {turns.length === 0 && <EmptyChat actions={actions} />}
         {turns.map((turn) => (
-          <TurnView key={turn.id} turn={turn} />
+          <View key={turn.id} onLayout={turn === lastTurn ? onLastTurnLayout : undefined}>
+            <TurnView turn={turn} />
+          </View>
         ))}
       </ScrollView>
     </Screen>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button, Column, Text } from '../../../ui';
 
-/** The chat scrolls to its end, so more lines than this would push the headline off the screen. */
+/** More lines than this would push the interpretation of the question off a small screen. */
 const INITIAL_LINE_COUNT = 4;
 const PAGE_LINE_COUNT = 50;
 
