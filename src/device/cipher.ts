@@ -5,7 +5,7 @@ export interface KeyPair {
   privateKey: Bytes;
 }
 
-export interface Sha256 {
+interface Sha256 {
   update(bytes: Bytes): void;
   digest(): Bytes;
 }

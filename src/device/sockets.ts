@@ -20,7 +20,7 @@ export interface ListenOptions {
   pkcs12?: Bytes;
 }
 
-export interface Listener {
+interface Listener {
   port: number;
   /** Stops accepting. Sockets that are open stay open. */
   close(): Promise<void>;

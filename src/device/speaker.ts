@@ -1,4 +1,4 @@
-export interface PlaybackListener {
+interface PlaybackListener {
   /** Called several times a second during playback, and on play, pause and seek, also by the OS. */
   onStatus(status: { isPlaying: boolean; positionMs: number }): void;
   onEnd(): void;

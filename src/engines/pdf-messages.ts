@@ -1,4 +1,4 @@
-export type PdfOpening = 'opened' | 'needsPassword' | 'unreadable';
+type PdfOpening = 'opened' | 'needsPassword' | 'unreadable';
 
 /** What the PDF page does for the app. */
 export interface PdfPage {

@@ -7,8 +7,6 @@ export interface Pick {
   details: unknown;
 }
 
-export type Picks = ReturnType<typeof createPicks>;
-
 export const releaseAll = (files: PickedFile[]) =>
   Promise.allSettled(files.map((file) => file.release()));
 

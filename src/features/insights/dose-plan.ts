@@ -51,7 +51,7 @@ function slotsOn(day: Day, history: Timing[], logs: DoseLog[]): Slot[] {
 }
 
 /** The timing of each medication's regimens, oldest first: one profile's, or everyone's. */
-export async function readTimings({ db }: Space, profileId?: string) {
+async function readTimings({ db }: Space, profileId?: string) {
   const { id, medicationId, sinceDay, sinceTime, times, active } = regimens;
   const rows = await db
     .select({ id, medicationId, sinceDay, sinceTime, times, active, owner: medications.profileId })

@@ -15,7 +15,7 @@ export {
   summarizeReadings,
   type Reading,
 } from './readings';
-export { expenseTotals, totalsOf, type CurrencyTotal } from './totals';
+export { expenseTotals, totalsOf } from './totals';
 export {
   READING_NAMES,
   writeMeasure,

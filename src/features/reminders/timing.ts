@@ -19,14 +19,7 @@ export type RuleFields = Pick<
   'repeat' | 'firstAt' | 'firstDay' | 'time' | 'weekdays' | 'everyHours'
 >;
 
-export function ruleOf({
-  repeat,
-  firstAt,
-  firstDay,
-  time,
-  weekdays,
-  everyHours,
-}: RuleFields): Rule {
+function ruleOf({ repeat, firstAt, firstDay, time, weekdays, everyHours }: RuleFields): Rule {
   if (repeat === 'none') return { repeat, firstAt };
   if (repeat === 'hourly') return { repeat, firstAt, everyHours };
   return repeat === 'weekly' ? { repeat, firstDay, time, weekdays } : { repeat, firstDay, time };
