@@ -102,7 +102,9 @@ test('an import names the invalid card, and importing its export adds nothing', 
   await expect(app.heading('2 contacts imported')).toBeVisible();
   await expect(app.text('Card 2 of people.vcf (Cy): The card is cut off')).toBeVisible();
 
-  await app.tap('OK', 'More', 'Export all');
+  await app.tap('OK');
+  await expect(app.text('Ada King')).toBeVisible();
+  await app.tap('More', 'Export all');
   const exported = await app.download('Choose a folder');
   await expect(app.text('2 contacts exported')).toBeVisible();
   await importVcard(app, exported.bytes);
