@@ -6,7 +6,7 @@ export default defineConfig({
   globalSetup: './test/e2e/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -6,9 +6,9 @@ import { getTableName } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
 import { nodeCipher } from '../dev/stand-ins/node/cipher';
 import { backedUpTables } from '../src/features/backup/records/tables';
-import { createFastPhone, exportToFile, PASSPHRASE } from '../test/support/backup';
+import { exportToFile, PASSPHRASE } from '../test/support/backup';
 import { filesUnder, MARKER } from '../test/support/disk';
-import { tempFolder } from '../test/support/phone';
+import { tempFolder, unlockedPhone } from '../test/support/phone';
 import {
   addVaultFile,
   addVaultFolder,
@@ -20,7 +20,7 @@ const SCRIPT_PATH = 'scripts/recover.mts';
 
 let source;
 beforeEach(async () => {
-  source = await createFastPhone();
+  source = await unlockedPhone();
   // The script runs the full PBKDF2 iteration count, so the export must too.
   source.phone.ports.cipher = nodeCipher;
 });

@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { beforeEach, expect, test } from 'vitest';
-import { freshPhone } from '../../test/support/phone';
+import { createFreshPhone } from '../../test/support/phone';
 import { SECOND } from '../base/calendar';
 import { createCopier } from './clipboard';
 
@@ -8,7 +8,7 @@ let phone;
 let copyText;
 
 beforeEach(async () => {
-  phone = freshPhone();
+  phone = createFreshPhone();
   copyText = createCopier(phone.ports);
   await copyText('secret');
 });

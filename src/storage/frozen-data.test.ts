@@ -4,16 +4,18 @@
  */
 import { cpSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
+import { nodeCipher } from '../../dev/stand-ins/node/cipher';
 import expected from '../../test/fixtures/data-v1.json';
 import { dumpRecords, searchKinds } from '../../test/support/backup';
 import { MARKER } from '../../test/support/disk';
-import { ALL, freshPhone } from '../../test/support/phone';
+import { ALL, createFreshPhone } from '../../test/support/phone';
 import { collectIntruders, listIntruders } from '../features/lock';
 import { surveyInstall } from '../features/lock/install';
 import { lastSchedules } from '../features/reminders/alarms/schedules';
 
 function loadFrozenPhone() {
-  const phone = freshPhone();
+  const phone = createFreshPhone();
+  phone.ports.cipher = nodeCipher;
   cpSync('test/fixtures/data-v1', phone.dataFolder, { recursive: true });
   return phone;
 }

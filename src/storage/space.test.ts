@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { filesHolding, MARKER } from '../../test/support/disk';
-import { freshPhone, PIN, unlockedPhone } from '../../test/support/phone';
+import { createFreshPhone, PIN, unlockedPhone } from '../../test/support/phone';
 import { sourceOf, toUtf8 } from '../base/bytes';
 import { migrate } from './migrate';
 import { blobFolder, databasePath } from './paths';
@@ -75,7 +75,7 @@ test('a database from a newer version is refused untouched', async () => {
 });
 
 test('a migration that fails leaves the database at the version before it', async () => {
-  const connection = await freshPhone().ports.sql.open('migrating.db');
+  const connection = await createFreshPhone().ports.sql.open('migrating.db');
   const migrations = ['create table a (x)', 'create table b (x); nonsense'];
   await expect(migrate(connection, migrations)).rejects.toThrow('syntax error');
   expect(await connection.query('select name from sqlite_schema', [])).toEqual([['a']]);

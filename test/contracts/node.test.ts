@@ -1,6 +1,6 @@
 import { describe, test } from 'vitest';
 import { createNodePhone } from '../../dev/stand-ins/node/phone';
-import { freshPhone } from '../support/phone';
+import { tempFolder } from '../support/phone';
 import { runContractTest } from './contract';
 import { sendTcpRequest } from './node-tcp-client';
 
@@ -12,7 +12,10 @@ for (const { name, ports, tests } of Object.values(contracts)) {
 
   describe(name, () => {
     test.each(Object.entries(tests))('%s', async (_title, contractTest) => {
-      const phone = freshPhone();
+      const phone = createNodePhone(tempFolder(), {
+        frozenAt: Date.now(),
+        state: { timeZone: 'UTC' },
+      });
       await runContractTest(contractTest, phone.ports, {
         advanceTime: async (milliseconds) => phone.advance(milliseconds),
         promptTester: async (_instruction, simulate) => simulate?.(phone),

@@ -2,7 +2,6 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { getTableName, sql } from 'drizzle-orm';
-import { onTestFinished } from 'vitest';
 import { pickedFolder } from '../../dev/stand-ins/node/picks';
 import { exportBackup, restoreBackup } from '../../src/features/backup';
 import {
@@ -17,24 +16,11 @@ import { reminderSearch } from '../../src/features/reminders';
 import { fileSearch } from '../../src/features/vault';
 import { preferences } from '../../src/storage/schema/core';
 import { search } from '../../src/storage/search';
-import { freshPhone, picked, PIN, quietJob, tempFolder } from './phone';
+import { picked, quietJob, tempFolder } from './phone';
 
 export const PASSPHRASE = 'café under the viaduct';
 
 const searchSources = [fileSearch, noteSearch, contactSearch, hintSearch, reminderSearch];
-
-/** An unlocked phone that runs 1/1000 of the PBKDF2 iterations. Only another one opens its backups. */
-export async function createFastPhone() {
-  const phone = freshPhone();
-  const { cipher } = phone.ports;
-  phone.ports.cipher = {
-    ...cipher,
-    pbkdf2: (secret, salt, iterations) => cipher.pbkdf2(secret, salt, iterations / 1000),
-  };
-  const session = await phone.setUp(PIN);
-  onTestFinished(() => session.close());
-  return { phone, session, space: session.space, vault: session.vault };
-}
 
 /** Exports a backup, and resolves to its report, its path and its content. */
 export async function exportToFile({ phone, session }, options = {}) {

@@ -3,7 +3,7 @@ import { nodeCipher } from '../../dev/stand-ins/node/cipher';
 import { unlock } from '../../src/features/lock';
 import { setUp } from '../../src/features/lock/install';
 import { findSpace } from '../../src/storage/slots';
-import { freshPhone, PIN } from './phone';
+import { createFreshPhone, PIN } from './phone';
 import { photo } from './samples';
 
 export const DURESS_PIN = '9035';
@@ -12,7 +12,7 @@ export const CHOICES = { pin: PIN, duressPin: DURESS_PIN, disguise: false, captu
 
 /** A fresh install with a camera, whose PBKDF2 runs one round so that a test can try many PINs. */
 export function quickPhone() {
-  const phone = freshPhone();
+  const phone = createFreshPhone();
   const roundsAsked = [];
   phone.ports.cipher = {
     ...nodeCipher,

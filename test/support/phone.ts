@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
+import { nodeCipher } from '../../dev/stand-ins/node/cipher';
 import { createNodePhone } from '../../dev/stand-ins/node/phone';
 import { sourceOf } from '../../src/base/bytes';
 
@@ -13,17 +14,26 @@ export function tempFolder() {
   return folder;
 }
 
-/** A fresh install on real SQLCipher and real files. Its time passes only by `phone.advance`. */
-export const freshPhone = (options = {}) =>
-  createNodePhone(tempFolder(), {
+/** Runs 1/1000 of the PBKDF2 iterations. A test that needs all of them assigns `nodeCipher` instead. */
+const lowIterationCipher = {
+  ...nodeCipher,
+  pbkdf2: (secret, salt, iterations) => nodeCipher.pbkdf2(secret, salt, iterations / 1000),
+};
+
+/** A fresh install on real SQLCipher and real files. Only `phone.advance` advances its clock. */
+export function createFreshPhone(options = {}) {
+  const phone = createNodePhone(tempFolder(), {
     frozenAt: Date.parse('2027-03-10T09:00:00Z'),
     state: { timeZone: 'UTC' },
     ...options,
   });
+  phone.ports.cipher = lowIterationCipher;
+  return phone;
+}
 
 /** A fresh install that is set up and unlocked. */
 export async function unlockedPhone(options = {}) {
-  const phone = freshPhone(options);
+  const phone = createFreshPhone(options);
   const session = await phone.setUp(PIN);
   onTestFinished(() => session.close());
   return { phone, session, space: session.space, vault: session.vault };

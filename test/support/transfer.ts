@@ -7,7 +7,7 @@ import { createTransport } from '../../dev/stand-ins/node/transfer-transport';
 import { pairWithPhone } from '../../pages/transfer/client';
 import { downloadFile, uploadFile } from '../../pages/transfer/file-transfer';
 import { sourceOf } from '../../src/base/bytes';
-import { createFastPhone } from './backup';
+import { unlockedPhone } from './phone';
 
 export const CLIENT_ID = 'test client';
 
@@ -19,7 +19,7 @@ const cipher = { ...nodeCipher, rsaKeyPair: once(nodeCipher.rsaKeyPair) };
  * replace to inject faults. `directTransport` bypasses it.
  */
 export async function startTestTransfer() {
-  const unlocked = await createFastPhone();
+  const unlocked = await unlockedPhone();
   const ports = { ...unlocked.phone.ports, cipher };
   const transfer = await startTransfer({ ports, session: unlocked.session });
   onTestFinished(() => void transfer.actor.stop());

@@ -3,16 +3,16 @@ import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { beforeEach, expect, test } from 'vitest';
 import { readBackupStatus } from '.';
 import { pickedFolder } from '../../../dev/stand-ins/node/picks';
-import { createFastPhone, exportToFile, restoreFromBytes } from '../../../test/support/backup';
+import { exportToFile, restoreFromBytes } from '../../../test/support/backup';
 import { filesUnder, MARKER } from '../../../test/support/disk';
-import { ALL, quietJob, tempFolder } from '../../../test/support/phone';
+import { ALL, quietJob, tempFolder, unlockedPhone } from '../../../test/support/phone';
 import { addVaultFile, addVaultFolder, populateSpace } from '../../../test/support/sample-records';
 import { setDuressPin } from '../lock';
 import { findItems, listItems } from '../vault';
 
 let source;
 beforeEach(async () => {
-  source = await createFastPhone();
+  source = await unlockedPhone();
 });
 
 /** An output directory whose writes go through `intercept(bytes, write)`. */
@@ -85,7 +85,7 @@ test.each([
   damageFile(await getBlobPath(source, damagedId));
 
   const { report, bytes } = await exportToFile(source);
-  const target = await createFastPhone();
+  const target = await unlockedPhone();
 
   expect(report.skipped).toEqual({ count: 1, names: ['damaged'] });
   expect(await restoreFromBytes(target, bytes)).toMatchObject({ droppedRowCount: 1 });

@@ -1,12 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
-  createFastPhone,
   dumpRecords,
   exportToFile,
   restoreFromBytes,
   searchKinds,
 } from '../../../test/support/backup';
+import { unlockedPhone } from '../../../test/support/phone';
 import { filesHolding, filesUnder, MARKER } from '../../../test/support/disk';
 import { addVaultFile, populateSpace } from '../../../test/support/sample-records';
 import { DAY } from '../../base/calendar';
@@ -15,7 +15,7 @@ import { followSpace } from '../reminders';
 
 let source, target;
 beforeEach(async () => {
-  [source, target] = await Promise.all([createFastPhone(), createFastPhone()]);
+  [source, target] = await Promise.all([unlockedPhone(), unlockedPhone()]);
 });
 
 const takeSnapshot = async ({ phone, space }) => ({

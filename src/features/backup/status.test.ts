@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { readBackupStatus, snoozeNudge, watchChanges } from '.';
-import { createFastPhone, exportToFile, restoreFromBytes } from '../../../test/support/backup';
-import { PIN, quietJob } from '../../../test/support/phone';
+import { exportToFile, restoreFromBytes } from '../../../test/support/backup';
+import { PIN, quietJob, unlockedPhone } from '../../../test/support/phone';
 import { addVaultFile } from '../../../test/support/sample-records';
 import { DAY } from '../../base/calendar';
 import { createTextNote } from '../notes';
@@ -10,7 +10,7 @@ import { fileTrash, saveSort } from '../vault';
 
 let source, phone, space;
 beforeEach(async () => {
-  source = await createFastPhone();
+  source = await unlockedPhone();
   ({ phone, space } = source);
   await watchChanges(space);
 });
@@ -71,7 +71,7 @@ test('Trash expiry and preferences are not unsaved changes', async () => {
 });
 
 test('a restore into an empty space counts as its last backup', async () => {
-  const other = await createFastPhone();
+  const other = await unlockedPhone();
   await addNote(other.space);
   await restoreFromBytes(source, (await exportToFile(other)).bytes);
 

@@ -1,11 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import {
-  createFastPhone,
-  exportToFile,
-  restoreFromBytes,
-  searchKinds,
-} from '../../../../test/support/backup';
-import { ALL } from '../../../../test/support/phone';
+import { exportToFile, restoreFromBytes, searchKinds } from '../../../../test/support/backup';
+import { ALL, unlockedPhone } from '../../../../test/support/phone';
 import {
   addVaultFile,
   addVaultFolder,
@@ -31,7 +26,7 @@ import {
 
 let source, space, vault;
 beforeEach(async () => {
-  source = await createFastPhone();
+  source = await unlockedPhone();
   ({ space, vault } = source);
 });
 
@@ -94,7 +89,7 @@ test('a renamed self profile is not overwritten', async () => {
 
 test('a self profile with its default name gets the name from the backup', async () => {
   await saveProfile(space, 'Ada', SELF_PROFILE_ID);
-  const target = await createFastPhone();
+  const target = await unlockedPhone();
   await saveProfile(target.space, 'Mother');
 
   await restoreFromBytes(target, await exportBytes());
@@ -102,7 +97,7 @@ test('a self profile with its default name gets the name from the backup', async
 });
 
 test('the auto-lock setting is not restored', async () => {
-  const target = await createFastPhone();
+  const target = await unlockedPhone();
   const defaultMinutes = await readIdleMinutes(target.space);
   await saveIdleMinutes(
     space,
@@ -170,7 +165,7 @@ test('a file that was moved to Trash after the export stays there', async () => 
 test('a file in Trash keeps its remaining days in a space of another age', async () => {
   await trashItems(space, [await addVaultFile(vault, 'trashed', 'x')]);
   source.phone.advance(10 * DAY);
-  const target = await createFastPhone();
+  const target = await unlockedPhone();
   await deleteExpired(target.space, [fileTrash]);
   target.phone.advance(400 * DAY);
 
@@ -180,7 +175,7 @@ test('a file in Trash keeps its remaining days in a space of another age', async
 });
 
 test('unsaved scan pages are appended after the local ones', async () => {
-  const target = await createFastPhone();
+  const target = await unlockedPhone();
   await Promise.all([populateSpace(source), populateSpace(target)]);
 
   await restoreFromBytes(target, await exportBytes());

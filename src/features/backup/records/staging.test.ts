@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
-import { createFastPhone, exportToFile, PASSPHRASE } from '../../../../test/support/backup';
-import { quietJob } from '../../../../test/support/phone';
+import { exportToFile, PASSPHRASE } from '../../../../test/support/backup';
+import { quietJob, unlockedPhone } from '../../../../test/support/phone';
 import { fromUtf8, sourceOf } from '../../../base/bytes';
 import migrations from '../../../storage/migrations/bundle.json';
 import { saveHint } from '../../hints';
@@ -11,7 +11,7 @@ import { withStagedRecords } from './staging';
 
 let ports, reader;
 beforeEach(async () => {
-  const source = await createFastPhone();
+  const source = await unlockedPhone();
   ports = source.phone.ports;
   await saveHint(source.space, { site: 'Bank', username: '', hint: 'first pet' });
   const file = sourceOf(new Uint8Array((await exportToFile(source)).bytes));

@@ -1,12 +1,8 @@
 import { getTableName, sql } from 'drizzle-orm';
 import { getTableConfig } from 'drizzle-orm/sqlite-core';
 import { expect, test } from 'vitest';
-import {
-  createFastPhone,
-  dumpRecords,
-  exportToFile,
-  restoreFromBytes,
-} from '../../../../test/support/backup';
+import { dumpRecords, exportToFile, restoreFromBytes } from '../../../../test/support/backup';
+import { unlockedPhone } from '../../../../test/support/phone';
 import { sourceOf, toUtf8 } from '../../../base/bytes';
 import { inBatches } from '../../../storage/batches';
 import { hints } from '../../../storage/schema/hints';
@@ -55,13 +51,13 @@ async function insertSampleRows(space) {
 }
 
 async function restoreOnNewPhone(source) {
-  const target = await createFastPhone();
+  const target = await unlockedPhone();
   await restoreFromBytes(target, (await exportToFile(source)).bytes);
   return dumpRecords(target.space);
 }
 
 test('every table in the database is backed up or explicitly excluded', async () => {
-  const { space } = await createFastPhone();
+  const { space } = await unlockedPhone();
   const rows = await space.db.values(sql`select name from sqlite_master where type = 'table'`);
   const expectedNames = rows
     .flat()
@@ -77,14 +73,14 @@ test('the primary key of every backed-up table starts with a text column', () =>
 });
 
 test('every column of every table survives a round trip', async () => {
-  const source = await createFastPhone();
+  const source = await unlockedPhone();
   await insertSampleRows(source.space);
 
   expect(await restoreOnNewPhone(source)).toEqual(await dumpRecords(source.space));
 });
 
 test('a table that exceeds both page limits survives a round trip', async () => {
-  const source = await createFastPhone();
+  const source = await unlockedPhone();
   const rows = Array.from({ length: MAX_PAGE_ROWS + 10 }, (_, index) => ({
     id: `hint ${index}`,
     site: '\ufeffSite',

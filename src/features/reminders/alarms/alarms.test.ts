@@ -13,7 +13,7 @@ import {
 import { simulateAlarms } from '../../../../dev/stand-ins/simulation/alarms';
 import { filesHolding, MARKER } from '../../../../test/support/disk';
 import { fillDisk } from '../../../../test/support/guarded-phone';
-import { freshPhone, PIN } from '../../../../test/support/phone';
+import { createFreshPhone, PIN } from '../../../../test/support/phone';
 import { DAY, daysUpTo, HOUR, MINUTE } from '../../../base/calendar';
 import { reminders } from '../../../storage/schema/reminders';
 import { activeProfile, dosesIn, logDose, saveMedication } from '../../insights';
@@ -28,7 +28,7 @@ const at = (text) => Date.parse(`2027-${text}Z`);
 
 /** An unlocked phone on Wednesday 10 March at 09:00 UTC. `heard` is all that its alarm port was told. */
 async function ringingPhone(limits = SYSTEMS.iOS, timeZone = 'UTC') {
-  const phone = freshPhone({ state: { timeZone } });
+  const phone = createFreshPhone({ state: { timeZone } });
   phone.setPermission('notifications', 'granted');
   const { alarms, tray } = simulateAlarms(phone, limits);
   const heard = [];
