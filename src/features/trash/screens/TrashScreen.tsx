@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { deleteEntry, emptyTrash, listTrash, restoreEntry, TRASH_DAYS, type TrashEntry } from '..';
 import { counted } from '../../../base/format';
 import { Thumbnail } from '../../../shell/blobs';
@@ -28,9 +28,11 @@ export interface TrashKind {
 const PREVIEW_SIZE = 40;
 
 function EntryPreview({ entry, kinds }: { entry: TrashEntry; kinds: TrashKind[] }) {
+  const { fontScale } = useWindowDimensions();
   const icon = kinds.find((kind) => kind.source === entry.source)?.icon ?? Trash;
   const badge = <IconBadge glyph={icon} tint="grey" size={PREVIEW_SIZE} />;
-  if (!entry.thumbnailId) return badge;
+  // With large text, the title needs the badge's width.
+  if (!entry.thumbnailId) return fontScale > 1.5 ? null : badge;
   return (
     <View aria-hidden style={styles.thumbnail}>
       <Thumbnail blobId={entry.thumbnailId} fallback={badge} />

@@ -15,7 +15,7 @@ export function useScanNotePrompt(): (hiddenItemIds: string[]) => Promise<void> 
     const titles = listed(notes.map(({ title }) => `“${title}”`));
     const isConfirmed = await dialogs.confirm({
       title: 'Scanned text is still in Notes',
-      message: `Notes cannot be hidden, so this still shows in Notes and in search:\n${titles}\n\nDeleting a note here cannot be undone. The PDF keeps its text.`,
+      message: `Notes cannot be hidden, so its text can still be found in:\n${titles}\n\nDeleting a note here cannot be undone. The PDF keeps its text.`,
       action: `Delete ${counted(notes.length, 'note')}`,
       cancel: 'Keep',
       destructive: true,

@@ -6,8 +6,8 @@ import type { Draft } from '../..';
 import { IconButton, Input, Row, spacing, type, useTheme } from '../../../../ui';
 import { COLOR_TAGS } from '../colors';
 
-/** Three lines at the default text size. A longer title scrolls, which leaves room for the body. */
-const MAX_HEIGHT = 108;
+/** Four lines at the default text size. A longer title scrolls, which leaves room for the body. */
+const MAX_HEIGHT = 132;
 
 export function TitleField({ draft, onSubmit }: { draft: Draft; onSubmit: () => void }) {
   const theme = useTheme();
