@@ -6,7 +6,7 @@ import type { OcrLanguage } from '../../../engines/tool-messages';
 import type { Job } from '../../../session/jobs';
 import { scanPages } from '../../../storage/schema/scanner';
 import { createTextNote } from '../../notes';
-import { addFile } from '../../vault';
+import { addFile, findFolder } from '../../vault';
 import { receiveOutput } from '../engine-io';
 import { toolFailure } from '../failures';
 import { LANGUAGES, type Language } from '../languages';
@@ -80,6 +80,14 @@ export async function saveScan(
   requireValid(validateScan(options));
   if (pages.length === 0) throw toolFailure('noPages');
 
+  const pageIds = pages.map((page) => page.id);
+  // If a lock interrupts a save to a hidden folder, the remaining pages must not be visible.
+  if (folderId !== null && (await findFolder(space, folderId, true))?.hidden) {
+    await space.write((tx) =>
+      tx.update(scanPages).set({ hidden: true }).where(inArray(scanPages.id, pageIds)),
+    );
+  }
+
   const { pdf, pageTexts } = await buildPdf(tools, pages, language, job);
   const title = name.trim().replace(/(.)\.pdf$/i, '$1');
   const text = pageTexts.filter((pageText) => pageText !== '').join('\n\n');
@@ -87,7 +95,6 @@ export async function saveScan(
   const note = { id: getScanNoteId(itemId), title, text };
   const noteId = shouldCreateNote && text ? await createTextNote(space, note) : null;
 
-  const pageIds = pages.map((page) => page.id);
   await space.write((tx) => tx.delete(scanPages).where(inArray(scanPages.id, pageIds)));
   const emptyPageNumbers = pageTexts.flatMap((pageText, index) =>
     language && pageText === '' ? [index + 1] : [],

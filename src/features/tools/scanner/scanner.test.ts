@@ -15,7 +15,7 @@ import { photo } from '../../../../test/support/samples';
 import { sourceOf } from '../../../base/bytes';
 import { FULL_FRAME } from '../../../engines/tool-messages';
 import { listNotes, noteTrash } from '../../notes';
-import { searchItems } from '../../vault';
+import { createFolder, searchItems } from '../../vault';
 
 const SAVE_OPTIONS = { name: 'Lease', folderId: null, language: 'en', shouldCreateNote: true };
 
@@ -136,4 +136,12 @@ test('the note of another scan with the same name and text is not found', async 
   await addPages(1);
   const { itemId } = await saveAllPages({ shouldCreateNote: false });
   expect(await findScanNotes(space, [itemId])).toEqual([]);
+});
+
+test('an interrupted save to a hidden folder leaves its pages hidden', async () => {
+  await addPages(1);
+  const folderId = await createFolder(space, { name: 'Sources', parentId: null, hidden: true });
+  fakeEngine.finishPdf = () => Promise.reject(new Error('Interrupted'));
+  await expect(saveAllPages({ folderId })).rejects.toThrow('Interrupted');
+  expect(await listPages(space, true)).toMatchObject([{ hidden: true }]);
 });
