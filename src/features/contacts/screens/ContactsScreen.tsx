@@ -6,13 +6,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import X from 'lucide-react-native/icons/x';
 import { useCallback, useState } from 'react';
 import { findContact, listContactIds, listContacts, listGroups, ME, type ListedContact } from '..';
 import { useBackButton } from '../../../shell/leaving';
 import { useLive, useLiveList } from '../../../shell/live';
 import type { ScreenProps } from '../../../shell/routes';
 import { useSelection } from '../../../shell/selection';
+import { getSelectionHeader } from '../../../shell/selection-header';
 import { useRevealed, useSpace } from '../../../shell/session';
 import {
   Button,
@@ -84,9 +84,7 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
 
   const screenProps = selection.active
     ? {
-        title: `${selection.ids.length} selected`,
-        leading: <IconButton label="Stop selecting" icon={X} onPress={selection.end} />,
-        actions: <Button kind="plain" label="Select all" onPress={selectAllContacts} />,
+        ...getSelectionHeader(selection, selectAllContacts),
         footer: <SelectionActions selection={selection} group={group} />,
       }
     : {

@@ -4,17 +4,17 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import X from 'lucide-react-native/icons/x';
 import { useCallback, useState } from 'react';
 import { listNoteIds, listNotes, searchNotes, type NoteColor, type NoteSummary } from '..';
 import { useBackButton } from '../../../shell/leaving';
 import { useLive, useLiveList } from '../../../shell/live';
 import type { ScreenProps } from '../../../shell/routes';
 import { useSelection } from '../../../shell/selection';
+import { getSelectionHeader } from '../../../shell/selection-header';
 import { useSpace } from '../../../shell/session';
 import type { Page } from '../../../storage/paging';
 import type { Space } from '../../../storage/space';
-import { Button, Column, IconButton, List, Screen, SearchBox, useDialogs } from '../../../ui';
+import { Column, IconButton, List, Screen, SearchBox, useDialogs } from '../../../ui';
 import { ColorFilter } from './colors';
 import { useExport } from './files/useExport';
 import { useImport } from './files/useImport';
@@ -105,9 +105,7 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>) {
     ),
   };
   const selectionModeProps = {
-    title: `${selection.ids.length} selected`,
-    leading: <IconButton label="Stop selecting" icon={X} onPress={selection.end} />,
-    actions: <Button kind="plain" label="Select all" onPress={selectAllNotes} />,
+    ...getSelectionHeader(selection, selectAllNotes),
     footer: (
       <SelectionActions
         ids={selection.ids}

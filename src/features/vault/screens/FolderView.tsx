@@ -2,17 +2,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { listFolders, listItemIds, listItems, readSort, searchItems, type Folder } from '..';
 import { useBackButton } from '../../../shell/leaving';
 import { useLive, useLiveList } from '../../../shell/live';
 import { useAppNavigation } from '../../../shell/routes';
 import { useSelection } from '../../../shell/selection';
+import { getSelectionHeader } from '../../../shell/selection-header';
 import { useRevealed, useSpace } from '../../../shell/session';
 import type { Page } from '../../../storage/paging';
 import type { Space } from '../../../storage/space';
-import { Button, EmptyState, IconButton, NoMatches, Screen, SearchBox } from '../../../ui';
+import { EmptyState, IconButton, NoMatches, Screen, SearchBox } from '../../../ui';
 import { Grid } from './Grid';
 import { useImportMenu } from './importing';
 import { ItemActions } from './ItemActions';
@@ -61,9 +61,7 @@ export function FolderView({ folder }: { folder: Folder | null }) {
     ),
   };
   const selecting = {
-    title: `${selection.ids.length} selected`,
-    leading: <IconButton label="Stop selecting" icon={X} onPress={selection.end} />,
-    actions: <Button kind="plain" label="Select all" onPress={selectAll} />,
+    ...getSelectionHeader(selection, selectAll),
     footer: <ItemActions ids={selection.ids} onDone={selection.end} />,
   };
 
