@@ -62,7 +62,7 @@ const readFixtureRows = (name) =>
 describe('with the household’s records', () => {
   const { parseQuestions, getFigure } = setUpHousehold();
 
-  test.each(TOPIC_NAMES.flatMap(readFixtureRows))(
+  test.each([...TOPIC_NAMES, 'held-out'].flatMap(readFixtureRows))(
     'answers: %s',
     async (question, expectedHeadline, ...expectedTexts) => {
       const figure = await getFigure(question);
