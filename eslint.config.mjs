@@ -117,6 +117,11 @@ export default defineConfig(
     },
   },
   {
+    // expo-crypto declares that `AESEncryptionKey.import` returns that class's base type.
+    files: ['src/phone/cipher.ts'],
+    rules: { '@typescript-eslint/no-unsafe-class-instance-assignment': 'off' },
+  },
+  {
     files: [...TESTS, '**/*.{js,cjs,mjs,mts}'],
     extends: [typescript.configs.disableTypeChecked],
     languageOptions: { globals: globals.node },

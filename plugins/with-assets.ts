@@ -39,14 +39,15 @@ export function withAssets(config: ExpoConfig): ExpoConfig {
   );
   config = withCopy(config, 'ios', '.');
   return withXcodeProject(config, (mod) => {
+    const project = mod.modResults as Project;
     IOSConfig.XcodeUtils.addResourceFileToGroup({
       filepath: FOLDER,
       groupName: mod.modRequest.projectName ?? '',
-      project: mod.modResults,
+      project,
       isBuildFile: true,
     });
     // A reference of this type is copied whole, with its structure.
-    for (const file of Object.values((mod.modResults as Project).pbxFileReferenceSection()))
+    for (const file of Object.values(project.pbxFileReferenceSection()))
       if (file.path === `"${FOLDER}"`) file.lastKnownFileType = 'folder';
     return mod;
   });

@@ -56,9 +56,14 @@ function openSmall(key: Bytes, sealed: Bytes, associated: Bytes): Bytes | null {
   }
 }
 
-const derived = (derive: (done: (error: Error | null, key?: Uint8Array) => void) => void) =>
+type KeyCallback = (error: Error | null, key?: Uint8Array) => void;
+
+const awaitKey = (deriveKey: (callback: KeyCallback) => void) =>
   new Promise<Bytes>((resolve, reject) =>
-    derive((error, key) => (key ? resolve(new Uint8Array(key)) : reject(error as Error))),
+    deriveKey((error, key) => {
+      if (key) resolve(new Uint8Array(key));
+      else reject(error ?? new Error('The key derivation returned neither a key nor an error'));
+    }),
   );
 
 const keyPair = (type: 'rsa' | 'x25519', options?: { modulusLength: number }) =>
@@ -95,9 +100,9 @@ export const cipher: Cipher = {
     );
   },
   pbkdf2: (secret, salt, rounds) =>
-    derived((done) => pbkdf2(secret, salt, rounds, KEY_BYTES, 'sha256', done)),
+    awaitKey((callback) => pbkdf2(secret, salt, rounds, KEY_BYTES, 'sha256', callback)),
   hkdf: (secret, salt, info) =>
-    derived((done) => hkdf('sha256', secret, salt, info, KEY_BYTES, done)),
+    awaitKey((callback) => hkdf('sha256', secret, salt, info, KEY_BYTES, callback)),
   sha256() {
     const hash = createHash('sha256');
     return {
@@ -107,13 +112,13 @@ export const cipher: Cipher = {
   },
   x25519KeyPair: () => keyPair('x25519'),
   x25519Secret: (privateKey, publicKey) =>
-    derived((done) =>
+    awaitKey((callback) =>
       diffieHellman(
         {
           privateKey: privateKeyOf(privateKey),
           publicKey: createPublicKey({ key: asBuffer(publicKey), ...SPKI }),
         },
-        done,
+        callback,
       ),
     ),
   rsaKeyPair: () => keyPair('rsa', { modulusLength: 2048 }),
