@@ -56,7 +56,9 @@ export function serveConnection(
     async (...args) => {
       const handle = await open(...args);
       if (!handle) return handle;
-      handles.add(handle);
+      // If the page was reloaded during `open`, nothing else would close this handle.
+      if (socket.readyState === socket.CLOSED) await handle.close();
+      else handles.add(handle);
       if ('port' in handle) appPorts.add(Number(handle.port));
       return {
         ...handle,
