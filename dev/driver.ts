@@ -12,6 +12,8 @@ export const chromiumOptions = {
   executablePath:
     process.env.CHROMIUM ??
     [
+      // The headless shell uses less CPU than the full browser.
+      'chromium-headless-shell',
       'chromium',
       'chromium-browser',
       'google-chrome',
