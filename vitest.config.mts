@@ -6,6 +6,7 @@ export default defineConfig({
     exclude: ['test/native/**', '**/node_modules/**'],
     // No test mocks a module, so files can share what they import.
     isolate: false,
+    maxWorkers: '100%',
     testTimeout: 120_000,
   },
 });
