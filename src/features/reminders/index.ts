@@ -1,5 +1,4 @@
-export { followSpace, keepAlarmsToppedUp } from './alarms/arming';
-export { getScheduledUntil } from './alarms/schedules';
+export { followSpace, getScheduledUntilStore, keepAlarmsToppedUp } from './alarms/arming';
 export { deleteReminder, markDone, saveReminder, setPaused, snoozeReminder } from './changes';
 export { blankReminder, checkReminder, reminderDraft, type ReminderDraft } from './drafts';
 export {

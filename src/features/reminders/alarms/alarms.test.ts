@@ -2,7 +2,7 @@ import { Temporal } from '@js-temporal/polyfill';
 import { range } from 'es-toolkit';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import {
-  getScheduledUntil,
+  getScheduledUntilStore,
   blankReminder,
   followSpace,
   keepAlarmsToppedUp,
@@ -72,7 +72,10 @@ async function ringingPhone(limits = SYSTEMS.iOS, timeZone = 'UTC') {
         { profileId: (await activeProfile(space)).id },
         { name: MARKER, dose: MARKER, times },
       ),
-    reach: () => getScheduledUntil(space, limits),
+    async getScheduledUntil() {
+      await Promise.all(work);
+      return getScheduledUntilStore(session).getState();
+    },
     pending: () => tray.getState().pending,
     rung: () => tray.getState().delivered.map((notification) => notification.at),
   };
@@ -120,7 +123,7 @@ describe.each(Object.entries(SYSTEMS))('on %s', (_system, limits) => {
   test('a rule that the system cannot repeat rings up to the date shown, and a locked launch carries it on', async () => {
     const phone = await ringingPhone(limits);
     await phone.add({ repeat: 'hourly', everyHours: '5', time: '10:00' });
-    const reach = await phone.reach();
+    const reach = await phone.getScheduledUntil();
     await phone.lock();
     expect(reach).toBeGreaterThan(at('03-23T00:00'));
     phone.advance(reach - phone.ports.clock.now());
@@ -150,7 +153,7 @@ test('rules that the system can repeat never run out, and follow travel while lo
   await phone.add({ repeat: 'daily', time: '20:00' });
   await phone.add({ repeat: 'monthly', day: '2027-02-11', time: '07:00' });
   await phone.add({ repeat: 'hourly', everyHours: '12', time: '10:00' });
-  expect(await phone.reach()).toBe(null);
+  expect(await phone.getScheduledUntil()).toBe(null);
   await phone.lock();
   phone.state.setState({ timeZone: 'Asia/Tokyo' });
   phone.advance(DAY - MINUTE);
@@ -163,7 +166,7 @@ test('with more rules than the system holds, every alarm up to the date shown ri
   const phone = await ringingPhone();
   for (const minute of range(10, 21))
     await phone.add({ repeat: 'weekly', weekdays: range(7), time: `10:${minute}` });
-  const reach = await phone.reach();
+  const reach = await phone.getScheduledUntil();
   await phone.lock();
   phone.advance(reach - phone.ports.clock.now());
   const all = range(7).flatMap((day) =>

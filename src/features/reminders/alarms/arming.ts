@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MINUTE } from '../../../base/calendar';
 import { defineFailures } from '../../../base/failure';
 import { createQueue } from '../../../base/queue';
@@ -18,27 +19,40 @@ const alarmFailure = defineFailures({
 /** The phone has one set of alarms, so changes to it take turns. */
 const inTurn = createQueue();
 
-/** Makes the system's alarms match the schedules. With `renew`, it sets even those that are pending. */
-async function arm({ alarms, clock, permissions }: AlarmPorts, all: Schedule[], renew: boolean) {
-  const pending = new Set(await alarms.pending());
+/**
+ * Makes the system's alarms match `schedules`. With `forceRenewal`, pending alarms are set again.
+ * Resolves to the timestamp up to which all alarms are set, or null if they all repeat indefinitely.
+ */
+async function syncAlarms(
+  { alarms, clock, permissions }: AlarmPorts,
+  schedules: Schedule[],
+  forceRenewal: boolean,
+) {
+  const pendingIds = new Set(await alarms.pending());
   const now = clock.now();
-  const { triggers } = planAlarms(all, clock, now, alarms);
-  // One that the system is still holding back must not be cancelled for being past.
-  const late = all.flatMap(({ rule }) => occurrencesBetween(rule, clock, now - MOST_DELAY, now));
-  const kept = new Set([...triggers.map(idOf), ...late.map((at) => idOf({ kind: 'once', at }))]);
-  for (const id of pending) if (!kept.has(id)) await alarms.cancel(id);
+  const { triggers, reach } = planAlarms(schedules, clock, now, alarms);
+  // An inexact alarm can still be pending after its time, and must not be cancelled.
+  const delayedTimes = schedules.flatMap(({ rule }) =>
+    occurrencesBetween(rule, clock, now - MOST_DELAY, now),
+  );
+  const expectedIds = new Set([
+    ...triggers.map(idOf),
+    ...delayedTimes.map((at) => idOf({ kind: 'once', at })),
+  ]);
+  for (const id of pendingIds) if (!expectedIds.has(id)) await alarms.cancel(id);
 
-  const refused: string[] = [];
+  const failedIds: string[] = [];
   for (const trigger of triggers) {
     const id = idOf(trigger);
-    if (pending.has(id) && !renew) continue;
+    if (pendingIds.has(id) && !forceRenewal) continue;
     await alarms.set(id, trigger).catch(() => {
-      if (trigger.kind !== 'once' || trigger.at > clock.now()) refused.push(id);
+      if (trigger.kind !== 'once' || trigger.at > clock.now()) failedIds.push(id);
     });
   }
-  // Without the permission a refusal is expected, and the screens already say what to do.
-  if (refused.length > 0 && (await permissions.status('notifications')) === 'granted')
+  // Without the permission, failures are expected, and the screens already prompt for it.
+  if (failedIds.length > 0 && (await permissions.status('notifications')) === 'granted')
     throw alarmFailure('alarmRefused');
+  return reach;
 }
 
 /** What the system took into account when it armed an alarm. Once that changes, all are set anew. */
@@ -57,7 +71,7 @@ export function keepAlarmsToppedUp(ports: AlarmPorts): Unsubscribe {
     inTurn(async () => {
       const now = await circumstances(ports);
       const schedules = await lastSchedules.read(ports.files);
-      if (schedules) await arm(ports, schedules, !isEqual(now, armedUnder));
+      if (schedules) await syncAlarms(ports, schedules, !isEqual(now, armedUnder));
       armedUnder = now;
     }).catch(() => undefined);
   }
@@ -84,12 +98,17 @@ async function persistSchedules(
   }
 }
 
+/** Holds the result of the session's latest `syncAlarms`. */
+export const getScheduledUntilStore = (session: Session): StoreApi<number | null> =>
+  session.single(getScheduledUntilStore, () => createStore<number | null>(() => null));
+
 /** Replaces the system's alarms with those of the open space, and updates them after each write. */
 export function followSpace(
   ports: AlarmPorts,
-  { space, beforeClose }: Pick<Session, 'space' | 'beforeClose'>,
+  session: Session,
   attempt: (work: () => Promise<void>) => void,
 ): Unsubscribe {
+  const { space } = session;
   let appliedSchedules: Schedule[] | undefined;
   let queuedUpdate: Promise<void> | undefined;
 
@@ -100,7 +119,8 @@ export function followSpace(
     appliedSchedules = undefined;
     const redacted = redactSchedules(schedules, space.clock);
     const persisted = await persistSchedules(ports.files, redacted);
-    await arm(ports, redacted, false);
+    const scheduledUntil = await syncAlarms(ports, redacted, false);
+    getScheduledUntilStore(session).setState(scheduledUntil);
     if (persisted) appliedSchedules = schedules;
   }
 
@@ -109,7 +129,7 @@ export function followSpace(
 
   attempt(ports.alarms.clearDelivered);
   attempt(requestUpdate);
-  beforeClose(() => {
+  session.beforeClose(() => {
     // Equal schedules can need different triggers once time has passed or the time zone has changed.
     appliedSchedules = undefined;
     return requestUpdate();

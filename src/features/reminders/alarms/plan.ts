@@ -4,7 +4,7 @@ import { occurrences, type Schedule } from '../../../base/recurrence';
 import type { Alarms, Trigger } from '../../../device/alarms';
 import { HORIZON_DAYS, splitByTrigger } from './triggers';
 
-export type AlarmLimits = Pick<Alarms, 'capacity' | 'repeatsInUtc'>;
+type AlarmLimits = Pick<Alarms, 'capacity' | 'repeatsInUtc'>;
 
 interface Plan {
   triggers: Trigger[];

@@ -7,7 +7,6 @@ import { installDocument } from '../../../storage/install-document';
 import type { Space } from '../../../storage/space';
 import { listDoseSchedules } from '../../insights';
 import { activeTimings, schedulesOf } from '../timing';
-import { planAlarms, type AlarmLimits } from './plan';
 
 /** How late Android may ring an alarm that is not allowed to be exact. */
 export const MOST_DELAY = HOUR;
@@ -46,11 +45,4 @@ export function redactSchedules(schedules: Schedule[], clock: Clock): Schedule[]
   });
   const serialize = (schedule: Schedule) => JSON.stringify(schedule);
   return sortBy(uniqBy(redacted, serialize), [serialize]);
-}
-
-/** The instant up to which every alarm is scheduled, or null if all of them repeat indefinitely. */
-export async function getScheduledUntil(space: Space, limits: AlarmLimits): Promise<number | null> {
-  const { clock } = space;
-  const schedules = redactSchedules(await readSchedules(space), clock);
-  return planAlarms(schedules, clock, clock.now(), limits).reach;
 }

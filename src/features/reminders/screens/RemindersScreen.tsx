@@ -2,10 +2,12 @@ import { groupBy, partition } from 'es-toolkit';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { getScheduledUntil, listReminders, type Reminder } from '..';
+import { useStore } from 'zustand';
+import { getScheduledUntilStore, listReminders, type Reminder } from '..';
 import { AlarmPermissions } from '../../../shell/alarm-permissions';
-import { useDevice, useFormats } from '../../../shell/phone';
+import { useFormats } from '../../../shell/phone';
 import type { ScreenProps } from '../../../shell/routes';
+import { useSession } from '../../../shell/session';
 import { useLiveNow } from '../../../shell/time';
 import { Banner, Button, EmptyState, Screen, Section } from '../../../ui';
 import { listDoseSummaries } from '../../insights';
@@ -33,11 +35,10 @@ const ReminderSections = ({ reminders }: { reminders: Reminder[] }) =>
   ));
 
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
-  const { capacity, repeatsInUtc } = useDevice().alarms;
   const formats = useFormats();
   const [limit, setLimit] = useState(FIRST_ROWS);
   const reminders = useLiveNow(listReminders, limit + 1);
-  const scheduledUntil = useLiveNow(getScheduledUntil, { capacity, repeatsInUtc });
+  const scheduledUntil = useStore(getScheduledUntilStore(useSession()));
   const doseSummaries = useLiveNow(listDoseSummaries) ?? [];
   const visible = reminders?.slice(0, limit) ?? [];
   const [active, inactive] = partition(visible, ({ status }) => status === 'active');
