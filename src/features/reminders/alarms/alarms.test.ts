@@ -73,7 +73,7 @@ async function ringingPhone(limits = SYSTEMS.iOS, timeZone = 'UTC') {
         { name: MARKER, dose: MARKER, times },
       ),
     async getScheduledUntil() {
-      await Promise.all(work);
+      await settled();
       return getScheduledUntilStore(session).getState();
     },
     pending: () => tray.getState().pending,
