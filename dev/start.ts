@@ -30,6 +30,8 @@ async function main() {
 
   const metro = startExpo(['start', 'dev', '--localhost', '--port', String(metroPort)], {
     stdio: ['ignore', 'ignore', 'inherit'],
+    // Metro returns 404 for a lazy bundle whose module is outside its root directory, `dev/`.
+    env: { EXPO_NO_METRO_LAZY: '1' },
   });
   metro.on('exit', (code) => process.exit(code ?? 0));
   process.on('exit', () => metro.kill());
