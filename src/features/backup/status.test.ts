@@ -12,7 +12,7 @@ let source, phone, space;
 beforeEach(async () => {
   source = await unlockedPhone();
   ({ phone, space } = source);
-  await watchChanges(space);
+  await watchChanges(source.session);
 });
 
 const addNote = (targetSpace = space) => createTextNote(targetSpace, { title: 'A', text: 'B' });
@@ -26,7 +26,7 @@ async function readStatusAfterUnlock() {
   await source.session.close();
   const session = await phone.unlock(PIN);
   onTestFinished(() => session.close());
-  await watchChanges(session.space);
+  await watchChanges(session);
   return readBackupStatus(session.space);
 }
 
@@ -107,4 +107,10 @@ test('an export that a lock interrupted is reported at the next unlock', async (
   await pendingLock;
 
   expect(await readStatusAfterUnlock()).toMatchObject({ pendingJob: 'backup', lastBackupAt: null });
+});
+
+test('a change immediately before a lock keeps its timestamp', async () => {
+  await addNote();
+  phone.advance(30 * DAY);
+  expect(await readStatusAfterUnlock()).toMatchObject({ unsavedDays: 30 });
 });

@@ -1,6 +1,7 @@
 import { getTableName, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import { DAY } from '../../base/calendar';
+import { createQueue } from '../../base/queue';
 import type { Unsubscribe } from '../../device/system';
 import type { Session } from '../../session/session';
 import type { Db, Tx } from '../../storage/database';
@@ -51,24 +52,31 @@ async function createChangeTriggers(tx: Tx) {
   }
 }
 
-/** Records the time of the first change to `space` after each backup. */
-export async function watchChanges(space: Space): Promise<Unsubscribe> {
+/** Records the time of the first change to the session's space after each backup. */
+export async function watchChanges(session: Session): Promise<Unsubscribe> {
+  const { space } = session;
+  const enqueueTask = createQueue();
   const needsTimestamp = async (db: Db) =>
     (await unsavedSince.get(db)) === null && hasUnsavedChanges(db);
 
-  async function updateTimestamp(tx: Tx) {
-    if (await needsTimestamp(tx)) await unsavedSince.set(tx, space.clock.now());
+  async function updateTimestamp(tx: Tx, changedAt: number) {
+    if (await needsTimestamp(tx)) await unsavedSince.set(tx, changedAt);
   }
 
-  async function handleWrite() {
-    if (await needsTimestamp(space.db)) await space.write(updateTimestamp);
+  function handleWrite() {
+    const changedAt = space.clock.now();
+    enqueueTask(async () => {
+      if (await needsTimestamp(space.db)) await space.write((tx) => updateTimestamp(tx, changedAt));
+    }).catch(() => undefined);
   }
 
   await space.write(async (tx) => {
     await createChangeTriggers(tx);
-    await updateTimestamp(tx);
+    await updateTimestamp(tx, space.clock.now());
   });
-  return space.onWrite(() => void handleWrite().catch(() => undefined));
+  // A lock waits for the queue, so that a change just before it keeps its timestamp.
+  session.beforeClose(() => enqueueTask(() => Promise.resolve()));
+  return space.onWrite(handleWrite);
 }
 
 /** Marks a job as pending while `work` runs, so that the next unlock detects a lock or a crash. */

@@ -1,12 +1,12 @@
 import { watchChanges } from '..';
 import { useLoaded } from '../../../shell/loading';
-import { useSpace } from '../../../shell/session';
+import { useSession } from '../../../shell/session';
 
 export function ChangeWatcher() {
-  const space = useSpace();
+  const session = useSession();
   useLoaded(
-    space.id,
-    () => watchChanges(space),
+    session.space.id,
+    () => watchChanges(session),
     (unsubscribe) => unsubscribe(),
   );
   return null;
