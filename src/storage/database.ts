@@ -8,6 +8,7 @@ import type { SpaceKey } from '../crypto/slot';
 import type { Bytes } from '../device/bytes';
 import type { SqlConnection, SqlValue } from '../device/sql';
 import { explainWriteError } from './disk';
+import { createRowInserter, type RowInserter } from './insert-rows';
 import { inTransaction, migrate } from './migrate';
 import migrations from './migrations/bundle.json';
 import { databasePath } from './paths';
@@ -17,7 +18,9 @@ import { sealingQuery } from './sealed-columns';
 /** Reads. Both a space's `db` and a `Tx` are one. */
 export type Db = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values' | '$count'>;
 /** Reads and writes inside one transaction. */
-export type Tx = Db & Pick<SqliteRemoteDatabase, 'insert' | 'update' | 'delete' | 'run'>;
+export interface Tx extends Db, Pick<SqliteRemoteDatabase, 'insert' | 'update' | 'delete' | 'run'> {
+  insertRows: RowInserter;
+}
 
 export interface Database {
   db: Db;
@@ -27,10 +30,11 @@ export interface Database {
 }
 
 export function drizzleOver(query: SqlConnection['query']): Tx {
-  return drizzle(async (sql, params: SqlValue[], method) => {
+  const builder = drizzle(async (sql, params: SqlValue[], method) => {
     const rows = await query(sql, params);
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
   });
+  return Object.assign(builder, { insertRows: createRowInserter(query) });
 }
 
 async function prepare(connection: SqlConnection, key: Bytes, setUp: string) {

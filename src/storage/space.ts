@@ -8,7 +8,6 @@ import { openDatabase, type Db, type Tx } from './database';
 import { explainWriteError } from './disk';
 import { blobFolder } from './paths';
 import type { StoragePorts } from './ports';
-import { inBatches } from './batches';
 import { blobs as blobRows } from './schema/core';
 
 /** One unlocked set of data. Nothing in it says whether a PIN or a duress PIN opened it. */
@@ -45,7 +44,7 @@ export async function openSpace(ports: StoragePorts, { id, dataKey }: SpaceKey):
     try {
       return await database.transaction(async (tx) => {
         if (newBlobs.length > 0) await files.syncFolder(blobFolder(id));
-        await inBatches(newBlobs, (batch) => tx.insert(blobRows).values(batch));
+        await tx.insertRows(blobRows, newBlobs);
         return { result: await work(tx), released: await takeReleasedBlobs(tx) };
       });
     } catch (error) {

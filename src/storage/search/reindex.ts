@@ -63,8 +63,8 @@ async function insertDocuments(tx: Tx, kind: SearchKind, documents: SearchDocume
   const entries = documents.flatMap((document, index) =>
     buildEntries(kind, document, (nextSequenceNumber + index) * ID_STEP),
   );
+  await tx.insertRows(searchEntries, entries);
   await inBatches(entries, async (batch) => {
-    await tx.insert(searchEntries).values(batch);
     const rows = batch.map(({ id, words }) => sql`(${id}, ${words})`);
     await tx.run(sql`insert into search_words (rowid, words) values ${sql.join(rows, sql`, `)}`);
   });

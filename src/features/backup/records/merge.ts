@@ -114,7 +114,7 @@ export async function mergeRecords(context: MergeContext) {
     const applyRule = MERGE_RULES.get(table);
     const selectedRows = applyRule ? await applyRule(context, page) : page.missingRows;
     const rows = remapRows(context, table, selectedRows);
-    if (rows.length > 0) await tx.insert(table).values(rows).onConflictDoNothing();
+    await tx.insertRows(table, rows, 'ignore');
 
     if (table === notes) outcome.noteCopyCount += selectedRows.length - page.missingRows.length;
     outcome.hasTrashedRecords ||= page.hasTrashedRecords;

@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { toUtf8 } from '../../../base/bytes';
-import { buildInsert } from './row-pages';
+import { insertRowPage } from './row-pages';
 import { MAX_PAGE_ROWS } from './tables';
 
 const VALID_PAGE = {
@@ -10,11 +10,14 @@ const VALID_PAGE = {
   rows: [['1', 'Bank']],
 };
 
-test('buildInsert binds every cell as a parameter', () => {
-  expect(buildInsert(VALID_PAGE)).toEqual({
-    statement: 'insert or replace into "hints" ("id","site") values (?,?)',
-    params: ['1', toUtf8('Bank')],
-  });
+test('insertRowPage binds every cell as a parameter', async () => {
+  const query = vi.fn();
+  await insertRowPage(query, VALID_PAGE);
+
+  expect(query).toHaveBeenCalledExactlyOnceWith(
+    'insert or replace into "hints" ("id","site") values (?,?)',
+    ['1', toUtf8('Bank')],
+  );
 });
 
 test.each([
@@ -25,6 +28,6 @@ test.each([
   ['an object as a cell', { rows: [['1', {}]] }],
   ['too many rows', { rows: Array(MAX_PAGE_ROWS + 1).fill(['1', 'Bank']) }],
   ['no rows array', { rows: null }],
-])('buildInsert rejects a page with %s', (_name, fields) => {
-  expect(() => buildInsert({ ...VALID_PAGE, ...fields })).toThrow(/damaged/);
+])('insertRowPage rejects a page with %s', (_name, fields) => {
+  expect(() => insertRowPage(vi.fn(), { ...VALID_PAGE, ...fields })).toThrow(/damaged/);
 });

@@ -3,8 +3,9 @@ import { hex } from '@scure/base';
 import { getTableName, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { fromUtf8, toUtf8 } from '../../../base/bytes';
-import type { SqlValue } from '../../../device/sql';
+import type { SqlConnection, SqlValue } from '../../../device/sql';
 import type { Db } from '../../../storage/database';
+import { insertValues } from '../../../storage/insert-rows';
 import { backupFailure } from '../failures';
 import { getFields, MAX_PAGE_ROWS } from './tables';
 
@@ -74,16 +75,10 @@ function isRowPage(value: unknown): value is RowPage {
   );
 }
 
-/** Validates an untrusted `page`, and builds the INSERT for its rows. Returns null if it has none. */
-export function buildInsert(page: unknown): { statement: string; params: SqlValue[] } | null {
+/** Validates an untrusted `page`, and inserts its rows. */
+export function insertRowPage(query: SqlConnection['query'], page: unknown): Promise<void> {
   if (!isRowPage(page)) throw backupFailure('corruptBackup');
   const { table, columns, encodings, rows } = page;
-  if (rows.length === 0) return null;
-  const columnList = columns.map((column) => `"${column}"`).join();
-  const rowPlaceholders = `(${columns.map(() => '?').join()})`;
-  const valueList = rows.map(() => rowPlaceholders).join();
-  return {
-    statement: `insert or replace into "${table}" (${columnList}) values ${valueList}`,
-    params: rows.flatMap((row) => row.map((cell, index) => decodeCell(cell, encodings[index]))),
-  };
+  const values = rows.map((row) => row.map((cell, index) => decodeCell(cell, encodings[index])));
+  return insertValues(query, table, columns, values, 'replace');
 }

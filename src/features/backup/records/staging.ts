@@ -17,7 +17,7 @@ import { inTransaction, migrate } from '../../../storage/migrate';
 import { sealingQuery } from '../../../storage/sealed-columns';
 import { backupFailure } from '../failures';
 import type { BackupReader } from '../file/reader';
-import { buildInsert } from './row-pages';
+import { insertRowPage } from './row-pages';
 import { backedUpTables, getBlobFields } from './tables';
 
 const STAGING_DIRECTORY = 'staging';
@@ -70,10 +70,8 @@ async function loadRecords(
         batch.flatMap(({ id, size }) => [id, size]),
       ),
     );
-    for (const page of reader.rowPages) {
-      const insert = buildInsert(await reader.readJson(page));
-      if (insert) await connection.query(insert.statement, insert.params);
-    }
+    for (const page of reader.rowPages)
+      await insertRowPage(connection.query, await reader.readJson(page));
   });
   await migrate(connection, migrations);
   await connection.exec('pragma foreign_keys = on');
