@@ -12,6 +12,7 @@ export interface PickedFile {
 export interface CreatedFile {
   /** The name that the system gave it, which can differ from the one asked for. */
   name: string;
+  /** Its `sync` is independent of `close`: the two may overlap, or come in either order. */
   writer: FileWriter;
   open(): Promise<FileReader>;
   remove(): Promise<void>;

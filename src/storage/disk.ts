@@ -17,27 +17,39 @@ export async function explainWriteError(files: Files, error: unknown): Promise<u
   return (await files.freeBytes()) < RESERVE_BYTES ? failure('diskFull') : error;
 }
 
-const FLUSH_BYTES = 16 * 1024 * 1024;
+const SYNC_INTERVAL_BYTES = 16 * 1024 * 1024;
 
-/** Fills a file, syncs it and closes it. A large one is synced as it grows, so the disk works meanwhile. */
-export function writeDurably(
-  opening: FileWriter | Promise<FileWriter>,
+/** Wraps `writer` so that a growing file is synced in the background, which keeps the drive busy. */
+export function addBackgroundSync(writer: FileWriter): FileWriter {
+  let backgroundSync: Promise<void> | null = null;
+  let unsyncedBytes = 0;
+  return {
+    async write(bytes) {
+      await writer.write(bytes);
+      unsyncedBytes += bytes.length;
+      if (backgroundSync || unsyncedBytes < SYNC_INTERVAL_BYTES) return;
+      unsyncedBytes = 0;
+      backgroundSync = writer.sync().then(() => {
+        backgroundSync = null;
+      });
+      // A rejection stays in `backgroundSync`, and `sync` raises it.
+      backgroundSync.catch(() => undefined);
+    },
+    async sync() {
+      await backgroundSync;
+      await writer.sync();
+    },
+    close: () => writer.close(),
+  };
+}
+
+/** Fills a file, syncs it and closes it. */
+export async function writeDurably(
+  opening: Promise<FileWriter>,
   fill: (sink: ByteSink) => Promise<void>,
 ): Promise<void> {
-  return closing(opening, async (writer) => {
-    const flush = { last: Promise.resolve(), running: false, behind: 0 };
-    async function write(bytes: Bytes) {
-      await writer.write(bytes);
-      flush.behind += bytes.length;
-      if (flush.running || flush.behind < FLUSH_BYTES) return;
-      Object.assign(flush, { running: true, behind: 0 });
-      flush.last = writer.sync().then(() => {
-        flush.running = false;
-      });
-      // A sync that failed stays the last one, and is raised below.
-      flush.last.catch(() => undefined);
-    }
-    await fill({ write }).finally(() => flush.last);
+  await closing(addBackgroundSync(await opening), async (writer) => {
+    await fill(writer);
     await writer.sync();
   });
 }

@@ -1,8 +1,9 @@
+import { closing } from '../base/closing';
 import { defineFailures } from '../base/failure';
 import { createNamer } from '../base/file-names';
 import type { ByteSink, FileWriter } from '../device/files';
 import type { CreatedFile, PickedFolder } from '../device/pickers';
-import { writeDurably } from './disk';
+import { addBackgroundSync } from './disk';
 
 const outboxFailure = defineFailures({
   notWritten: 'It could not be written to that folder, which may be full.',
@@ -12,11 +13,15 @@ function notWritten(): never {
   throw outboxFailure('notWritten');
 }
 
-/** Writes one whole file under a safe, unused name. If that fails, no part of it stays. */
+/**
+ * Writes and syncs one file under a safe, unused name. `verify` receives the closed file during its
+ * final sync. If any step fails, the file is deleted.
+ */
 export type Outbox = (
   name: string,
   mime: string,
   fill: (sink: ByteSink) => Promise<void>,
+  verify?: (file: CreatedFile) => Promise<void>,
 ) => Promise<CreatedFile>;
 
 const mapWriteErrors = (writer: FileWriter): FileWriter => ({
@@ -28,10 +33,13 @@ const mapWriteErrors = (writer: FileWriter): FileWriter => ({
 /** Returns the function through which every export writes its files to `outputDirectory`. */
 export async function openOutbox(outputDirectory: PickedFolder): Promise<Outbox> {
   const getUnusedName = createNamer(await outputDirectory.list());
-  return async (name, mime, fill) => {
+  return async (name, mime, fill, verify) => {
     const file = await outputDirectory.create(getUnusedName(name), mime).catch(notWritten);
     try {
-      await writeDurably(mapWriteErrors(file.writer), fill);
+      const writer = addBackgroundSync(mapWriteErrors(file.writer));
+      await closing(writer, fill);
+      for (const outcome of await Promise.allSettled([writer.sync(), verify?.(file)]))
+        if (outcome.status === 'rejected') throw outcome.reason;
       return file;
     } catch (error) {
       await file.remove().catch(() => undefined);

@@ -60,6 +60,7 @@ export default defineContract('Pickers', ['pickers'], {
       for (const chunk of ['two ', 'chunks']) await writer.write(toUtf8(chunk));
       await writer.sync();
     });
+    await file.writer.sync();
     assertEqual(fromUtf8(await closing(file.open(), readAll)), 'two chunks');
     await file.remove();
     assertTrue(!(await directory.list()).includes(fileName), 'the file is not listed');

@@ -32,9 +32,10 @@ async function pick(multiple: boolean, accept = ''): Promise<PickedFile[]> {
   }));
 }
 
-/** Becomes a download once it is complete, which the app shows by syncing it. */
+/** Becomes a download once it is complete, which the app shows by syncing it after closing it. */
 function createDownload(name: string, type: string): Promise<CreatedFile> {
   const parts: Blob[] = [];
+  let isClosed = false;
   function download() {
     const href = URL.createObjectURL(new Blob(parts, { type }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
@@ -46,8 +47,11 @@ function createDownload(name: string, type: string): Promise<CreatedFile> {
     name,
     writer: {
       write: (bytes) => Promise.resolve(void parts.push(new Blob([bytes]))),
-      sync: download,
-      close: done,
+      sync: () => (isClosed ? download() : done()),
+      close() {
+        isClosed = true;
+        return done();
+      },
     },
     open: () => readerOf(new Blob(parts)),
     remove: () => Promise.resolve(void parts.splice(0)),

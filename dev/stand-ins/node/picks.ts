@@ -1,5 +1,6 @@
-import { readdir, rm } from 'node:fs/promises';
+import { open, readdir, rm } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { closing } from '../../../src/base/closing';
 import type { PickedFile, PickedFolder } from '../../../src/device/pickers';
 import { inside, openReader, openWriter } from './files';
 
@@ -18,7 +19,10 @@ export const pickedFolder = (folder: string): PickedFolder => ({
     const path = inside(folder, name);
     return {
       name,
-      writer: await openWriter(path, 'replace'),
+      writer: {
+        ...(await openWriter(path, 'replace')),
+        sync: () => closing(open(path, 'r+'), (handle) => handle.sync()),
+      },
       open: () => openReader(path),
       remove: () => rm(path),
     };

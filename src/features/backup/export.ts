@@ -4,7 +4,8 @@ import { wasStopped } from '../../base/failure';
 import { requireValid } from '../../base/fields';
 import { datedName } from '../../base/file-names';
 import type { Cipher } from '../../device/cipher';
-import type { PickedFolder } from '../../device/pickers';
+import type { ByteSink } from '../../device/files';
+import type { CreatedFile, PickedFolder } from '../../device/pickers';
 import type { Job } from '../../session/jobs';
 import type { Session } from '../../session/session';
 import { inBatches } from '../../storage/batches';
@@ -46,22 +47,24 @@ async function writeAndVerify(
     openOutbox(outputDirectory),
   ]);
   const fileName = `${datedName('Backup', space.clock)}.ptkb`;
-  const file = await writeFile(fileName, 'application/octet-stream', (output) =>
+  const result = { size: 0, corruptBlobIds: [] as string[] };
+
+  const fill = (output: ByteSink) =>
     withBufferedSink(output, job.signal, async (sink) => {
       const writer = await createBackupWriter(cipher, backupKey, sink);
       await writeSpace(space, writer, skippedBlobIds, job);
-    }),
-  );
-  try {
-    return await closing(file.open(), async (source) => ({
-      file,
-      size: source.size,
-      corruptBlobIds: await verifyBackup(cipher, space, backupKey, source, job),
-    }));
-  } catch (error) {
-    await file.remove().catch(() => undefined);
-    throw wasStopped(error) ? error : backupFailure('verificationFailed');
-  }
+    });
+
+  const verify = (file: CreatedFile) =>
+    closing(file.open(), async (source) => {
+      result.size = source.size;
+      result.corruptBlobIds = await verifyBackup(cipher, space, backupKey, source, job);
+    }).catch((error: unknown) => {
+      throw wasStopped(error) ? error : backupFailure('verificationFailed');
+    });
+
+  const file = await writeFile(fileName, 'application/octet-stream', fill, verify);
+  return { file, ...result };
 }
 
 /** A blob that was deleted during the export has no row any more, so it is not reported. */

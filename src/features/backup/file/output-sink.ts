@@ -1,4 +1,3 @@
-import { concatBytes } from '../../../base/bytes';
 import { failure } from '../../../base/failure';
 import { CHUNK_BYTES } from '../../../crypto/sealed-stream';
 import type { Bytes } from '../../../device/bytes';
@@ -19,38 +18,47 @@ const writeAbortably = (sink: ByteSink, bytes: Bytes, signal: AbortSignal) =>
       .then(resolve, reject);
   });
 
+const BUFFER_BYTES = 4 * CHUNK_BYTES;
+
 /**
- * Calls `fill` with a sink that coalesces small writes into writes of about `CHUNK_BYTES` to `output`.
- * One write runs in the background while `fill` produces the next.
+ * Calls `fill` with a sink that coalesces writes below `CHUNK_BYTES` into larger writes to `output`.
+ * One write runs in the background while `fill` produces the next, so two buffers alternate.
  */
 export async function withBufferedSink(
   output: ByteSink,
   signal: AbortSignal,
   fill: (sink: ByteSink) => Promise<void>,
 ): Promise<void> {
-  let buffers: Bytes[] = [];
+  let buffer = new Uint8Array(BUFFER_BYTES);
+  let spareBuffer = new Uint8Array(BUFFER_BYTES);
   let bufferedBytes = 0;
   let pendingWrite = Promise.resolve();
 
-  async function startWrite() {
-    const bytes = buffers.length === 1 ? (buffers[0] as Bytes) : concatBytes(buffers);
-    buffers = [];
-    bufferedBytes = 0;
+  async function startWrite(bytes: Bytes) {
     await pendingWrite;
     pendingWrite = writeAbortably(output, bytes, signal);
     // The rejection is raised by the next `await pendingWrite`.
     pendingWrite.catch(() => undefined);
   }
 
+  async function flushBuffer() {
+    if (bufferedBytes === 0) return;
+    await startWrite(buffer.subarray(0, bufferedBytes));
+    [buffer, spareBuffer] = [spareBuffer, buffer];
+    bufferedBytes = 0;
+  }
+
   async function write(bytes: Bytes) {
-    buffers.push(bytes);
+    const isLarge = bytes.length >= CHUNK_BYTES;
+    if (isLarge || bufferedBytes + bytes.length > BUFFER_BYTES) await flushBuffer();
+    if (isLarge) return startWrite(bytes);
+    buffer.set(bytes, bufferedBytes);
     bufferedBytes += bytes.length;
-    if (bufferedBytes >= CHUNK_BYTES) await startWrite();
   }
 
   try {
     await fill({ write });
-    await startWrite();
+    await flushBuffer();
   } finally {
     await pendingWrite;
   }
