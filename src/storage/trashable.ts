@@ -12,7 +12,7 @@ type TrashableTable = SQLiteTable & { id: TextColumn; trashedAt: AnySQLiteColumn
 
 export interface Trashable extends TrashSource {
   /** Moves records to Trash. Resolves to an undo. */
-  put(space: Space, ids: string[]): Promise<() => Promise<void>>;
+  put: (space: Space, ids: string[]) => Promise<() => Promise<void>>;
 }
 
 /** Trash for a searchable table that has a `trashedAt` column, and nothing hidden. */

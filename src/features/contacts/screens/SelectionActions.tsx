@@ -1,10 +1,8 @@
-import Download from 'lucide-react-native/icons/download';
 import Tag from 'lucide-react-native/icons/tag';
-import Trash from 'lucide-react-native/icons/trash';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
-import type { Group } from '..';
+import { contactTrash, type Group } from '..';
+import { RecordActions } from '../../../shell/RecordActions';
 import type { Selection } from '../../../shell/selection';
-import { BarButton, Row } from '../../../ui';
 import { useContactActions } from './useContactActions';
 
 interface SelectionActionsProps {
@@ -14,26 +12,25 @@ interface SelectionActionsProps {
 }
 
 export function SelectionActions({ selection, group }: SelectionActionsProps) {
-  const { assignGroup, unassignGroup, exportVcard, trashContacts } = useContactActions();
-  const bindAction = (action: (ids: string[]) => Promise<boolean>) => ({
-    disabled: selection.ids.length === 0,
-    async onPress() {
-      if (await action(selection.ids)) selection.end();
-    },
-  });
+  const { assignGroup, unassignGroup, exportVcard } = useContactActions();
+  const bindAction = (action: (ids: string[]) => Promise<boolean>) => async () => {
+    if (await action(selection.ids)) selection.end();
+  };
+  const groupCommand = group
+    ? {
+        label: 'Take out of group',
+        icon: UserRoundMinus,
+        onPress: bindAction((ids) => unassignGroup(ids, group)),
+      }
+    : { label: 'Add to group', icon: Tag, onPress: bindAction(assignGroup) };
   return (
-    <Row>
-      {group ? (
-        <BarButton
-          label="Take out of group"
-          icon={UserRoundMinus}
-          {...bindAction((ids) => unassignGroup(ids, group))}
-        />
-      ) : (
-        <BarButton label="Add to group" icon={Tag} {...bindAction(assignGroup)} />
-      )}
-      <BarButton label="Export" icon={Download} {...bindAction(exportVcard)} />
-      <BarButton label="Delete" icon={Trash} tone="danger" {...bindAction(trashContacts)} />
-    </Row>
+    <RecordActions
+      ids={selection.ids}
+      noun="contact"
+      commands={[groupCommand]}
+      trashRecords={contactTrash.put}
+      onExport={bindAction(exportVcard)}
+      onTrashed={selection.end}
+    />
   );
 }

@@ -1,12 +1,9 @@
-import Download from 'lucide-react-native/icons/download';
 import Palette from 'lucide-react-native/icons/palette';
 import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
-import Trash from 'lucide-react-native/icons/trash';
 import { labelNotes, noteTrash } from '..';
-import { counted } from '../../../base/format';
+import { RecordActions } from '../../../shell/RecordActions';
 import { useSpace } from '../../../shell/session';
-import { BarButton, Row, useDialogs } from '../../../ui';
 import { useColorPicker } from './colors';
 import { useExport } from './files/useExport';
 
@@ -18,10 +15,8 @@ interface SelectionActionsProps {
 
 export function SelectionActions({ ids, areAllPinned, onDone }: SelectionActionsProps) {
   const space = useSpace();
-  const dialogs = useDialogs();
   const pickColor = useColorPicker();
   const exportNotes = useExport();
-  const disabled = ids.length === 0;
 
   async function togglePinned() {
     await labelNotes(space, ids, { pinned: !areAllPinned });
@@ -35,34 +30,21 @@ export function SelectionActions({ ids, areAllPinned, onDone }: SelectionActions
     onDone();
   }
 
-  async function trashNotes() {
-    const undo = await noteTrash.put(space, ids);
-    onDone();
-    dialogs.toast(`${counted(ids.length, 'note')} moved to Trash`, { undo });
-  }
-
   return (
-    <Row>
-      <BarButton
-        label={areAllPinned ? 'Unpin' : 'Pin'}
-        icon={areAllPinned ? PinOff : Pin}
-        disabled={disabled}
-        onPress={togglePinned}
-      />
-      <BarButton label="Colour" icon={Palette} disabled={disabled} onPress={changeColor} />
-      <BarButton
-        label="Export"
-        icon={Download}
-        disabled={disabled}
-        onPress={() => exportNotes(ids, onDone)}
-      />
-      <BarButton
-        label="Delete"
-        icon={Trash}
-        tone="danger"
-        disabled={disabled}
-        onPress={trashNotes}
-      />
-    </Row>
+    <RecordActions
+      ids={ids}
+      noun="note"
+      commands={[
+        {
+          label: areAllPinned ? 'Unpin' : 'Pin',
+          icon: areAllPinned ? PinOff : Pin,
+          onPress: togglePinned,
+        },
+        { label: 'Colour', icon: Palette, onPress: changeColor },
+      ]}
+      trashRecords={noteTrash.put}
+      onExport={() => exportNotes(ids, onDone)}
+      onTrashed={onDone}
+    />
   );
 }

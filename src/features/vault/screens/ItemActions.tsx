@@ -1,24 +1,22 @@
-import Download from 'lucide-react-native/icons/download';
 import FolderInput from 'lucide-react-native/icons/folder-input';
-import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
 import { moveItems, trashItems } from '..';
 import { counted } from '../../../base/format';
+import { RecordActions, type BarCommand } from '../../../shell/RecordActions';
 import { useServices } from '../../../shell/services';
 import { useSession } from '../../../shell/session';
-import { BarButton, Row, useDialogs } from '../../../ui';
+import { useDialogs } from '../../../ui';
 import { useExport } from './exporting';
 import { useScanNotePrompt } from './useScanNotePrompt';
 
-/** What can be done with one file or many. `children` are more buttons. */
+/** What can be done with one file or many. `extraCommands` are rendered first. */
 export function ItemActions({
   ids,
   onDone,
-  children,
+  extraCommands = [],
 }: {
   ids: string[];
   onDone?: () => void;
-  children?: ReactNode;
+  extraCommands?: BarCommand[];
 }) {
   const { space, revealed } = useSession();
   const { pickVaultFolder } = useServices();
@@ -26,7 +24,6 @@ export function ItemActions({
   const exportFiles = useExport();
   const promptForScanNotes = useScanNotePrompt();
   const files = counted(ids.length, 'file');
-  const disabled = ids.length === 0;
 
   async function moveFiles() {
     const folder = await pickVaultFolder(`Move ${files}`);
@@ -38,29 +35,14 @@ export function ItemActions({
     if (folder.hidden) await promptForScanNotes(ids);
   }
 
-  async function trashFiles() {
-    const undo = await trashItems(space, ids);
-    onDone?.();
-    toast(`${files} moved to Trash`, { undo });
-  }
-
   return (
-    <Row>
-      {children}
-      <BarButton label="Move" icon={FolderInput} disabled={disabled} onPress={moveFiles} />
-      <BarButton
-        label="Export"
-        icon={Download}
-        disabled={disabled}
-        onPress={() => exportFiles(ids, onDone)}
-      />
-      <BarButton
-        label="Delete"
-        icon={Trash}
-        tone="danger"
-        disabled={disabled}
-        onPress={trashFiles}
-      />
-    </Row>
+    <RecordActions
+      ids={ids}
+      noun="file"
+      commands={[...extraCommands, { label: 'Move', icon: FolderInput, onPress: moveFiles }]}
+      trashRecords={trashItems}
+      onExport={() => exportFiles(ids, onDone)}
+      onTrashed={onDone}
+    />
   );
 }

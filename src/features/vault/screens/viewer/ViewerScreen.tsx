@@ -9,7 +9,7 @@ import { useLeaveWhen } from '../../../../shell/leaving';
 import { useFormats } from '../../../../shell/phone';
 import type { ScreenProps } from '../../../../shell/routes';
 import { useSpace } from '../../../../shell/session';
-import { BarButton, Column, IconButton, Row, Screen, Text, useDialogs } from '../../../../ui';
+import { Column, IconButton, Row, Screen, Text, useDialogs } from '../../../../ui';
 import { ItemActions } from '../ItemActions';
 import { Pager } from './Pager';
 import { useFolderCursor } from './useFolderCursor';
@@ -39,9 +39,10 @@ function FolderViewer({ first }: { first: VaultItem }) {
       title={item?.name ?? ''}
       scroll={false}
       footer={
-        <ItemActions ids={[id]}>
-          <BarButton label="Rename" icon={Pencil} onPress={promptRename} />
-        </ItemActions>
+        <ItemActions
+          ids={[id]}
+          extraCommands={[{ label: 'Rename', icon: Pencil, onPress: promptRename }]}
+        />
       }
     >
       {ids.length > 0 && (
