@@ -24,8 +24,14 @@ export function useResumeForm(): () => Promise<void> {
   };
 }
 
-/** Form state that starts from a resumed draft if there is one, and is stored at a lock if dirty. */
-export function useFormValues<Values extends object>(initialValues: Values) {
+/**
+ * Form state that starts from a resumed draft if there is one, and is stored at a lock if dirty.
+ * Without `checkDirty`, it is dirty when it differs from `initialValues`.
+ */
+export function useFormValues<Values extends object>(
+  initialValues: Values,
+  checkDirty?: (values: Values) => boolean,
+) {
   const session = useSession();
   const { name: routeName, params: routeParams } = useRoute();
   const formKey = getFormKey({ routeName, routeParams });
@@ -35,7 +41,7 @@ export function useFormValues<Values extends object>(initialValues: Values) {
     ...initialValues,
     ...(resumedValues.get(formKey) as Values | undefined),
   });
-  const isDirty = JSON.stringify(values) !== initialJson;
+  const isDirty = checkDirty?.(values) ?? JSON.stringify(values) !== initialJson;
 
   useEffect(() => void resumedValues.delete(formKey), [resumedValues, formKey]);
   useEffect(() => {

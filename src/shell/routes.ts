@@ -17,7 +17,8 @@ export interface Routes {
 
   Vault: { folderId: string } | undefined;
   VaultCamera: { folderId: string | null };
-  Viewer: { id: string };
+  /** `index` is the file's position in its folder, if the caller knows it. */
+  Viewer: { id: string; index?: number };
 
   Notes: undefined;
   Note: { id: string };
