@@ -47,10 +47,11 @@ export function driverFor(page: Page) {
   }
 
   async function enterPin(pin: string, action: string) {
-    await expect(button(action)).toBeVisible();
-    // Once the first key has been reached, the pad stands still and the others need no waiting for.
-    for (const [index, digit] of Array.from(pin).entries())
-      await button(digit).click({ force: index > 0 });
+    // One round trip for all digits, since a Playwright click costs several frames.
+    await button(action).evaluate((submitKey, digits) => {
+      const keys = Array.from(submitKey.parentElement?.children ?? []) as HTMLElement[];
+      for (const digit of digits) keys.find((key) => key.textContent === digit)?.click();
+    }, pin);
     await tap(action);
   }
 
