@@ -26,7 +26,7 @@ const RESTRICTED_PACKAGES = {
   'react-native-safe-area-context': { inputs: 'opaque React children', importers: ['^src/ui/'] },
   '@react-navigation/native': {
     inputs: 'route names, ids and the selected tab',
-    importers: ['^src/ui/Screen\\.tsx$', '^src/shell/'],
+    importers: ['^src/ui/Header\\.tsx$', '^src/shell/'],
   },
   '@react-navigation/native-stack': {
     inputs: 'type parameters',

@@ -23,13 +23,13 @@ export function App({ device }: { device: Device }) {
     <GestureHandlerRootView style={[styles.root, { backgroundColor: color.background }]}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider>
-        <PhoneProvider device={device}>
-          <LockActor.Provider options={{ input: device }}>
-            <ErrorBoundary Fallback={RootErrorScreen}>
+        <ErrorBoundary Fallback={RootErrorScreen}>
+          <PhoneProvider device={device}>
+            <LockActor.Provider options={{ input: device }}>
               <Gate />
-            </ErrorBoundary>
-          </LockActor.Provider>
-        </PhoneProvider>
+            </LockActor.Provider>
+          </PhoneProvider>
+        </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

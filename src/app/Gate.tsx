@@ -1,18 +1,22 @@
-import { useLayoutEffect } from 'react';
+import { useCallback, useLayoutEffect } from 'react';
 import { LockActor } from '../features/lock/screens/lock-actor';
 import { useDevice } from '../shell/phone';
-import { Column } from '../ui';
+import { Column, LockContext } from '../ui';
+import { ErrorBoundary } from './ErrorBoundary';
+import { RootErrorScreen } from './ErrorScreen';
 import { Locked } from './Locked';
 import { Unlocked } from './Unlocked';
 
 /** Mounts the unlocked tree on an open session, and takes all of it down at a lock. */
 export function Gate() {
   const { display } = useDevice();
+  const actor = LockActor.useActorRef();
   const session = LockActor.useSelector((state) =>
     state.matches('unlocked') ? state.context.session : null,
   );
   const present = LockActor.useSelector((state) => state.context.present);
   const face = LockActor.useSelector((state) => state.context.face);
+  const lockApp = useCallback(() => actor.send({ type: 'lock' }), [actor]);
 
   // A recording of the PIN pad would show the PIN. A calculator that refused one would stand out.
   const secret = session !== null || face !== 'Calculator';
@@ -25,7 +29,12 @@ export function Gate() {
   return (
     // Nothing is drawn from the moment the app leaves until its return has been checked.
     <Column grow aria-hidden={!present} style={!present && { opacity: 0 }}>
-      <Unlocked session={session} />
+      <LockContext value={lockApp}>
+        {/* Unmounted by a lock, so that an error screen never stays in place of the calculator. */}
+        <ErrorBoundary Fallback={RootErrorScreen}>
+          <Unlocked session={session} />
+        </ErrorBoundary>
+      </LockContext>
     </Column>
   );
 }

@@ -1,21 +1,9 @@
-import Lock from 'lucide-react-native/icons/lock';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { PendingLoadsContext } from '../shell/pending-loads';
 import { useAppNavigation } from '../shell/routes';
-import { useServices } from '../shell/services';
-import {
-  IconBadge,
-  IconButton,
-  radius,
-  Row,
-  Screen,
-  spacing,
-  Text,
-  Touchable,
-  useTheme,
-} from '../ui';
+import { IconBadge, radius, Row, Screen, spacing, Text, Touchable, useTheme } from '../ui';
 import type { Tile } from './feature';
 import { partsOf } from './features';
 import { Parts } from './Parts';
@@ -49,19 +37,10 @@ function TileGrid() {
 }
 
 export function HomeScreen() {
-  const { lock } = useServices();
   const [pendingCardCount, setPendingCardCount] = useState(0);
 
   return (
-    <Screen
-      title="Home"
-      actions={
-        <>
-          <Parts name="HomeAction" />
-          <IconButton label="Lock" icon={Lock} onPress={lock} />
-        </>
-      }
-    >
+    <Screen title="Home" actions={<Parts name="HomeAction" />}>
       <PendingLoadsContext value={setPendingCardCount}>
         <Parts name="HomeCard" />
       </PendingLoadsContext>

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { LockActor } from '../features/lock/screens/lock-actor';
 import { useConfirmPin } from '../features/lock/screens/useConfirmPin';
 import { useAskExportMode } from '../features/vault/screens/exporting';
 import { usePickFiles } from '../features/vault/screens/FilePicker';
@@ -8,9 +7,7 @@ import { ServicesContext, type Services } from '../shell/services';
 import { partsOf } from './features';
 
 export function ServicesProvider({ children }: { children: ReactNode }) {
-  const actor = LockActor.useActorRef();
   const services: Services = {
-    lock: () => actor.send({ type: 'lock' }),
     confirmPin: useConfirmPin(),
     pickVaultFiles: usePickFiles(),
     pickVaultFolder: usePickFolder(),

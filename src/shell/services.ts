@@ -3,7 +3,6 @@ import { requiredContext } from '../ui';
 
 /** What one feature's screens do for the others'. `app/` puts them together. */
 export interface Services {
-  lock: () => void;
   /** Asks for this space's PIN again. `reason` is a sentence. */
   confirmPin: (reason: string) => Promise<boolean>;
   /** Resolves to the ids of the vault files that the owner picks. */

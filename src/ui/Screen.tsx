@@ -1,21 +1,13 @@
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { use, useState, type ReactNode } from 'react';
-import { I18nManager, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button, IconButton, type Command } from './Button';
-import { Column, Row } from './layout';
-import { MaxFontScaleContext, Text } from './Text';
-import { BAR_MAX_FONT_SCALE, CONTENT_WIDTH, radius, spacing, useTheme } from './theme';
+import { Button, type Command } from './Button';
+import { Header, type HeaderProps } from './Header';
+import { Column } from './layout';
+import { contentColumn, radius, spacing, useTheme } from './theme';
 
-interface ScreenProps {
-  /** A screen with no title has no header. */
-  title?: string;
-  /** Stands in the place of the Back button. */
-  leading?: ReactNode;
-  /** Icon buttons at the end of the header. */
-  actions?: ReactNode;
+/** A screen with no `title` has no header. */
+interface ScreenProps extends Partial<HeaderProps> {
   /** Stays under the header while the content scrolls: a search box, tabs, a banner. */
   top?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
@@ -30,30 +22,15 @@ interface ScreenProps {
 /** Room at the end of scrolling content, so that its last row clears the main action. */
 export const END_CLEARANCE = 88;
 
-function BackButton() {
-  const navigation = use(NavigationContext);
-  const route = use(NavigationRouteContext);
-  if (!navigation || navigation.getState().routes[0]?.key === route?.key)
-    return <View style={{ width: spacing.sm }} />;
-  return (
-    <IconButton
-      label="Back"
-      icon={I18nManager.isRTL ? ArrowRight : ArrowLeft}
-      onPress={() => navigation.goBack()}
-    />
-  );
-}
-
 /** The frame of every screen. It owns the header, the safe areas, the keyboard and scrolling. */
 export function Screen({
   title,
-  leading,
-  actions,
   top,
   footer,
   mainAction,
   scroll = true,
   children,
+  ...header
 }: ScreenProps) {
   const { color } = useTheme();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
@@ -62,17 +39,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: color.background }}>
       <SafeAreaView style={styles.page}>
-        {title !== undefined && (
-          <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>
-            <Row gap="xs" style={styles.header}>
-              {leading ?? <BackButton />}
-              <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
-                {title}
-              </Text>
-              <Row>{actions}</Row>
-            </Row>
-          </MaxFontScaleContext>
-        )}
+        {title !== undefined && <Header title={title} {...header} />}
         {top ? (
           <Column gap="md" style={styles.top}>
             {top}
@@ -114,9 +81,7 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },
-  header: { minHeight: 56, paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
+  page: { ...contentColumn, flex: 1 },
   top: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   footer: {

@@ -3,8 +3,8 @@ import { useColorScheme } from 'react-native';
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
 export const radius = { sm: 8, md: 12, lg: 20, full: 999 } as const;
 export const TOUCH_SIZE = 48;
-/** On a tablet, content stops growing here. */
-export const CONTENT_WIDTH = 720;
+/** Centres content and limits its width on a tablet. */
+export const contentColumn = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
 
 /** The font scale limit in headers and button bars, where text cannot wrap. */
 export const BAR_MAX_FONT_SCALE = 1.3;

@@ -2,7 +2,7 @@ import { readdirSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { fingerprints } from '../support/fingerprints';
 import { confirm, DURESS_PIN, guessWrong, lock, phoneShows } from './support/protection';
-import { expect, expectAccessible, PIN, test } from './support/test';
+import { expect, expectAccessible, MARKER, PIN, test } from './support/test';
 
 test('Setup checks each PIN, goes back a step at a time, and keeps leading zeros', async ({
   app,
@@ -50,6 +50,19 @@ test('the app blocks screenshots, and locks when it is left or idle', async ({ a
   await app.advance(5 * 60_000);
   await expect(app.button('Unlock')).toBeVisible();
   await expect(app.page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('Lock works over a sheet in a nested screen, and keeps the typed text', async ({ app }) => {
+  await app.setUp();
+  await app.tap('Notes', 'New note');
+  await app.field('Title').fill(MARKER);
+  await app.tap('More', 'Lock');
+  await expect(app.heading('Enter your PIN')).toBeVisible();
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
+
+  await app.unlock();
+  await app.tap('Notes');
+  await expect(app.text(MARKER)).toBeVisible();
 });
 
 test('three wrong PINs put a photo in the intruder log @check-03', async ({ app }) => {

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import type { Lifecycle } from '../../device/system';
+import { OverlayHeader } from '../Header';
 import { useTheme } from '../theme';
 import { useShown } from './OverlayProvider';
 import { Toast } from './Toast';
@@ -43,12 +44,15 @@ export function OverlayView({
           behavior="padding"
           style={[StyleSheet.absoluteFill, { backgroundColor: color.scrim }]}
         >
-          <Pressable
-            role="button"
-            aria-label="Dismiss"
-            onPress={sheet.dismiss}
-            style={styles.outside}
-          />
+          <View style={styles.outside}>
+            <Pressable
+              role="button"
+              aria-label="Dismiss"
+              onPress={sheet.dismiss}
+              style={StyleSheet.absoluteFill}
+            />
+            <OverlayHeader />
+          </View>
           {renderSheet(sheet.content, sheet.dismiss)}
         </KeyboardAvoidingView>
       ))}
@@ -59,5 +63,5 @@ export function OverlayView({
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
-  outside: { flexGrow: 1, minHeight: 64 },
+  outside: { flexGrow: 1 },
 });

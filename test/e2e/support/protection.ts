@@ -28,9 +28,6 @@ export async function guessWrong(app, times) {
   }
 }
 
-export async function lock(app) {
-  await app.goHome();
-  await app.tap('Lock');
-}
+export const lock = (app) => app.tap('Lock');
 
 export const phoneShows = (app, state) => expect.poll(app.phoneState).toMatchObject(state);

@@ -132,7 +132,7 @@ export async function runSettingsTour(app, initialPin) {
   }
 
   await app.tap('Settings');
-  const labels = ['Back', ...Object.keys(STEPS_BY_LABEL)];
+  const labels = ['Back', 'Lock', ...Object.keys(STEPS_BY_LABEL)];
   await expect(app.page.getByRole('button'), 'buttons in the tour').toHaveCount(labels.length);
   await expect(app.page.getByRole('switch'), 'switches outside the tour').toHaveCount(0);
 

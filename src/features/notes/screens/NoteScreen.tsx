@@ -1,7 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Mic from 'lucide-react-native/icons/mic';
 import Palette from 'lucide-react-native/icons/palette';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { loadEditorHtml, openDraft, type Draft } from '..';
 import { sentenceFor } from '../../../base/failure';
@@ -10,7 +9,7 @@ import { useLoaded } from '../../../shell/loading';
 import { useDevice } from '../../../shell/phone';
 import type { ScreenProps } from '../../../shell/routes';
 import { useSession } from '../../../shell/session';
-import { Banner, IconButton, Screen, spacing, Text, useAttempt } from '../../../ui';
+import { Banner, IconButton, Screen, Text, useAttempt } from '../../../ui';
 import { ClipList } from './clips/ClipList';
 import { RecordingBar } from './clips/RecordingBar';
 import { useRecorder } from './clips/useRecorder';
@@ -19,13 +18,14 @@ import { useColorPicker } from './colors';
 import { Editor } from './editor/Editor';
 import { useNoteMenu } from './useNoteMenu';
 
-const STATUS_LABELS = { new: '', saving: 'Saving…', saved: 'Saved' };
+const STATUS_LABELS = { saving: 'Saving…', saved: 'Saved' };
 
 /** A separate component, so that a status change does not re-render the editor's web view. */
 function SaveStatus({ draft }: { draft: Draft }) {
   const status = useStore(draft.state, (state) => state.status);
+  if (status === 'new') return null;
   return (
-    <Text variant="caption" tone="muted" style={styles.status}>
+    <Text variant="caption" tone="muted" numberOfLines={1}>
       {STATUS_LABELS[status]}
     </Text>
   );
@@ -51,10 +51,10 @@ function LoadedNote({ draft, editorHtml }: { draft: Draft; editorHtml: string })
   return (
     <Screen
       title="Note"
+      subtitle={!hasSaveError && <SaveStatus draft={draft} />}
       scroll={false}
       actions={
         <>
-          {!hasSaveError && <SaveStatus draft={draft} />}
           <IconButton
             label="Record a voice clip"
             icon={Mic}
@@ -98,5 +98,3 @@ export function NoteScreen({ route: { params } }: ScreenProps<'Note'>) {
   if (!editorHtml.value || !draft.value) return <Screen title="Note" />;
   return <LoadedNote key={params.id} draft={draft.value} editorHtml={editorHtml.value} />;
 }
-
-const styles = StyleSheet.create({ status: { marginEnd: spacing.sm } });

@@ -114,7 +114,7 @@ export function IntruderLogScreen() {
     <Screen
       title="Intruder log"
       scroll={false}
-      actions={Boolean(items?.length) && <Button kind="plain" label="Delete all" onPress={clear} />}
+      footer={Boolean(items?.length) && <Button kind="danger" label="Delete all" onPress={clear} />}
     >
       <List
         items={items}

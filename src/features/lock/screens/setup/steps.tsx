@@ -1,10 +1,7 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { I18nManager } from 'react-native';
 import type { SetupChoices } from '../..';
 import { sentenceFor } from '../../../../base/failure';
 import { useBackButton } from '../../../../shell/leaving';
-import { Banner, Button, IconButton, Screen, Section, SwitchRow, Text } from '../../../../ui';
+import { BackButton, Banner, Button, Screen, Section, SwitchRow, Text } from '../../../../ui';
 import { LockActor } from '../lock-actor';
 import { PinPage } from '../PinPage';
 import { CaptureChoice, DisguiseChoice, DURESS } from '../protection-choices';
@@ -15,11 +12,10 @@ function useStep(onBack: () => void) {
   const state = LockActor.useSelector((snapshot) => snapshot);
   const busy = state.hasTag('busy');
   useBackButton(true, () => busy || onBack());
-  const icon = I18nManager.isRTL ? ArrowRight : ArrowLeft;
   return {
     busy,
     error: state.context.error ? sentenceFor(state.context.error) : null,
-    back: <IconButton label="Back" icon={icon} disabled={busy} onPress={onBack} />,
+    back: <BackButton disabled={busy} onPress={onBack} />,
   };
 }
 
