@@ -53,6 +53,13 @@ test.each(['12:30', 'ana@example.org', 'https://example.org/a'])(
   },
 );
 
+test.each(['请发邮件到ana@example.org。', 'https://example.orgを見てください。'])(
+  '%s is translated although it has an address and no space',
+  async (text) => {
+    expect((await runStages(text, [createStage(() => 'Changed')])).text).toBe('Changed');
+  },
+);
+
 test.each([
   ['first', [lossyStage, uppercaseStage]],
   ['second', [uppercaseStage, lossyStage]],

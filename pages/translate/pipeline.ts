@@ -19,7 +19,8 @@ const MIN_LENGTH_RATIO = 0.35;
 /** The ratio is not checked for a source up to this length, where it varies too much. */
 const SHORT_SENTENCE_LENGTH = 40;
 const LINE_BREAK = /\r\n|[\n\r\u0085\u2028\u2029]/;
-const URL_OR_EMAIL = /^(?:https?:\/\/|\S+@)\S+$/;
+/** Chinese and Japanese have no spaces, so their absence alone does not identify an address. */
+const URL_OR_EMAIL = /^(?:https?:\/\/[^\s，、。！？]+|[!-~]+@[!-~]+)$/;
 
 /** The models corrupt bare numbers, punctuation and addresses, so those are copied unchanged. */
 const isTranslatable = ({ source }: Sentence) =>
