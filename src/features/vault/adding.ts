@@ -24,7 +24,7 @@ export interface NewFile {
 
 /** A file whose blobs are on disk, and which only lacks its row. */
 export interface StagedFile {
-  row: typeof vaultItems.$inferInsert;
+  row: typeof vaultItems.$inferSelect;
   blobs: BlobRow[];
 }
 
@@ -44,7 +44,7 @@ async function drawThumbnail(
 /** Works out the type and the thumbnail of a new blob. If that fails, the blob is deleted. */
 export async function stageFile(
   vault: Vault,
-  file: NewFile & { id: string },
+  file: NewFile & { id: string; createdAt?: number },
   blob: BlobRow,
   plain: ByteSource,
 ): Promise<StagedFile> {
@@ -60,8 +60,10 @@ export async function stageFile(
         ...type,
         size: blob.size,
         blobId: blob.id,
-        thumbnailId: thumbnail?.id,
-        createdAt: clock.now(),
+        thumbnailId: thumbnail?.id ?? null,
+        createdAt: file.createdAt ?? clock.now(),
+        trashedAt: null,
+        text: file.text ?? null,
       },
       blobs: thumbnail ? [blob, thumbnail] : [blob],
     };
@@ -80,7 +82,7 @@ export function commitFiles(space: Space, staged: StagedFile[]): Promise<void> {
       // The owner may have deleted a folder while files were on their way into it.
       for (const folderId of new Set(rows.map((row) => row.folderId)))
         if (folderId) await reviveFolder(tx, folderId);
-      await tx.insert(vaultItems).values(rows);
+      await tx.insertRows(vaultItems, rows);
       await tx.delete(pendingImports).where(inArray(pendingImports.id, ids));
       await reindex(tx, fileSearch, ids);
     },

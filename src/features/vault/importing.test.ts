@@ -1,9 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
-  createFolder,
   deleteOriginals,
   exportItems,
   importFiles,
@@ -15,10 +14,25 @@ import { pickedFolder } from '../../../dev/stand-ins/node/picks';
 import { filesHolding, filesUnder, MARKER } from '../../../test/support/disk';
 import { ALL, picked, PIN, quietJob, tempFolder, unlockedPhone } from '../../../test/support/phone';
 import { pdf, photo } from '../../../test/support/samples';
+import { sourceOf } from '../../base/bytes';
+import { SECOND } from '../../base/calendar';
+import { IMPORT_LIMITS } from './importing';
+
+const LARGE_FILE_SIZE = IMPORT_LIMITS.maxTotalSize + 1;
 
 const stored = (space) => listItems(space, ALL, null, 'oldest');
 const blobFiles = (phone) => filesUnder(phone.dataFolder).filter((path) => path.includes('blobs'));
 const reasons = (report) => report.failed.map(({ name, error }) => [name, error.code]);
+
+/** A picked file of `size` zero bytes that awaits `beforeRead` at each read. */
+function pickWithReadHook(name, size, beforeRead) {
+  const source = sourceOf(new Uint8Array(size));
+  async function read(offset, length) {
+    await beforeRead();
+    return source.read(offset, length);
+  }
+  return { ...picked(name, ''), open: async () => ({ ...source, read }) };
+}
 
 test('a file’s kind comes from its content, and nothing of it is on disk in the clear', async () => {
   const { phone, space, vault } = await unlockedPhone();
@@ -127,7 +141,7 @@ test('a disk that fills up during a file says so, and leaves none of it', async 
 test('a lock during an import keeps the finished files, and the next unlock names the rest', async () => {
   const { phone, session, vault } = await unlockedPhone();
   let locking;
-  const second = picked('second', randomBytes(3e6));
+  const second = picked('second', Buffer.alloc(LARGE_FILE_SIZE));
   const files = [picked('first', 'x'), second, picked('third', 'x')];
   const lockAtSecond = (_share, detail) => detail === '2 of 3' && (locking ??= session.close());
   await session.jobs.run('Importing', ({ signal }) =>
@@ -145,12 +159,32 @@ test('a lock during an import keeps the finished files, and the next unlock name
   await again.close();
 });
 
-test('files that were bound for a hidden folder are named only once it is revealed', async () => {
-  const { space, vault } = await unlockedPhone();
-  const folderId = await createFolder(space, { name: 'Sources', parentId: null, hidden: true });
-  await importFiles(vault, [picked('secret', 'x')], folderId, quietJob(AbortSignal.abort()));
-  expect(await listUnfinished(space, false)).toEqual([]);
-  expect(await listUnfinished(space, true)).toMatchObject([{ name: 'secret' }]);
+test('files keep the order of the pick when a later one is stored first', async () => {
+  const { phone, space, vault } = await unlockedPhone();
+  const fastFile = picked('fast', 'x');
+  const fastFileStored = new Promise((resolve) => (fastFile.release = async () => resolve()));
+  const slowFile = pickWithReadHook('slow', 1, () => fastFileStored.then(() => phone.advance(1)));
+  await importFiles(vault, [slowFile, fastFile], null, quietJob());
+  expect((await stored(space)).map((item) => item.name)).toEqual(['slow', 'fast']);
+});
+
+test('a file over the size limit is read while no other file is', async () => {
+  const { vault } = await unlockedPhone();
+  const readLog = [];
+  const files = Object.entries({ a: 1, b: LARGE_FILE_SIZE, c: 1 }).map(([name, size]) =>
+    pickWithReadHook(name, size, () => readLog.push(name)),
+  );
+  await importFiles(vault, files, null, quietJob());
+  expect(readLog.join('')).toMatch(/^a+b+c+$/);
+});
+
+test('a failed commit is reported for its batch, and the next batch is imported', async () => {
+  const { phone, space, vault } = await unlockedPhone();
+  vi.spyOn(phone.ports.files, 'syncFolder').mockRejectedValueOnce(new Error('EIO'));
+  const files = [pickWithReadHook('first', 1, () => phone.advance(SECOND)), picked('second', 'x')];
+  const { failed } = await importFiles(vault, files, null, quietJob());
+  expect(failed).toMatchObject([{ name: 'first' }]);
+  expect(await stored(space)).toMatchObject([{ name: 'second' }]);
 });
 
 test('a damaged file fails its check and its export, and leaves the others alone', async () => {

@@ -1,11 +1,20 @@
 import { range } from 'es-toolkit';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { createFolder, getItemWindow, listItemIds, listItems, trashItems } from '.';
 import { unlockedPhone } from '../../../test/support/phone';
 import { commitFiles } from './adding';
 
 const SORTS = ['newest', 'oldest', 'name', 'largest'];
 const FILE_COUNT = 260;
+const DEFAULT_COLUMNS = {
+  mime: '',
+  kind: 'file',
+  size: 1,
+  createdAt: 1,
+  thumbnailId: null,
+  trashedAt: null,
+  text: null,
+};
 
 /** Rows named "Scan 0" and up, without content, in scrambled order and with tied dates and sizes. */
 async function createFolderWithFiles({ count = FILE_COUNT, hidden = false } = {}) {
@@ -13,7 +22,7 @@ async function createFolderWithFiles({ count = FILE_COUNT, hidden = false } = {}
   const folderId = await createFolder(space, { name: 'Scans', parentId: null, hidden });
   const stageRow = (fields) => {
     const id = space.newId();
-    const row = { id, blobId: id, mime: '', kind: 'file', size: 1, createdAt: 1, ...fields };
+    const row = { ...DEFAULT_COLUMNS, id, blobId: id, ...fields };
     return { row, blobs: [{ id, key: new Uint8Array(32), size: 1 }] };
   };
   const staged = range(count).map((index) => {
