@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useLeaveGuard } from '../../../../shell/leaving';
 import { Tabs } from '../../../../ui';
+import { useDraftText } from '../useDraftText';
 import { GenerateTab } from './GenerateTab';
 import { ScanTab } from './ScanTab';
 
@@ -10,10 +10,10 @@ const TABS = [
 ];
 
 export function QrScreen() {
-  const [tab, setTab] = useState('scan');
-  const [text, setText] = useState('');
   const [savedText, setSavedText] = useState('');
-  useLeaveGuard(text !== '' && text !== savedText);
+  const { text, setText } = useDraftText((draftText) => draftText !== savedText);
+  // The initial text is empty unless a draft is resumed.
+  const [tab, setTab] = useState(text ? 'generate' : 'scan');
 
   const tabs = <Tabs label="QR" options={TABS} value={tab} onChange={setTab} />;
   return tab === 'scan' ? (

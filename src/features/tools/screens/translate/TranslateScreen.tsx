@@ -3,9 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { getDirectionError, LANGUAGES, saveLanguageSettings, translateText } from '../..';
-import { useLeaveGuard } from '../../../../shell/leaving';
 import { useSession } from '../../../../shell/session';
 import { Banner, Button, Column, IconButton, Screen, TextField, useDialogs } from '../../../../ui';
+import { useDraftText } from '../useDraftText';
 import { useErrorBanner } from '../useErrorBanner';
 import { useLanguages, useTools, type LanguageState } from '../useTools';
 import { DirectionBar } from './DirectionBar';
@@ -18,14 +18,13 @@ function TranslateForm({ languages }: { languages: LanguageState }) {
   const { jobs, space } = useSession();
   const { toast } = useDialogs();
   const { runAction, errorBanner } = useErrorBanner();
-  const [text, setText] = useState('');
   const [lastResult, setLastResult] = useState<TranslationResult>();
+  const isTranslated = (text: string) => isEqual(lastResult?.request, { text, from, to });
+  const { text, setText, isDirty } = useDraftText((draftText) => !isTranslated(draftText));
   const request = { text, from, to };
-  const result = isEqual(lastResult?.request, request) ? lastResult : undefined;
+  const result = isTranslated(text) ? lastResult : undefined;
   const directionError = getDirectionError(manifest, request);
   const warning = directionError ?? manifest.warning;
-  const hasUntranslatedText = text.trim() !== '' && !result;
-  useLeaveGuard(hasUntranslatedText);
 
   async function submitText() {
     Keyboard.dismiss();
@@ -57,7 +56,7 @@ function TranslateForm({ languages }: { languages: LanguageState }) {
         !result && (
           <Button
             label="Translate"
-            disabled={!hasUntranslatedText || directionError !== null}
+            disabled={!isDirty || directionError !== null}
             onPress={() => runAction(submitText)}
           />
         )
