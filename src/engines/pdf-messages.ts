@@ -11,6 +11,6 @@ export interface PdfEvents {
   pageChanged(page: number, pages: number): void;
   /** The app cannot see touches inside a page, and must not take reading for idleness. */
   touched(): void;
-  /** Asks for the next file, or with -1 for the one before. */
+  /** `step` is 1 for a swipe to the left, and -1 for one to the right. */
   swiped(step: number): void;
 }

@@ -12,6 +12,7 @@ export { decodeCameraFrame, decodeImageFile, saveCode } from './qr';
 export { moveCorner } from './scanner/corners';
 export {
   addPage,
+  addPages,
   deletePage,
   detectCorners,
   discardScan,
@@ -20,8 +21,15 @@ export {
   movePage,
   type ScanPage,
 } from './scanner/pages';
-export { saveScan, validateScan, type SavedScan } from './scanner/save';
+export {
+  exposesHiddenPages,
+  isScanConfidential,
+  saveScan,
+  validateScan,
+  type SavedScan,
+} from './scanner/save';
 export { findScanNotes } from './scanner/text-notes';
 export { readLanguageSettings, saveLanguageSettings, setLanguageEnabled } from './settings';
+export { getGalleryImages, getVaultImages, type SourceImage } from './source-images';
 export { getTools, type Tools } from './tools';
 export { translateText, type TranslationRequest } from './translate';

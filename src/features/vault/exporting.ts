@@ -5,9 +5,11 @@ import type { Bytes } from '../../device/bytes';
 import type { PickedFolder } from '../../device/pickers';
 import type { Job } from '../../session/jobs';
 import { openOutbox } from '../../storage/outbox';
+import type { FileFailure } from './concealment';
 import { vaultFailure } from './failures';
 import type { VaultItem } from './items';
 import { withoutMetadata } from './metadata';
+import { replaceExtension } from './names';
 import { MAX_PHOTO_BYTES, type Vault } from './vault';
 
 export type ExportMode = 'clean' | 'original';
@@ -30,11 +32,7 @@ export async function cleanedCopy(
   if (bytes) return { name: item.name, mime: item.mime, bytes };
   const jpeg = await images.toJpeg(photo, REDRAWN);
   if (!jpeg) throw vaultFailure('metadataStays');
-  return {
-    name: `${item.name.replace(/\.\w{3,4}$/, '')}.jpg`,
-    mime: 'image/jpeg',
-    bytes: jpeg.bytes,
-  };
+  return { name: replaceExtension(item.name, '.jpg'), mime: 'image/jpeg', bytes: jpeg.bytes };
 }
 
 /** Exports what it can. A file that fails is named in the report, and the rest go out. */
@@ -50,7 +48,7 @@ export async function exportItems(
     1,
     sumBy(items, (item) => item.size),
   );
-  const failed: { name: string; error: unknown }[] = [];
+  const failed: FileFailure[] = [];
   let exported = 0;
   let written = 0;
   const onBytes = (count: number) => progress((written += count) / total);
@@ -72,7 +70,7 @@ export async function exportItems(
       await exportItem(item);
       exported++;
     } catch (error) {
-      if (!wasStopped(error)) failed.push({ name: item.name, error });
+      if (!wasStopped(error)) failed.push({ itemId: item.id, name: item.name, error });
     }
   }
   return { exported, failed };

@@ -14,6 +14,9 @@ import { fileSearch } from './search';
 
 export type Folder = typeof folders.$inferSelect;
 
+/** A folder that files are saved to. The `id` of the root is null. */
+export type Destination = Pick<Folder, 'name' | 'hidden'> & { id: string | null };
+
 const shown = (revealed: boolean) =>
   and(eq(folders.deleted, false), revealed ? undefined : eq(folders.hidden, false));
 
@@ -40,6 +43,14 @@ export async function findFolder(
     .from(folders)
     .where(and(eq(folders.id, id), shown(revealed)));
   return folder ?? null;
+}
+
+export const ROOT_FOLDER = { id: null, parentId: null, name: 'Vault', hidden: false };
+
+/** The folder `id` and its subfolders. Falls back to the root if `findFolder` does not find it. */
+export async function browseFolder(space: Space, id: string | null, revealed: boolean) {
+  const folder = (id === null ? null : await findFolder(space, id, revealed)) ?? ROOT_FOLDER;
+  return { folder, subfolders: await listFolders(space, folder.id, revealed) };
 }
 
 async function requireFolder(db: Db, id: string): Promise<Folder> {

@@ -7,7 +7,7 @@ import { folders, vaultItems } from '../../storage/schema/vault';
 import { reindex, search } from '../../storage/search';
 import type { Space } from '../../storage/space';
 import { preserveExtension, requireName } from './names';
-import { filterByFolder, getOrderBy, listItemIds, type Sort } from './ordering';
+import { ALL_ROWS, filterByFolder, getOrderBy, listItemIds, type Sort } from './ordering';
 import { fileSearch, inPlainSight } from './search';
 
 export type VaultItem = Omit<typeof vaultItems.$inferSelect, 'text' | 'trashedAt'>;
@@ -56,18 +56,17 @@ export async function listItems(
     .offset(page.offset);
 }
 
-export async function searchItems(
-  space: Space,
-  { offset, limit }: Page,
+export async function searchItemIds(
+  { db }: Space,
   query: string,
-): Promise<VaultItem[]> {
-  const hits = await search(space.db, query, { kind: 'file', limit: offset + limit });
-  return findItems(
-    space,
-    hits.slice(offset).map((hit) => hit.id),
-    false,
-  );
+  page = ALL_ROWS,
+): Promise<string[]> {
+  const hits = await search(db, query, { kind: 'file', ...page });
+  return hits.map((hit) => hit.id);
 }
+
+export const searchItems = async (space: Space, page: Page, query: string): Promise<VaultItem[]> =>
+  findItems(space, await searchItemIds(space, query, page), false);
 
 /** Changes files, and keeps the search index in step. */
 export async function changeItems(

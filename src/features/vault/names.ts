@@ -19,6 +19,5 @@ export function preserveExtension(name: string, previousName: string): string {
   return EXTENSION.test(name) ? name : name + (EXTENSION.exec(previousName)?.[0] ?? '');
 }
 
-/** The label of a picked destination, which omits a hidden folder's name unless `revealed`. */
-export const getFolderLabel = (folder: { name: string; hidden: boolean }, revealed: boolean) =>
-  folder.hidden && !revealed ? 'The folder that you chose' : folder.name;
+export const replaceExtension = (name: string, extension: string): string =>
+  name.replace(EXTENSION, '') + extension;

@@ -80,3 +80,12 @@ describe.each(SORTS)('the window of a folder sorted by %s', (sort) => {
     expect(ids[230 - offset]).toBe(allIds[231]);
   });
 });
+
+test('sorted by name, a correct index needs one query of the search index', async () => {
+  const { space, folderId } = await createFolderWithFiles();
+  const allIds = await listItemIds(space, folderId, 'name');
+  const queryIndex = vi.spyOn(space.db, 'values');
+  const { ids } = await getItemWindow(space, folderId, 'name', { id: allIds[150], index: 150 });
+  expect(ids).toContain(allIds[150]);
+  expect(queryIndex).toHaveBeenCalledOnce();
+});

@@ -10,14 +10,10 @@ import { inPlainSight } from './search';
 export type Sort = 'newest' | 'oldest' | 'name' | 'largest';
 type ItemKind = typeof vaultItems.$inferSelect.kind;
 
-const ALL_ROWS: Page = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
+export const ALL_ROWS: Page = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
 /** Up to this file count, unsealing a folder's names is cheaper than filtering the search index. */
 const MAX_IN_MEMORY_SORT_COUNT = 200;
-
-const WINDOW_SIZE = 100;
-const WINDOW_MARGIN = 10;
-const NAME_LOOKAHEAD = 300;
 
 const rowid = sql`${vaultItems}.rowid`;
 
@@ -68,7 +64,7 @@ export async function listItemIds(
   { db }: Space,
   folderId: string | null,
   sort: Sort,
-  page: Page = ALL_ROWS,
+  page = ALL_ROWS,
   kind?: ItemKind,
 ): Promise<string[]> {
   const filter = filterByFolder(folderId, kind);
@@ -81,51 +77,15 @@ export async function listItemIds(
   return rows.map((row) => row.id);
 }
 
-export interface ItemPosition {
-  id: string;
-  index: number;
-}
-
-/** The current index of `item.id`. For a file that has left the folder, the index that it had. */
-async function findItemIndex(
-  space: Space,
+/** The index of the file `id` in the folder or, if it has left the folder, the index that it had. */
+export function countPrecedingItems(
+  { db }: Space,
   folderId: string | null,
-  sort: Sort,
-  item: ItemPosition,
+  sort: keyof typeof COLUMN_SORTS,
+  id: string,
 ): Promise<number> {
-  if (sort === 'name') {
-    // The file is usually near its last known index, which avoids listing the whole folder.
-    for (const page of [{ offset: 0, limit: item.index + NAME_LOOKAHEAD }, ALL_ROWS]) {
-      const index = (await listItemIds(space, folderId, sort, page)).indexOf(item.id);
-      if (index >= 0) return index;
-    }
-    return item.index;
-  }
   const { column, descending } = COLUMN_SORTS[sort];
-  const itemKey = sql`select ${column}, ${rowid} from ${vaultItems} where ${vaultItems.id} = ${item.id}`;
+  const itemKey = sql`select ${column}, ${rowid} from ${vaultItems} where ${vaultItems.id} = ${id}`;
   const precedesItem = sql`(${column}, ${rowid}) ${sql.raw(descending ? '>' : '<')} (${itemKey})`;
-  return space.db.$count(vaultItems, and(filterByFolder(folderId), precedesItem));
-}
-
-/** The ids at indexes from `offset` on, out of `totalCount` files in a folder. */
-export interface ItemWindow {
-  ids: string[];
-  offset: number;
-  totalCount: number;
-}
-
-/** The ids around `item`. The offset is aligned, so consecutive files mostly share one window. */
-export async function getItemWindow(
-  space: Space,
-  folderId: string | null,
-  sort: Sort,
-  item: ItemPosition,
-): Promise<ItemWindow> {
-  const index = await findItemIndex(space, folderId, sort, item);
-  const offset = Math.max(0, index - (index % WINDOW_SIZE) - WINDOW_MARGIN);
-  const [ids, totalCount] = await Promise.all([
-    listItemIds(space, folderId, sort, { offset, limit: WINDOW_SIZE + 2 * WINDOW_MARGIN }),
-    space.db.$count(vaultItems, filterByFolder(folderId)),
-  ]);
-  return { ids, offset, totalCount };
+  return db.$count(vaultItems, and(filterByFolder(folderId), precedesItem));
 }

@@ -2,14 +2,17 @@
 import { asc, eq, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { sourceOf } from '../../../base/bytes';
-import { failure } from '../../../base/failure';
+import { failure, wasStopped } from '../../../base/failure';
 import type { FileReader } from '../../../device/files';
 import type { Corners, PageEdit, ScanEngine } from '../../../engines/tool-messages';
+import type { Job } from '../../../session/jobs';
 import type { Db } from '../../../storage/database';
 import { scanPages } from '../../../storage/schema/scanner';
 import type { Space } from '../../../storage/space';
+import type { FileFailure } from '../../vault';
 import { convertToJpeg, receiveOutput, serveJpeg } from '../engine-io';
 import { MAX_PAGE_COUNT, toolFailure } from '../failures';
+import type { SourceImage } from '../source-images';
 import type { Tools } from '../tools';
 
 export type ScanPage = typeof scanPages.$inferSelect;
@@ -72,6 +75,25 @@ export async function addPage(
     hidden,
   };
   await space.write((tx) => tx.insert(scanPages).values(row), [photo, preview]);
+}
+
+/** Appends as many of `images` as possible, and resolves to those that failed. */
+export async function addPages(
+  tools: Tools,
+  images: SourceImage[],
+  { signal, progress }: Job,
+): Promise<FileFailure[]> {
+  const failures: FileFailure[] = [];
+  for (const [index, { name, open, itemId, hidden }] of images.entries()) {
+    progress(index / images.length, `${index + 1} of ${images.length}`);
+    try {
+      await addPage(tools, await open(), { hidden, signal });
+    } catch (error) {
+      if (wasStopped(error)) throw error;
+      failures.push({ name, itemId, error });
+    }
+  }
+  return failures;
 }
 
 /** Reads and writes the row inside one engine task, which serializes concurrent edits. */

@@ -34,6 +34,13 @@ export interface SavedScan {
 export const validateScan = ({ name }: Pick<SaveOptions, 'name'>): FieldErrors<SaveOptions> =>
   name.trim() ? {} : { name: 'Give the scan a name.' };
 
+/** True if a note, which cannot be hidden, would disclose the text of a hidden PDF or photo. */
+export const isScanConfidential = (pages: ScanPage[], destination: { hidden: boolean }): boolean =>
+  destination.hidden || pages.some((page) => page.hidden);
+
+export const exposesHiddenPages = (pages: ScanPage[], destination: { hidden: boolean }): boolean =>
+  !destination.hidden && pages.some((page) => page.hidden);
+
 async function getOcrLanguage({ loopback }: Tools, language: Language): Promise<OcrLanguage> {
   const directory = language === 'en' ? 'pages/scan' : `${LANGUAGE_ASSET_DIRECTORY}/ocr`;
   return {

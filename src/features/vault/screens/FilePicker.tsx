@@ -1,7 +1,7 @@
 import CornerLeftUp from 'lucide-react-native/icons/corner-left-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
-import { findItems, listFolders, listItems, type Folder, type VaultItem } from '..';
+import { browseFolder, findItems, listItems, ROOT_FOLDER } from '..';
 import { useLive, useLiveList } from '../../../shell/live';
 import { useSelection } from '../../../shell/selection';
 import type { Services } from '../../../shell/services';
@@ -20,12 +20,10 @@ function FilePicker({
 }: Request & { close: (ids: string[]) => void }) {
   const space = useSpace();
   const revealed = useRevealed();
-  const [opened, setOpened] = useState<Folder[]>([]);
-  const path = opened.filter((folder) => revealed || !folder.hidden);
-  const here = path.at(-1);
-  const kind: VaultItem['kind'] | undefined = photosOnly ? 'photo' : undefined;
-  const folders = useLive(listFolders, here?.id ?? null, revealed);
-  const { items, loadMore } = useLiveList(listItems, here?.id ?? null, 'newest', kind);
+  const [folderId, setFolderId] = useState<string | null>(null);
+  const { folder = ROOT_FOLDER, subfolders } = useLive(browseFolder, folderId, revealed) ?? {};
+  const kind = photosOnly ? 'photo' : undefined;
+  const { items, loadMore } = useLiveList(listItems, folder.id, 'newest', kind);
   const selection = useSelection();
   // Excludes selected files whose folder has been hidden again.
   const selectedItems = useLive(findItems, selection.ids, revealed) ?? [];
@@ -54,23 +52,23 @@ function FilePicker({
     >
       <Row style={{ paddingStart: spacing.lg, paddingEnd: spacing.xs }}>
         <Text variant="strong" numberOfLines={1} style={{ flex: 1 }}>
-          {here?.name ?? 'Vault'}
+          {folder.name}
         </Text>
-        {here ? (
+        {folder.id !== null ? (
           <IconButton
             label="Up one level"
             icon={CornerLeftUp}
-            onPress={() => setOpened(path.slice(0, -1))}
+            onPress={() => setFolderId(folder.parentId)}
           />
         ) : (
           <RevealButton />
         )}
       </Row>
       <Grid
-        folders={folders}
+        folders={subfolders}
         items={items}
         selection={{ ...selection, active: multiple }}
-        onOpenFolder={(folder) => setOpened([...path, folder])}
+        onOpenFolder={({ id }) => setFolderId(id)}
         onOpenItem={({ id }) => close([id])}
         onEndReached={loadMore}
         empty={

@@ -3,7 +3,16 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { listFolders, listItemIds, listItems, readSort, searchItems, type Folder } from '..';
+import {
+  listFolders,
+  listItemIds,
+  listItems,
+  readSort,
+  searchItemIds,
+  searchItems,
+  type Folder,
+  type VaultItem,
+} from '..';
 import { useBackButton } from '../../../shell/leaving';
 import { useLive, useLiveList } from '../../../shell/live';
 import { useAppNavigation } from '../../../shell/routes';
@@ -40,9 +49,12 @@ export function FolderView({ folder }: { folder: Folder | null }) {
 
   async function selectAll() {
     selection.set(
-      query ? (items ?? []).map((item) => item.id) : await listItemIds(space, folderId, 'newest'),
+      await (query ? searchItemIds(space, query) : listItemIds(space, folderId, 'newest')),
     );
   }
+
+  const openItem = (item: VaultItem) =>
+    navigation.navigate('Viewer', { id: item.id, index: query ? undefined : items?.indexOf(item) });
 
   const browsing = {
     title: folder?.name ?? 'Vault',
@@ -83,7 +95,7 @@ export function FolderView({ folder }: { folder: Folder | null }) {
         items={items}
         selection={selection}
         onOpenFolder={({ id }) => !selection.active && navigation.push('Vault', { folderId: id })}
-        onOpenItem={({ id }) => navigation.navigate('Viewer', { id })}
+        onOpenItem={openItem}
         onHoldItem={({ id }) => selection.toggle(id)}
         onEndReached={loadMore}
         empty={

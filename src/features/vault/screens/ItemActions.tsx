@@ -1,5 +1,5 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
-import { moveItems, trashItems } from '..';
+import { concealDestination, moveItems, trashItems } from '..';
 import { counted } from '../../../base/format';
 import { RecordActions, type BarCommand } from '../../../shell/RecordActions';
 import { useServices } from '../../../shell/services';
@@ -18,7 +18,7 @@ export function ItemActions({
   onDone?: () => void;
   extraCommands?: BarCommand[];
 }) {
-  const { space, revealed } = useSession();
+  const session = useSession();
   const { pickVaultFolder } = useServices();
   const { toast } = useDialogs();
   const exportFiles = useExport();
@@ -28,10 +28,10 @@ export function ItemActions({
   async function moveFiles() {
     const folder = await pickVaultFolder(`Move ${files}`);
     if (!folder) return;
-    await moveItems(space, ids, folder.id);
-    if (folder.hidden) revealed.setState(false);
+    await moveItems(session.space, ids, folder.id);
+    const folderLabel = concealDestination(session, folder);
     onDone?.();
-    toast(folder.hidden ? `${files} hidden` : `${files} moved to ${folder.name}`);
+    toast(`${files} moved to ${folderLabel}`);
     if (folder.hidden) await promptForScanNotes(ids);
   }
 

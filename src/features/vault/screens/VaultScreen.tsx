@@ -1,4 +1,4 @@
-import { findFolder } from '..';
+import { findFolder, isConcealed } from '..';
 import { useLeaveWhen } from '../../../shell/leaving';
 import { useLive } from '../../../shell/live';
 import type { ScreenProps } from '../../../shell/routes';
@@ -10,7 +10,7 @@ function InnerFolder({ id }: { id: string }) {
   const revealed = useRevealed();
   const folder = useLive(findFolder, id, revealed);
   useLeaveWhen(folder === null);
-  return folder && (revealed || !folder.hidden) ? (
+  return folder && !isConcealed(folder, revealed) ? (
     <FolderView folder={folder} />
   ) : (
     <Screen title="" />

@@ -1,6 +1,13 @@
 import FileIcon from 'lucide-react-native/icons/file';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { canClean, exportItems, findItems, type ExportMode, type VaultItem } from '..';
+import {
+  canClean,
+  exportItems,
+  findItems,
+  redactFailures,
+  type ExportMode,
+  type VaultItem,
+} from '..';
 import { counted, listed } from '../../../base/format';
 import { runExportJob } from '../../../session/export-job';
 import { useDevice } from '../../../shell/phone';
@@ -35,7 +42,7 @@ export function useAskExportMode(): (itemIds: string[]) => Promise<ExportMode | 
           value: 'clean',
           icon: MapPinOff,
           label: 'Without metadata',
-          detail: 'Photos lose their location, time and device.',
+          detail: 'Photos lose their location, time and device. Their names stay.',
         },
         {
           value: 'original',
@@ -69,7 +76,7 @@ export function useExport(): (ids: string[], onStart?: () => void) => Promise<vo
     else
       await dialogs.tell({
         title: `${counted(failed.length, 'file')} not exported`,
-        message: `${failureLines(failed)}\n\n${summary}.`,
+        message: `${failureLines(await redactFailures(session, failed))}\n\n${summary}.`,
       });
   };
 }

@@ -3,14 +3,12 @@ import Files from 'lucide-react-native/icons/files';
 import Images from 'lucide-react-native/icons/images';
 import {
   deleteOriginals,
-  dismissUnfinished,
-  findFolder,
-  importFiles,
+  isFolderConcealed,
+  runImportJob,
   verifyImported,
   type ImportedFile,
 } from '..';
 import { counted, listed } from '../../../base/format';
-import type { Session } from '../../../session/session';
 import { useDevice } from '../../../shell/phone';
 import { definePick } from '../../../shell/picking';
 import { failureLines } from '../../../shell/reports';
@@ -45,12 +43,6 @@ export function useImportMenu(folderId: string | null): () => Promise<void> {
         onPress: () => navigation.navigate('VaultCamera', { folderId }),
       },
     ]);
-}
-
-/** True if `folderId` was hidden again during the import, so that reports must omit file names. */
-async function isFolderConcealed({ space, revealed }: Session, folderId: string | null) {
-  if (folderId === null || revealed.getState()) return false;
-  return (await findFolder(space, folderId, true))?.hidden ?? false;
 }
 
 function useOfferToDeleteOriginals() {
@@ -93,14 +85,7 @@ export function Importer() {
   const offerToDeleteOriginals = useOfferToDeleteOriginals();
 
   ImportPick.useReceive(async (files, { folderId, fromGallery }) => {
-    const { imported, failed } = await session.jobs.run('Importing', async (job) => {
-      const report = await importFiles(vault, files, folderId, job);
-      // Entries that cannot be named now stay pending, and `UnfinishedImport` lists them later.
-      const canNameFiles = session.isOpen() && !(await isFolderConcealed(session, folderId));
-      if (canNameFiles && report.unfinishedIds.length > 0)
-        await dismissUnfinished(session.space, report.unfinishedIds);
-      return { ...report, failed: canNameFiles ? report.failed : [] };
-    });
+    const { imported, failed } = await runImportJob(session, vault, files, folderId);
     const summary =
       imported.length < files.length && failed.length === 0
         ? `${imported.length} of ${counted(files.length, 'file')} imported`

@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {
   deleteFolder,
+  hideFolder,
   readSort,
   renameFolder,
   saveSort,
@@ -26,7 +27,8 @@ const SORTS: Option<Sort>[] = [
 ];
 
 export function useFolderMenu(folder: Folder | null): () => Promise<void> {
-  const { space, revealed } = useSession();
+  const session = useSession();
+  const { space } = session;
   const dialogs = useDialogs();
   const navigation = useAppNavigation();
   const promptForScanNotes = useScanNotePrompt();
@@ -60,14 +62,13 @@ export function useFolderMenu(folder: Folder | null): () => Promise<void> {
       save: (text) => renameFolder(space, id, text),
     });
 
-  async function hideFolder() {
-    const itemIds = await setFolderHidden(space, id, true);
-    revealed.setState(false);
+  async function hideThisFolder() {
+    const itemIds = await hideFolder(session, id);
     dialogs.toast('Folder hidden');
     await promptForScanNotes(itemIds);
   }
 
-  async function unhideFolder() {
+  async function unhideThisFolder() {
     const isConfirmed = await dialogs.confirm({
       title: 'Stop hiding this folder?',
       message: 'Its files will show without your PIN, and search and the assistant will find them.',
@@ -87,9 +88,10 @@ export function useFolderMenu(folder: Folder | null): () => Promise<void> {
     dialogs.menu(name, [
       ...everywhere,
       { label: 'Rename folder', icon: Pencil, onPress: rename },
-      parentId === null && !hidden && { label: 'Hide folder', icon: EyeOff, onPress: hideFolder },
       parentId === null &&
-        hidden && { label: 'Stop hiding folder', icon: Eye, onPress: unhideFolder },
+        !hidden && { label: 'Hide folder', icon: EyeOff, onPress: hideThisFolder },
+      parentId === null &&
+        hidden && { label: 'Stop hiding folder', icon: Eye, onPress: unhideThisFolder },
       { label: 'Delete folder', icon: Trash, destructive: true, onPress: remove },
     ]);
 }

@@ -8,6 +8,7 @@ import { QrPicture } from '../../../../shell/QrCode';
 import { useServices } from '../../../../shell/services';
 import { useSession } from '../../../../shell/session';
 import { Button, EmptyState, Screen, TextField, useDialogs } from '../../../../ui';
+import { concealDestination } from '../../../vault';
 import { useTools } from '../useTools';
 
 /** Encoding a large code is too slow to run on every keystroke. */
@@ -24,7 +25,7 @@ interface GenerateTabProps {
 
 export function GenerateTab({ tabs, text, onChange, onSaved }: GenerateTabProps) {
   const tools = useTools();
-  const { jobs, revealed } = useSession();
+  const session = useSession();
   const { pickVaultFolder } = useServices();
   const { toast } = useDialogs();
   const codeSize = useWindowDimensions().height * CODE_HEIGHT_RATIO;
@@ -42,10 +43,10 @@ export function GenerateTab({ tabs, text, onChange, onSaved }: GenerateTabProps)
   async function saveToVault() {
     const folder = await pickVaultFolder('Save the code');
     if (!folder) return;
-    await jobs.run(null, () => saveCode(tools, text, folder.id));
-    if (folder.hidden) revealed.setState(false);
+    await session.jobs.run(null, () => saveCode(tools, text, folder.id));
+    const folderLabel = concealDestination(session, folder);
     onSaved(text);
-    toast(`Saved to ${folder.hidden ? 'a hidden folder' : folder.name}`);
+    toast(`Saved to ${folderLabel}`);
   }
 
   return (

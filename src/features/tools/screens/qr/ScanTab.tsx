@@ -1,14 +1,14 @@
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
-import { decodeImageFile } from '../..';
+import { decodeImageFile, getGalleryImages, getVaultImages, type SourceImage } from '../..';
 import type { ScannedCode } from '../../../../engines/tool-messages';
 import { releaseAll } from '../../../../session/picks';
 import { useDevice } from '../../../../shell/phone';
+import { useServices } from '../../../../shell/services';
 import { useSession } from '../../../../shell/session';
 import { Button, Screen, useDialogs } from '../../../../ui';
 import { useErrorBanner } from '../useErrorBanner';
-import { usePickVaultImages, type PickedImage } from '../usePickVaultImages';
 import { useTools } from '../useTools';
 import { CodeCard } from './CodeCard';
 import { LiveScanner } from './LiveScanner';
@@ -19,10 +19,10 @@ export function ScanTab({ tabs }: { tabs: ReactNode }) {
   const { pickers } = useDevice();
   const dialogs = useDialogs();
   const { runAction, errorBanner } = useErrorBanner();
-  const pickVaultImages = usePickVaultImages();
+  const { pickVaultFiles } = useServices();
   const [codes, setCodes] = useState<ScannedCode[]>([]);
 
-  async function scanImage(image: PickedImage | undefined) {
+  async function scanFirstImage([image]: SourceImage[]) {
     if (!image) return;
     const decodedCodes = await jobs.run('Looking for a code', async (job) =>
       decodeImageFile(tools, await image.open(), job),
@@ -33,12 +33,16 @@ export function ScanTab({ tabs }: { tabs: ReactNode }) {
 
   async function scanGalleryImage() {
     const files = await pickers.gallery({ multiple: false, videos: false });
-    await scanImage(files[0]).finally(() => releaseAll(files));
+    await scanFirstImage(getGalleryImages(files)).finally(() => releaseAll(files));
   }
 
   async function scanVaultImage() {
-    const [image] = await pickVaultImages({ title: 'Scan a picture', multiple: false });
-    await scanImage(image);
+    const ids = await pickVaultFiles({
+      title: 'Scan a picture',
+      multiple: false,
+      photosOnly: true,
+    });
+    await scanFirstImage(await getVaultImages(tools.space, ids));
   }
 
   const openSourceMenu = () =>

@@ -6,7 +6,9 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useState } from 'react';
 import {
+  exposesHiddenPages,
   hasOcrData,
+  isScanConfidential,
   LANGUAGES,
   saveLanguageSettings,
   saveScan,
@@ -28,12 +30,11 @@ import {
   TextField,
   useDialogs,
 } from '../../../../ui';
-import { getFolderLabel } from '../../../vault';
+import { concealDestination, getFolderLabel, ROOT_FOLDER, type Destination } from '../../../vault';
 import { useErrorBanner } from '../useErrorBanner';
 import { useLanguages, useScanPages, useTools, type LanguageState } from '../useTools';
 import { SavedView, type SaveResult } from './SavedView';
 
-const ROOT_FOLDER = { id: null as string | null, name: 'Vault', hidden: false };
 const NO_OCR_LABEL = 'Do not read the text';
 
 interface SaveFormProps {
@@ -44,18 +45,18 @@ interface SaveFormProps {
 
 function SaveForm({ pages: initialPages, languages, onSaved }: SaveFormProps) {
   const tools = useTools();
-  const { space, jobs, revealed } = useSession();
+  const session = useSession();
+  const { space, jobs } = session;
   const { pickVaultFolder } = useServices();
   const isRevealed = useRevealed();
   const dialogs = useDialogs();
   const { runAction, errorBanner } = useErrorBanner();
   // A snapshot, so that hiding the hidden folders in the folder picker does not remove pages.
   const [pages] = useState(initialPages);
-  const hasHiddenPages = pages.some((page) => page.hidden);
   const [name, setName] = useState(() => datedName('Scan', space.clock));
-  const [folder, setFolder] = useState(ROOT_FOLDER);
+  const [folder, setFolder] = useState<Destination>(ROOT_FOLDER);
   const [language, setLanguage] = useState<Language | null>(languages.ocrLanguage);
-  const [shouldCreateNote, setShouldCreateNote] = useState(!hasHiddenPages);
+  const [shouldCreateNote, setShouldCreateNote] = useState(!isScanConfidential(pages, folder));
   const [isSaving, setIsSaving] = useState(false);
   const errors = validateScan({ name });
 
@@ -63,8 +64,9 @@ function SaveForm({ pages: initialPages, languages, onSaved }: SaveFormProps) {
 
   async function selectFolder() {
     const selectedFolder = await pickVaultFolder('Save the scan');
-    if (selectedFolder) setFolder(selectedFolder);
-    if (selectedFolder?.hidden) setShouldCreateNote(false);
+    if (!selectedFolder) return;
+    setFolder(selectedFolder);
+    if (isScanConfidential(pages, selectedFolder)) setShouldCreateNote(false);
   }
 
   async function selectLanguage() {
@@ -89,7 +91,7 @@ function SaveForm({ pages: initialPages, languages, onSaved }: SaveFormProps) {
     });
 
   async function toggleNote(isEnabled: boolean) {
-    const needsConfirmation = isEnabled && (folder.hidden || hasHiddenPages);
+    const needsConfirmation = isEnabled && isScanConfidential(pages, folder);
     setShouldCreateNote(needsConfirmation ? await confirmVisibleNote() : isEnabled);
   }
 
@@ -103,14 +105,14 @@ function SaveForm({ pages: initialPages, languages, onSaved }: SaveFormProps) {
     });
 
   async function submitForm() {
-    if (hasHiddenPages && !folder.hidden && !(await confirmVisiblePdf())) return selectFolder();
+    if (exposesHiddenPages(pages, folder) && !(await confirmVisiblePdf())) return selectFolder();
     const options = { name, folderId: folder.id, language, shouldCreateNote };
     setIsSaving(true);
     const scan = await jobs
       .run('Saving the scan', (job) => saveScan(tools, pages, options, job))
       .finally(() => setIsSaving(false));
-    if (folder.hidden) revealed.setState(false);
-    onSaved({ ...scan, folder, pageCount: pages.length });
+    const folderLabel = concealDestination(session, folder);
+    onSaved({ ...scan, folderLabel, isHidden: folder.hidden, pageCount: pages.length });
   }
 
   return (

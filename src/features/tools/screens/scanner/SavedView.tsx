@@ -5,13 +5,20 @@ import { useAppNavigation } from '../../../../shell/routes';
 import { Banner, Button, EmptyState, Row, Screen } from '../../../../ui';
 
 export interface SaveResult extends SavedScan {
-  folder: { name: string; hidden: boolean };
+  folderLabel: string;
+  isHidden: boolean;
   pageCount: number;
 }
 
-export function SavedView({ itemId, noteId, folder, pageCount, emptyPageNumbers }: SaveResult) {
+export function SavedView({
+  itemId,
+  noteId,
+  folderLabel,
+  isHidden,
+  pageCount,
+  emptyPageNumbers,
+}: SaveResult) {
   const navigation = useAppNavigation();
-  const folderLabel = folder.hidden ? 'a hidden folder' : folder.name;
   const noteSuffix = noteId ? ', and its text is in Notes' : '';
   const emptyPageNoun = emptyPageNumbers.length === 1 ? 'page' : 'pages';
   return (
@@ -20,7 +27,7 @@ export function SavedView({ itemId, noteId, folder, pageCount, emptyPageNumbers 
       footer={
         <>
           <Row wrap gap="sm">
-            {!folder.hidden && (
+            {!isHidden && (
               <Button
                 grow
                 kind="secondary"

@@ -1,6 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useRef, useState } from 'react';
-import { I18nManager, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { VaultItem } from '../..';
 import { closing } from '../../../../base/closing';
 import { failure as commonFailure, sentenceFor } from '../../../../base/failure';
@@ -75,7 +75,7 @@ function useSwipe(onSwipe: (step: number) => void) {
       const across = touch.pageX - start.current.x;
       if (Math.abs(across) < Math.max(SWIPE_DISTANCE, Math.abs(touch.pageY - start.current.y)))
         return;
-      onSwipe(across < 0 === I18nManager.isRTL ? -1 : 1);
+      onSwipe(across < 0 ? 1 : -1);
     },
   };
 }
@@ -88,6 +88,7 @@ export function LiveLayer({
 }: {
   id: string;
   failure: unknown;
+  /** `step` is 1 for a swipe to the left, and -1 for one to the right. */
   onSwipe: (step: number) => void;
 }) {
   const { color } = useTheme();

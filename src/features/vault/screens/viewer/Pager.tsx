@@ -31,6 +31,8 @@ export function Pager({ ids, index, onIndexChange }: PagerProps) {
     >
       {frame && (
         <Gallery
+          // The gallery does not support changes to `data`. The player above it stays mounted.
+          key={ids.join()}
           ref={gallery}
           data={ids}
           initialIndex={index}
@@ -58,7 +60,7 @@ export function Pager({ ids, index, onIndexChange }: PagerProps) {
           key={id}
           id={id}
           failure={failures[id]}
-          onSwipe={(step) => onIndexChange(index + step)}
+          onSwipe={(step) => onIndexChange(I18nManager.isRTL ? index - step : index + step)}
         />
       )}
     </View>

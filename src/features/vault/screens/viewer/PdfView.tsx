@@ -1,6 +1,6 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { VaultItem } from '../..';
 import type { PdfEvents, PdfPage } from '../../../../engines/pdf-messages';
@@ -62,7 +62,12 @@ export function PdfView({ item, onFailure, onSwipe }: PdfViewProps) {
   const url = useBlobAddress(item.blobId, item.mime, onFailure);
   const [connection, setConnection] = useState<{ page: PdfPage }>();
   const [needsPassword, setNeedsPassword] = useState(false);
-  const [place, setPlace] = useState<string>();
+  const [pageLabel, setPageLabel] = useState<string>();
+  // `EnginePage` keeps the `events` that it connected with, but `onSwipe` changes with the folder.
+  const latestOnSwipe = useRef(onSwipe);
+  useEffect(() => {
+    latestOnSwipe.current = onSwipe;
+  });
   if (!url) return null;
 
   const open = async (page: PdfPage, password: string) => {
@@ -78,8 +83,8 @@ export function PdfView({ item, onFailure, onSwipe }: PdfViewProps) {
         label={item.name}
         events={{
           touched: touch,
-          swiped: onSwipe,
-          pageChanged: (page, pages) => setPlace(`Page ${page} of ${pages}`),
+          swiped: (step) => latestOnSwipe.current(step),
+          pageChanged: (page, pages) => setPageLabel(`Page ${page} of ${pages}`),
         }}
         onConnect={(connected) => {
           setConnection(connected);
@@ -87,7 +92,7 @@ export function PdfView({ item, onFailure, onSwipe }: PdfViewProps) {
         }}
         onCrash={() => onFailure(vaultFailure('cannotShow'))}
       />
-      {connection && place !== undefined && (
+      {connection && pageLabel !== undefined && (
         <Row
           style={[styles.controls, { backgroundColor: color.surface, borderColor: color.border }]}
         >
@@ -97,7 +102,7 @@ export function PdfView({ item, onFailure, onSwipe }: PdfViewProps) {
             onPress={() => connection.page.zoomBy(1 / ZOOM_STEP)}
           />
           <Text variant="label" figures>
-            {place}
+            {pageLabel}
           </Text>
           <IconButton
             label="Zoom in"

@@ -15,14 +15,21 @@ import { Pager } from './Pager';
 import { useFolderCursor } from './useFolderCursor';
 import { useItem } from './useItem';
 
-function FolderViewer({ first }: { first: VaultItem }) {
+function FolderViewer({
+  initialItem,
+  initialIndex,
+}: {
+  initialItem: VaultItem;
+  initialIndex: number;
+}) {
   const space = useSpace();
   const dialogs = useDialogs();
   const formats = useFormats();
-  const { id, index, itemWindow, moveTo } = useFolderCursor(first);
+  const initialPosition = { id: initialItem.id, index: initialIndex };
+  const { id, index, itemWindow, moveTo } = useFolderCursor(initialItem.folderId, initialPosition);
   const item = useItem(id);
   useLeaveWhen(itemWindow?.totalCount === 0);
-  if (!itemWindow) return <Screen title={first.name} />;
+  if (!itemWindow) return <Screen title={initialItem.name} />;
 
   const { ids, offset, totalCount } = itemWindow;
   const promptRename = () =>
@@ -47,8 +54,6 @@ function FolderViewer({ first }: { first: VaultItem }) {
     >
       {ids.length > 0 && (
         <Pager
-          // The gallery does not support changes to its data, so a new window remounts it.
-          key={`${offset}/${totalCount}`}
           ids={ids}
           index={index - offset}
           onIndexChange={(windowIndex) => moveTo(offset + windowIndex)}
@@ -81,9 +86,11 @@ function FolderViewer({ first }: { first: VaultItem }) {
 }
 
 export function ViewerScreen({ route }: ScreenProps<'Viewer'>) {
-  const item = useItem(route.params.id);
-  const [first, setFirst] = useState<VaultItem>();
-  if (item && !first) setFirst(item);
-  useLeaveWhen(item === null && !first);
-  return first ? <FolderViewer first={first} /> : <Screen title="" />;
+  const { id, index = 0 } = route.params;
+  const item = useItem(id);
+  const [initialItem, setInitialItem] = useState<VaultItem>();
+  if (item && !initialItem) setInitialItem(item);
+  useLeaveWhen(item === null && !initialItem);
+  if (!initialItem) return <Screen title="" />;
+  return <FolderViewer initialItem={initialItem} initialIndex={index} />;
 }
