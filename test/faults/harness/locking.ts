@@ -63,7 +63,7 @@ async function expectIsolatedSpaces(fixture, { app, acknowledged, finished, unbl
 
 /** Defines tests that lock during `scenario`. `npm test` runs `samplePointCount` of each kind. */
 export async function defineLockingTests(scenario, samplePointCount = 1) {
-  const { name } = scenario;
+  const { name, canBlock = isExternalOperation } = scenario;
   const fixture = await createFixture(scenario);
   afterAll(() => removeFixture(fixture));
   const pointCount = IS_EXHAUSTIVE ? EXHAUSTIVE_POINT_COUNT : samplePointCount;
@@ -81,9 +81,9 @@ export async function defineLockingTests(scenario, samplePointCount = 1) {
       });
     }
 
-    for (const index of samplePoints(isExternalOperation)) {
-      test(`a lock completes while external operation ${index} is blocked`, async () => {
-        const run = await runUntilBlocked(fixture, isExternalOperation, index);
+    for (const index of samplePoints(canBlock)) {
+      test(`a lock completes while operation ${index} is blocked`, async () => {
+        const run = await runUntilBlocked(fixture, canBlock, index);
         const onLocked = vi.fn();
         void run.app.lock().then(onLocked);
         run.app.phone.advance(MINUTE);

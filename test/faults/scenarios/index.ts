@@ -11,6 +11,7 @@
  * - `verify(app, outcome)` checks the restarted app. `outcome` has `prepared`, the `acknowledged`
  *   labels, the fault's `mode`, `isFatal` (the process was killed) and `isLastStepInDoubt` (the
  *   step after the last acknowledged one may have committed).
+ * - `canBlock(operation)` selects the operations that can outlast a lock. Default: those on picks.
  * - `verifyDecoy(app)` adds checks for the decoy that is opened after a lock during `run`.
  */
 import { backupScenarios } from './backup';
