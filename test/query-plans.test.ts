@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createNodePhone } from '../dev/stand-ins/node/phone';
-import { SEED_PIN, seedSpace, SMALL_SIZE } from '../scripts/seed';
+import { SEED_PIN, seedDataDirectory, SMALL_SIZE } from '../scripts/seed';
 import { daysUpTo } from '../src/base/calendar';
 import { contactTrash, listContacts } from '../src/features/contacts';
 import { hintTrash, listHints } from '../src/features/hints';
@@ -60,8 +60,6 @@ const PAGED_QUERIES = {
   'contact search': [(space) => listContacts(space, PAGE, { query: 'ma' }, false), FULL_TEXT_MATCH],
   hints: [(space) => listHints(space, PAGE, ''), TITLE_ORDER],
   'global search': [(space) => search(space.db, 'harb', PAGE), FULL_TEXT_MATCH],
-  reminders: [(space) => listReminders(space, 20), 'reminders_by_status'],
-  'due reminders': [(space) => dueReminders(space, 3), 'reminders_by_status'],
   expenses: [(space) => listExpenses(space, PAGE, PROFILE_ID), 'expenses_by_day'],
   'expense form': [(space) => expenseChoices(space, PROFILE_ID), 'expenses_by_day'],
   readings: [(space) => listReadings(space, PAGE, PROFILE_ID, 'bp'), 'readings_by_day'],
@@ -92,6 +90,12 @@ const BOUNDED_QUERIES = {
     (space) => habitProgress(space, PROFILE_ID, TODAY, MONDAY),
     '(habit_id=? AND day>? AND day<?)',
   ],
+};
+
+/** No index has a reminder's time, so SQLite sorts the active one-time reminders up to the limit. */
+const REMINDER_QUERIES = {
+  reminders: [(space) => listReminders(space, 20), 'reminders_by_status (status=?)'],
+  'due reminders': [(space) => dueReminders(space, 3), 'reminders_by_status (status=?)'],
 };
 
 let space;
@@ -127,11 +131,13 @@ function isUnboundedScan(step) {
 
 beforeAll(async () => {
   const dataDirectory = mkdtempSync(join(tmpdir(), 'toolkit-'));
-  const phone = createNodePhone(dataDirectory, { frozenAt: Date.parse(`${TODAY}T12:00Z`) });
-  phone.ports.sql = withPlanRecording(phone.ports.sql);
-  const session = await phone.setUp(SEED_PIN);
+  const now = Date.parse(`${TODAY}T12:00Z`);
   // Enough photos that sorting by name uses the search index.
-  await seedSpace(session.vault, { ...SMALL_SIZE, photoCount: 200, insightDayCount: 30 });
+  const size = { ...SMALL_SIZE, photoCount: 200, insightDayCount: 7 };
+  await seedDataDirectory(dataDirectory, { size, now });
+  const phone = createNodePhone(dataDirectory, { frozenAt: now });
+  phone.ports.sql = withPlanRecording(phone.ports.sql);
+  const session = await phone.unlock(SEED_PIN);
   space = session.space;
   return async () => {
     await session.close();
@@ -139,7 +145,14 @@ beforeAll(async () => {
   };
 }, 120_000);
 
-describe.each(Object.entries({ ...PAGED_QUERIES, ...BOUNDED_QUERIES }))(
+test('the seeded install has every kind of searchable record', async () => {
+  const hits = await search(space.db, 'Tom', { limit: 50 });
+  expect(new Set(hits.map(({ kind }) => kind))).toEqual(
+    new Set(['file', 'note', 'contact', 'hint', 'reminder']),
+  );
+});
+
+describe.each(Object.entries({ ...PAGED_QUERIES, ...BOUNDED_QUERIES, ...REMINDER_QUERIES }))(
   '%s',
   (_name, [runQuery, expectedIndex]) => {
     test('uses its index', async () => {

@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   blankReminder,
   deleteReminder,
@@ -51,6 +51,30 @@ test('the list runs from what came due since the last unlock, by next time, to w
   expect(await listed()).toEqual(all);
   expect(await listed(3)).toEqual(all.slice(0, 3));
   expect(await dueReminders(space, 1)).toMatchObject({ count: 3, first: [{ title: 'new' }] });
+});
+
+describe('with one-time, repeating and snoozed reminders', () => {
+  const EXPECTED_TITLES = ['12:00', '11:00', '10:00', '14:00', '15:00', '16:00', 'tomorrow'];
+
+  beforeEach(async () => {
+    await add({ title: 'tomorrow', day: '2027-03-11', time: '00:00' });
+    for (const time of ['16:00', '10:00', '12:00']) await add({ title: time, time });
+    for (const time of ['15:00', '11:00']) await add({ title: time, time, repeat: 'daily' });
+    const snoozedId = await add({ title: '14:00', time: '12:30' });
+    phone.advance(4 * HOUR);
+    await snoozeReminder(space, snoozedId, HOUR);
+  });
+
+  test('every limit gives a prefix of the list', async () => {
+    for (let limit = 0; limit <= EXPECTED_TITLES.length; limit++) {
+      const titles = (await listReminders(space, limit)).map(({ title }) => title);
+      expect(titles).toEqual(EXPECTED_TITLES.slice(0, limit));
+    }
+  });
+
+  test('the count for today includes those beyond the limit', async () => {
+    expect((await dueReminders(space, 1)).count).toBe(6);
+  });
 });
 
 test('done settles what is due, or else the next time, and can be undone', async () => {

@@ -1,5 +1,5 @@
 import { eq, getTableColumns } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { memoize, omit } from 'es-toolkit';
 import { DAY } from '../../base/calendar';
 import { lastOccurrence, nextOccurrence, type Rule, type Schedule } from '../../base/recurrence';
 import type { Clock } from '../../device/clock';
@@ -42,22 +42,26 @@ export interface Moments {
   nextAt: number | null;
 }
 
-function pick(choose: (...times: number[]) => number, times: (number | null)[]): number | null {
-  const known = times.filter((at) => at !== null);
-  return known.length > 0 ? choose(...known) : null;
-}
-
 export function momentsOf(timing: Timing, clock: Clock): Moments {
   const now = clock.now();
-  const schedules = schedulesOf(timing, now);
+  const dueTimes: number[] = [];
+  const nextTimes: number[] = [];
+  for (const { rule, after } of schedulesOf(timing, now)) {
+    let nextAt = nextOccurrence(rule, clock, after);
+    if (nextAt !== null && nextAt <= now) {
+      dueTimes.push(lastOccurrence(rule, clock, after, now) ?? nextAt);
+      nextAt = nextOccurrence(rule, clock, now);
+    }
+    if (nextAt !== null) nextTimes.push(nextAt);
+  }
   return {
-    dueAt: pick(
-      Math.max,
-      schedules.map(({ rule, after }) => lastOccurrence(rule, clock, after, now)),
-    ),
-    nextAt: pick(
-      Math.min,
-      schedules.map(({ rule, after }) => nextOccurrence(rule, clock, Math.max(after, now))),
-    ),
+    dueAt: dueTimes.length > 0 ? Math.max(...dueTimes) : null,
+    nextAt: nextTimes.length > 0 ? Math.min(...nextTimes) : null,
   };
 }
+
+/** Each offset is a native call. Use the result for one computation only: the time zone can change. */
+export const cacheOffsets = (clock: Clock): Clock => ({
+  ...clock,
+  utcOffsetMinutes: memoize((at: number) => clock.utcOffsetMinutes(at)),
+});

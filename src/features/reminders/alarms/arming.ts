@@ -7,6 +7,7 @@ import { occurrencesBetween, type Schedule } from '../../../base/recurrence';
 import type { Device } from '../../../device';
 import type { Unsubscribe } from '../../../device/system';
 import type { Session } from '../../../session/session';
+import { cacheOffsets } from '../timing';
 import { idOf, planAlarms } from './plan';
 import { lastSchedules, MOST_DELAY, readSchedules, redactSchedules } from './schedules';
 
@@ -30,7 +31,7 @@ async function syncAlarms(
 ) {
   const pendingIds = new Set(await alarms.pending());
   const now = clock.now();
-  const { triggers, reach } = planAlarms(schedules, clock, now, alarms);
+  const { triggers, reach } = planAlarms(schedules, cacheOffsets(clock), now, alarms);
   // An inexact alarm can still be pending after its time, and must not be cancelled.
   const delayedTimes = schedules.flatMap(({ rule }) =>
     occurrencesBetween(rule, clock, now - MOST_DELAY, now),
@@ -117,7 +118,7 @@ export function followSpace(
     const schedules = await readSchedules(space);
     if (isEqual(schedules, appliedSchedules)) return;
     appliedSchedules = undefined;
-    const redacted = redactSchedules(schedules, space.clock);
+    const redacted = redactSchedules(schedules, cacheOffsets(space.clock));
     const persisted = await persistSchedules(ports.files, redacted);
     const scheduledUntil = await syncAlarms(ports, redacted, false);
     getScheduledUntilStore(session).setState(scheduledUntil);

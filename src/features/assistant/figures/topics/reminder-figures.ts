@@ -26,8 +26,8 @@ export const listActiveReminders = async (space: Space, limit = MAX_TITLE_CANDID
   (await listReminders(space, limit)).filter(({ status }) => status === 'active');
 
 async function listOverdueLines({ space, formats }: RunContext): Promise<string[]> {
-  const { first: reminders } = await dueReminders(space, Infinity);
-  return reminders.flatMap(({ title, dueAt }) =>
+  const { count: dueCount } = await dueReminders(space, 0);
+  return (await listActiveReminders(space, dueCount)).flatMap(({ title, dueAt }) =>
     dueAt === null ? [] : joinFields(formats.instant(dueAt), title),
   );
 }
