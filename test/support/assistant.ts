@@ -21,7 +21,7 @@ function estimateTokens(messages) {
 }
 
 /** An inference port that replies with `getReply(lastMessage)`, and records its input in `calls`. */
-function createScriptedInference(getReply) {
+export function createScriptedInference(getReply) {
   const calls = { measuredPrompts: [], prompts: [], grammars: [], loadCount: 0, closeCount: 0 };
   let resolveStop;
   const model = {

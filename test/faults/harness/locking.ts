@@ -15,8 +15,8 @@ const EXHAUSTIVE_POINT_COUNT = 40;
 const LOCK_TIMEOUT_MS = 10_000;
 
 const isAnyOperation = () => true;
-/** A picked file or folder can be on a cloud provider or a USB drive, and block indefinitely. */
-const isExternalOperation = ({ port }) => port === 'input' || port === 'output';
+/** A picked file or folder on a cloud provider or a USB drive can outlast a lock, as can the model. */
+const isExternalOperation = ({ port }) => ['input', 'output', 'inference'].includes(port);
 
 /** Starts the scenario, and resolves when it is blocked in the matching operation at `pointIndex`. */
 async function runUntilBlocked(fixture, matchesOperation, pointIndex) {

@@ -45,6 +45,7 @@ export function createTextGenerator(model: LoadedModel, signal: AbortSignal): Te
   const stopGeneration = () => void model.stop().catch(() => undefined);
 
   async function countFreeTokens(messages: ChatMessage[]) {
+    throwIfCancelled(signal);
     const promptTokens = await model.countTokens(escapeMessages(messages));
     throwIfCancelled(signal);
     return model.window - maxReplyTokens - promptTokens;

@@ -3,6 +3,7 @@ import { cannedInference } from '../../../../dev/stand-ins/node/canned-inference
 import { waitUntil } from '../../../../test/support/assistant';
 import { MODEL_FILE, setUpModelHost } from '../../../../test/support/model-host';
 import { picked } from '../../../../test/support/phone';
+import { MINUTE } from '../../../base/calendar';
 
 const getModelName = (model) =>
   model.run(new AbortController().signal, async ({ modelName }) => modelName);
@@ -80,4 +81,21 @@ test('a model that killed the app while loading is not loaded again after the re
   await fixture.expectState({ status: 'unusable' });
   await expect(getModelName(fixture.model)).rejects.toThrow(/did not start/);
   expect(fixture.ports.inference.load).not.toHaveBeenCalled();
+});
+
+test('a load that outlasts a lock does not make the model unusable in the next session', async () => {
+  const fixture = await setUpImportedModel();
+  let rejectLoad;
+  const pendingLoad = new Promise((_resolve, reject) => (rejectLoad = reject));
+  const load = vi.spyOn(fixture.ports.inference, 'load').mockReturnValue(pendingLoad);
+  getModelName(fixture.model).catch(() => {});
+  await waitUntil(() => expect(load).toHaveBeenCalled());
+  onTestFinished(() => rejectLoad());
+
+  const locked = fixture.session.close();
+  fixture.phone.advance(MINUTE);
+  await locked;
+  await fixture.restartApp();
+  await waitUntil(() => expect(fixture.getState().status).not.toBe('unknown'));
+  expect(fixture.getState().status).toBe('ready');
 });

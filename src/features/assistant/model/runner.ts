@@ -13,9 +13,17 @@ export type RunnerPorts = Pick<Device, 'files' | 'inference'>;
 const CONTEXT_WINDOW = 4096;
 
 /** The persisted `starting` flag stays set if loading fails or kills the app, and blocks a reload. */
-async function loadModel({ files, inference }: RunnerPorts): Promise<LoadedModel> {
+async function loadModel(
+  { files, inference }: RunnerPorts,
+  signal: AbortSignal,
+): Promise<LoadedModel> {
   if ((await files.size(WEIGHTS)) === null) throw assistantFailure('noModel');
   if ((await modelRecord.read(files)).starting) throw assistantFailure('willNotLoad');
+  throwIfCancelled(signal);
+  const clearFlag = () => changeRecord(files, { starting: false });
+  // A load cannot be stopped and may outlast a lock. The next session must not take it for a failure.
+  const onAbort = () => void clearFlag().catch(() => undefined);
+  signal.addEventListener('abort', onAbort);
   await changeRecord(files, { starting: true });
   let model: LoadedModel | undefined;
   try {
@@ -26,11 +34,13 @@ async function loadModel({ files, inference }: RunnerPorts): Promise<LoadedModel
       { maxTokens: 1, temperature: 0 },
       () => undefined,
     );
-    await changeRecord(files, { starting: false });
+    await clearFlag();
     return model;
   } catch {
     await model?.close().catch(() => undefined);
     throw assistantFailure('willNotLoad');
+  } finally {
+    signal.removeEventListener('abort', onAbort);
   }
 }
 
@@ -51,7 +61,7 @@ export function createRunner(ports: RunnerPorts, jobs: Jobs) {
     task: (generator: TextGenerator) => Promise<Result>,
   ) {
     throwIfCancelled(signal);
-    loadedModel ??= await loadModel(ports);
+    loadedModel ??= await loadModel(ports, signal);
     try {
       return await task(createTextGenerator(loadedModel, signal));
     } catch (error) {
