@@ -1,4 +1,5 @@
 export { adherenceOf } from './adherence';
+export { sum } from './decimal';
 export { listDoseSummaries, listDoseSchedules, type DoseSummary } from './dose-alarms';
 export { dosesIn, logDose, type Dose } from './doses';
 export { expensesIn, saveExpense, type Expense } from './expenses';

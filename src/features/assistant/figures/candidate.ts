@@ -6,7 +6,7 @@ import { consumePeriods } from './periods';
 import { consumeProfiles } from './profiles';
 import { createScanner } from './scanner';
 import { TOPICS, type FigureQuery, type TopicName } from './topics';
-import type { TopicMatch } from './topics/topic';
+import type { Topic, TopicMatch } from './topics/topic';
 
 /** Only words that cannot change an answer: not "before", "than", "not", "per", "or" or "should". */
 const FILLER_WORDS = [
@@ -47,8 +47,14 @@ interface ParseOptions {
   isFallback?: boolean;
 }
 
-const omitUndefined = (params: object) =>
-  Object.fromEntries(Object.entries(params).filter(([, value]) => value !== undefined));
+function mergeParams({ alternativeParams = [] }: Topic, inheritedParams: object, params: object) {
+  const entries = Object.entries(params).filter(([, value]) => value !== undefined);
+  const setsAlternative = entries.some(([key]) => alternativeParams.includes(key));
+  const inheritedEntries = Object.entries(inheritedParams).filter(
+    ([key]) => !(setsAlternative && alternativeParams.includes(key)),
+  );
+  return Object.fromEntries([...inheritedEntries, ...entries]);
+}
 
 export async function parseAsTopic(
   { space, locale, today, profiles, defaultProfileId, previousQuery }: Environment,
@@ -79,7 +85,7 @@ export async function parseAsTopic(
   // "And what did I spend today?" is a whole question, so it does not inherit a category.
   const isWholeQuestion = keyword !== undefined && scanner.contains('did|do|does|is|was|has|have');
   const inheritedParams = isFollowUp && !isWholeQuestion ? baseQuery.params : {};
-  const params = { ...inheritedParams, ...omitUndefined(match.params) };
+  const params = mergeParams(topic, inheritedParams, match.params);
   if (keyword === 'strong') scanner.consumeAll(LIGHT_WORDS);
   scanner.consumeAll(FILLER_WORDS);
   const unknownTokens = scanner.getRemainingTokens();

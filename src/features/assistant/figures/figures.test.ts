@@ -1,57 +1,8 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { beforeAll, describe, expect, test } from 'vitest';
-import { parseFigureQuestion, runFigureQuery } from '.';
-import { createNodePhone } from '../../../../dev/stand-ins/node/phone';
-import { seedHousehold } from '../../../../test/support/household';
-import { PIN } from '../../../../test/support/phone';
-import {
-  listMedications,
-  saveExpense,
-  saveHabit,
-  saveMedication,
-  saveProfile,
-  switchProfile,
-} from '../../insights';
-import { blankReminder, saveReminder } from '../../reminders';
+import { describe, expect, test } from 'vitest';
+import { setUpHousehold } from '../../../../test/support/figures';
 import { TOPIC_NAMES } from './topics';
-
-/** Seeds one household for the enclosing suite. Its tests must not write to it. */
-function setUpHousehold({ localeTag, seedMore } = {}) {
-  let space;
-  let locale;
-  beforeAll(async () => {
-    const directory = mkdtempSync(join(tmpdir(), 'toolkit-'));
-    const phone = createNodePhone(directory, {
-      frozenAt: Date.now(),
-      localeTag,
-      state: { timeZone: 'UTC' },
-    });
-    const session = await phone.setUp(PIN);
-    space = session.space;
-    locale = phone.ports.locale;
-    const targets = await seedHousehold({ phone, space });
-    await seedMore?.({ space, locale, ...targets });
-    return () => session.close().then(() => rmSync(directory, { recursive: true }));
-  }, 120_000);
-
-  /** Parses `questions` as one conversation, and returns the result of the last. */
-  async function parseQuestions(...questions) {
-    let result;
-    for (const question of questions)
-      result = await parseFigureQuestion(space, locale, question, result?.query);
-    return result;
-  }
-
-  async function getFigure(...questions) {
-    const query = (await parseQuestions(...questions))?.query;
-    return query ? runFigureQuery(space, query, locale) : null;
-  }
-
-  return { parseQuestions, getFigure };
-}
 
 const readFixtureRows = (name) =>
   readFileSync(`test/fixtures/figure-questions/${name}.txt`, 'utf8')
@@ -127,6 +78,7 @@ describe('with the household’s records', () => {
     [[FOOD, 'and this month?'], '11.55 GBP'],
     [[FOOD, 'January?', 'What about transport?'], '12.00 GBP'],
     [[FOOD, 'and overall?'], '828.10 GBP'],
+    [[FOOD, 'and excluding rent?'], '28.10 GBP'],
     [[FOOD, 'What did I spend today?'], '2.95 GBP'],
     [[FOOD, 'And what did I spend today?'], '2.95 GBP'],
     [[FOOD, 'and my weight?'], '73.5 kg'],
@@ -137,6 +89,10 @@ describe('with the household’s records', () => {
     [['Mum’s BP', 'What does she weigh?'], '61.5 kg'],
     [['Mum’s BP', 'latest weight'], '72.4 kg'],
     [['Did Mum take her Ramipril?', 'and on Monday?'], 'Skipped'],
+    [['Did Mum take her 8pm dose?', 'and in the morning?'], '2 of 2 doses taken'],
+    [['What is Mum’s schedule of pills?', 'and yesterday?'], undefined],
+    [['When is the dentist?', 'what about overdue?'], '1 reminder overdue'],
+    [['How did I sleep last night?', 'and today?'], '7.2 h'],
     [['Did I run this week?', 'and Mum?'], 'No habit of that name'],
   ])('the conversation %j ends with %s', async (questions, expectedHeadline) => {
     expect((await getFigure(...questions))?.headline).toBe(expectedHeadline);
@@ -173,132 +129,5 @@ describe('with the household’s records', () => {
       }),
       { seed: 7 },
     );
-  });
-});
-
-describe('on a US phone with Mum as the active profile', () => {
-  const { getFigure } = setUpHousehold({
-    localeTag: 'en-US',
-    seedMore: ({ space, mum }) => switchProfile(space, mum.profileId),
-  });
-
-  test('the week starts on Sunday', async () => {
-    expect((await getFigure('How often did I meditate this week?')).headline).toBe('4 days');
-  });
-
-  test('a question that names nobody is about the active profile', async () => {
-    expect((await getFigure('latest weight')).headline).toBe('61.5 kg');
-  });
-
-  test('"my" still means the owner', async () => {
-    expect((await getFigure('my latest weight')).headline).toBe('72.4 kg');
-  });
-
-  test('"her" means the active profile', async () => {
-    expect((await getFigure('her latest weight')).headline).toBe('61.5 kg');
-  });
-
-  test('an empty answer about the owner suggests the active profile', async () => {
-    const { details } = await getFigure('What did I spend on 3 March?');
-    expect(details).toEqual([expect.stringContaining('“and Mum?”')]);
-  });
-
-  test('a request for a definition gets no figure', async () => {
-    expect(await getFigure('What is metformin?')).toBeNull();
-  });
-});
-
-describe('with names that resemble other words', () => {
-  const { getFigure } = setUpHousehold({
-    async seedMore({ space, locale, me, mum }) {
-      const may = { profileId: await saveProfile(space, 'May') };
-      await saveHabit(space, me, { name: 'Reading', targetPerWeek: 7 });
-      for (const [target, category, amount] of [
-        [may, 'Toys', '8'],
-        [me, 'Food & drink (café)', '1.10'],
-        [me, 'طعام', '2.20'],
-        [me, '***', '9'],
-        [mum, 'Eating out', '0.20'],
-        [mum, 'Bills', '70'],
-      ]) {
-        const expense = { amount, currency: 'GBP', category, day: '2027-03-10', note: '' };
-        await saveExpense(space, target, expense, locale);
-      }
-    },
-  });
-
-  test('a right-to-left category is isolated from its amount', async () => {
-    expect((await getFigure('spending on طعام')).details).toContain(
-      '\u200e\u2068طعام\u2069: 2.20 GBP',
-    );
-  });
-
-  test.each([
-    ['How much did May spend?', '8.00 GBP', 'May'],
-    ['Spending in May', 'Nothing recorded', '1 May 2026 to 31 May 2026'],
-    ['spending on food and drink cafe', '1.10 GBP', 'Food & drink (café)'],
-    ['spending on طعام in the last ٣ days', '2.20 GBP', 'طعام'],
-    ['my latest blood pressure reading', '116/76 mmHg', 'Blood pressure'],
-    ['Mum’s food bill this year', '15.20 GBP', 'Groceries and Eating out'],
-    ['How much did Mum spend on bills?', '70.00 GBP', 'Bills'],
-  ])('"%s" is %s', async (question, headline, label) => {
-    expect(await getFigure(question)).toMatchObject({
-      headline,
-      interpretation: expect.arrayContaining([label]),
-    });
-  });
-});
-
-describe('with a changed dose and notes on expenses', () => {
-  const { getFigure } = setUpHousehold({
-    async seedMore({ space, locale, mum }) {
-      const medications = await listMedications(space, mum.profileId);
-      const { id, name } = medications.find((medication) => medication.name === 'Ramipril');
-      await saveMedication(space, { ...mum, id }, { name, dose: '10 mg', times: ['08:00'] });
-      for (const note of ['Boots', 'Plasters from Boots', 'Late night taxi']) {
-        const expense = { amount: '3', currency: 'GBP', category: '', day: '2027-03-10', note };
-        await saveExpense(space, mum, expense, locale);
-      }
-    },
-  });
-
-  test('the dose history lists the change first', async () => {
-    expect(await getFigure('When did Mum’s ramipril dose change?')).toMatchObject({
-      headline: '1 change',
-      details: [
-        'From 10 Mar 2027 · Ramipril · 10 mg · 8:00',
-        'Added 1 Mar 2027 · Ramipril · 5 mg · 8:00',
-      ],
-    });
-  });
-
-  test('a merchant selects the expenses whose note names it', async () => {
-    expect((await getFigure('How much did Mum spend at Boots?')).headline).toBe('6.00 GBP');
-  });
-
-  test('a word that starts no note is not a merchant', async () => {
-    expect(await getFigure('How much did Mum spend at night?')).toBeNull();
-  });
-});
-
-describe('with a reminder later today', () => {
-  const { getFigure } = setUpHousehold({
-    seedMore: ({ space }) =>
-      saveReminder(space, {
-        ...blankReminder(space.clock),
-        title: 'Lock up',
-        day: '2027-03-10',
-        time: '23:00',
-      }),
-  });
-
-  test('it is the next reminder', async () => {
-    expect((await getFigure('What is my next reminder?')).headline).toBe('Lock up');
-  });
-
-  test('it is not overdue', async () => {
-    expect((await getFigure('What is overdue?')).details).toEqual([
-      expect.stringContaining('Call editor'),
-    ]);
   });
 });

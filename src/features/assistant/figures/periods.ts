@@ -1,4 +1,11 @@
-import { addDays, daysBetween, weekdayOf, type Day, type DayRange } from '../../../base/calendar';
+import {
+  addDays,
+  addMonths,
+  daysBetween,
+  weekdayOf,
+  type Day,
+  type DayRange,
+} from '../../../base/calendar';
 import type { DateFormats } from '../../../base/format';
 import {
   DATE,
@@ -23,6 +30,9 @@ const COMPARATIVE =
   '(?:more|less|fewer|higher|lower|better|worse|longer|shorter|bigger|smaller|cheaper|pricier|up|down)';
 const COMPARISON_CONJUNCTION =
   'than|vs|v|versus|against|compared? (?:to|with)|stack up against|(?<=(?:up|down) )on';
+
+/** "The morning after Monday" is one morning, not every morning since. */
+const NOT_AFTER_TIME_NOUN = '(?<!(?:day|night|morning|afternoon|evening) )';
 
 export const getAllDaysUntil = (to: Day): DayRange => ({ from: MIN_DAY, to });
 
@@ -88,12 +98,14 @@ function consumeOpenRange(scanner: Scanner, calendar: Calendar): ParsedPeriod {
   const since = consumeRule(scanner, pastCalendar, 'since (?:the (?:start|beginning) of )?');
   if (since !== undefined) return joinPeriods(since, toDayRange(today));
 
-  const after = prefersFuture ? undefined : consumeRule(scanner, calendar, '(?<!day )after ');
+  const after = prefersFuture
+    ? undefined
+    : consumeRule(scanner, calendar, `${NOT_AFTER_TIME_NOUN}after `);
   if (after !== undefined)
     return after && joinPeriods(toDayRange(addDays(after.to, 1)), toDayRange(today));
 
   const start = toDayRange(prefersFuture ? today : MIN_DAY);
-  const before = consumeRule(scanner, calendar, '(?<!day )before ');
+  const before = consumeRule(scanner, calendar, `${NOT_AFTER_TIME_NOUN}before `);
   if (before !== undefined)
     return before && joinPeriods(start, toDayRange(addDays(before.from, -1)));
 
@@ -102,8 +114,8 @@ function consumeOpenRange(scanner: Scanner, calendar: Calendar): ParsedPeriod {
   return until && joinPeriods(start, until);
 }
 
-function consumePeriod(scanner: Scanner, calendar: Calendar): ParsedPeriod {
-  if (scanner.consume('ever|all time|on record')) return getAllDaysUntil(calendar.today);
+/** Consumes a period with two ends, as in "Monday to Friday" or "January and February". */
+function consumeClosedRange(scanner: Scanner, calendar: Calendar): ParsedPeriod {
   const dateRange = consumeDateRange(scanner, calendar);
   if (dateRange !== undefined) return dateRange;
 
@@ -124,6 +136,16 @@ function consumePeriod(scanner: Scanner, calendar: Calendar): ParsedPeriod {
     const first = consumeRule(scanner, calendar, '(?:from )?', `(?= ${separator} )`);
     return join(first, consumeRule(scanner, calendar, `${separator} `));
   }
+  return undefined;
+}
+
+function consumePeriod(scanner: Scanner, calendar: Calendar): ParsedPeriod {
+  if (scanner.consume('ever|all time|on record')) return getAllDaysUntil(calendar.today);
+  const closedRange = consumeClosedRange(scanner, calendar);
+  // In "November 2025 to December", the nearest December may be in another year than the one meant.
+  const exceedsYear = closedRange && addMonths(closedRange.from, 12) < closedRange.to;
+  if (exceedsYear && !scanner.contains('20\\d\\d\\S* .*(?:20\\d\\d\\S*|today|now)')) return null;
+  if (closedRange !== undefined) return closedRange;
 
   const openRange = consumeOpenRange(scanner, calendar);
   if (openRange !== undefined) return openRange;

@@ -1,4 +1,5 @@
 import { fold } from '../../../storage/search';
+import { WEEKDAYS } from './period-rules';
 
 type Rewrite = [pattern: RegExp, replacement: string];
 
@@ -96,7 +97,17 @@ const SYNONYMS: Rewrite[] = [
   [/\bhow (?:(?:long|many days) (?:is it )?(?:until|till|before)|soon is)\b/g, 'when is'],
 ];
 
-const REWRITES = [...CONTRACTIONS, ...NOTATION, ...SYNONYMS];
+const WEEKDAY = `(?:${WEEKDAYS.join('|')})`;
+const WEEKDAY_RANGE = `(${WEEKDAY}) ((?:to|and|until|till|through|-) ${WEEKDAY})`;
+const WEEK = '((?:this|last|next) week)';
+
+/** In "Friday to Sunday next week", the week applies to both weekdays. */
+const SHARED_WEEK: Rewrite[] = [
+  [new RegExp(`\\b${WEEKDAY_RANGE} (?:of )?${WEEK}\\b`, 'g'), '$1 $3 $2 $3'],
+  [new RegExp(`\\b${WEEK},? (from |between |on |)${WEEKDAY_RANGE}\\b`, 'g'), '$2$3 $1 $4 $1'],
+];
+
+const REWRITES = [...CONTRACTIONS, ...NOTATION, ...SYNONYMS, ...SHARED_WEEK];
 
 /** A date, a time, a word, or a symbol such as `>` or `%`, which changes a question's meaning. */
 const TOKEN =

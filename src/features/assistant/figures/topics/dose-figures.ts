@@ -78,12 +78,17 @@ export function getDoseFigure(doses: Dose[], measure: DoseMeasure, context: RunC
       );
     case 'Missed':
     case 'Skipped': {
-      // Owners use the two words loosely, so "0 doses missed" alone could hide a skipped dose.
+      // Owners use the two words loosely, so "0 doses missed" alone could hide an untaken dose.
       const status = measure === 'Missed' ? 'missed' : 'skipped';
       const otherStatus = measure === 'Missed' ? 'skipped' : 'missed';
       const otherCount = filterByStatus(otherStatus).length;
-      const suffix = otherCount > 0 ? `, ${otherCount} ${otherStatus}` : '';
-      return toFigure(`${countByStatus(status)} ${status}${suffix}`, untakenDoses);
+      const dueCount = filterByStatus('due').length;
+      const counts = [
+        `${countByStatus(status)} ${status}`,
+        otherCount > 0 && `${otherCount} ${otherStatus}`,
+        dueCount > 0 && `${dueCount} due now`,
+      ];
+      return toFigure(counts.filter(Boolean).join(', '), untakenDoses);
     }
     case 'Still to take': {
       const missedCount = filterByStatus('missed').length;
@@ -120,7 +125,7 @@ export function getDoseFigure(doses: Dose[], measure: DoseMeasure, context: RunC
       const [next] = filterByStatus('due', 'upcoming');
       return next
         ? toFigure(formatDueTime(next), filterByDueTime(next))
-        : toFigure('No more doses');
+        : toFigure('No more doses scheduled');
     }
   }
 }

@@ -120,6 +120,8 @@ function isCategoryQuestion(scanner: Scanner, measure?: ExpenseMeasure, period?:
 const normalizeName = (name: string) => name.normalize().toLowerCase();
 
 export const expensesTopic: Topic<ExpenseParams> = {
+  alternativeParams: ['categories', 'excludedCategories'],
+
   async parse(scanner, { space, profileId, period, today, isFollowUp, isFallback }) {
     const hasKeyword = scanner.contains(`${STRONG_KEYWORDS}|${WEAK_KEYWORDS}`);
     if (!hasKeyword && !isFollowUp && !isFallback)
@@ -158,6 +160,8 @@ export const expensesTopic: Topic<ExpenseParams> = {
       'what|where(?= .*(?:at|stand|standing) )|how(?= is | are | was | has | does )|go|goes|went|gone|going|all|anything|something|stuff|much|combined|together|(?:look |looking |looked )?like|looking|look|list|(?:after|including|net of|less|minus) (?:the |any )?refunds?|net|towards?(?! $)|worth|at(?! $)|up to(?= $)',
     );
     if (scanner.contains('how expensive')) scanner.consume('how');
+    // "Except rent, food" may exclude both.
+    const hasMixedFilters = categories.length > 0 && excluded.length > 0;
 
     return {
       keyword,
@@ -169,7 +173,7 @@ export const expensesTopic: Topic<ExpenseParams> = {
         currency,
         categories: isForAllCategories ? categories : undefinedIfEmpty(categories),
         excludedCategories: isForAllCategories ? excluded : undefinedIfEmpty(excluded),
-        isUnsupported: UNSUPPORTED.some(scanner.contains),
+        isUnsupported: hasMixedFilters || UNSUPPORTED.some(scanner.contains),
       },
     };
   },
@@ -195,8 +199,12 @@ export const expensesTopic: Topic<ExpenseParams> = {
         (!merchant || createScanner(expense.note).contains(merchant)),
     );
     const exclusionLabel = undefinedIfEmpty(excludedCategories.map((name) => `Except ${name}`));
+    const figure =
+      currency && expenses.length === 0
+        ? { headline: `Nothing paid in ${currency}`, details: ['Currencies are never converted.'] }
+        : getExpenseFigure(expenses, measure, context);
     return {
-      ...getExpenseFigure(expenses, measure, context),
+      ...figure,
       labels: [
         'Expenses',
         measure,

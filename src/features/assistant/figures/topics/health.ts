@@ -5,14 +5,15 @@ import {
   listReadings,
   READING_NAMES,
   readingsIn,
+  sum,
   summarizeReadings,
   writeMeasure,
   type Reading,
   type ReadingType,
 } from '../../../insights';
 import { consumeDayPart, describeDayPart, isInDayPart, type DayPart } from '../day-parts';
-import { toDayRange } from '../period-rules';
-import { getAllDaysUntil, hasStarted, isSingleDay } from '../periods';
+import { toDayRange, WEEKDAYS } from '../period-rules';
+import { getAllDaysUntil, hasStarted, isSingleDay, isUnbounded } from '../periods';
 import { CONSUMED, type Scanner } from '../scanner';
 import {
   joinFields,
@@ -47,7 +48,7 @@ const IMPLIED_TYPES: [ReadingType, string][] = [
 
 /** Words that add nothing to a question about that reading type. */
 const REDUNDANT_WORDS: Record<ReadingType, string> = {
-  bp: 'take|took|taken|get|got|go|done|how (?:high|much|bad|good)|running|hit|reach(?:ed)?|checks|tests?|tested',
+  bp: 'take|took|taken|get|got|go|done|how (?:high|much|bad|good)|running|hit|reach(?:ed)?|checks|tests?|tested|(?:top|upper)(?= (?:number|figure|value)s? )',
   weight:
     'how much|how many(?= \\S+ (?:have|has|did|do|does|is|am|was) )|myself|herself|himself|take|took|taken|get|got',
   sleep:
@@ -63,7 +64,7 @@ const MEASURES = {
   Lowest:
     'how low(?= did| has)|record low|smallest|saddest|bottom(?:ed)? out|(?:its )?lowest(?: point)?|low point|minimum|min|least|fewest|shortest|lightest',
   Highest:
-    'how high(?= did| has)|(?:its )?highest(?: point)?|high point|record high|biggest|largest|greatest|maximum|max|peak(?:ed)?|top|most(?! recent)|longest|heaviest|happiest',
+    'how high(?= did| has)|(?:its )?highest(?: point)?|high point|record high|biggest|largest|greatest|maximum|max|peak(?:ed)?|top(?!.* (?:number|figure|value)s? )|most(?! recent)|longest|heaviest|happiest',
   Count: [
     'how many nights(?= .*(?:log|logged|record|recorded|tracked) )',
     '(?:how many|number of) times|how often|history|count|all(?= .*readings )',
@@ -80,7 +81,7 @@ const MEASURES = {
     'latest|newest|last(?: time| known)?|final|most recent(?:ly)?|current|currently|(?:right )?now|at the moment|(?:at|by) the end(?= of )',
   First: 'first(?! thing)|earliest|starting|at the (?:start|beginning)(?= of )',
 };
-type Measure = keyof typeof MEASURES;
+type Measure = keyof typeof MEASURES | 'Total';
 
 const SINGLE_READING_MEASURES: Measure[] = ['Latest', 'First', 'Lowest', 'Highest'];
 
@@ -117,7 +118,10 @@ function consumeMeasure(
   const isHabitual =
     type === 'sleep' && scanner.contains('do|does|am|is|been') && !isSingleDay(period);
   if (measure) return measure;
+  const spansNights = type === 'sleep' && !isSingleDay(period) && !isPerNight;
+  if (spansNights && scanner.consumeAll('total|altogether')) return 'Total';
   if (isHabitual || isPerNight) return 'Average';
+  if (spansNights && period && scanner.contains('how many hours')) return 'Total';
   // A comparison shows both periods. Without one, "Am I heavier?" asks for the change.
   const isComparative = scanner.consumeAll(
     '(?:heavier|lighter)(?: or (?:heavier|lighter))?|happier',
@@ -135,7 +139,7 @@ async function consumeWeightUnit(scanner: Scanner, space: Space, profileId: stri
 }
 
 function getDefaultMeasure({ period }: RunContext): Measure | undefined {
-  if (!period) return 'Latest';
+  if (!period || isUnbounded(period)) return 'Latest';
   return isSingleDay(period) ? undefined : 'Average';
 }
 
@@ -163,6 +167,13 @@ function getFigure(
   if (measure === 'Latest') return toFigure([last]);
   if (measure === 'First') return toFigure([first]);
   if (measure === 'Count') return { headline: readingCount, details: listNewestFirst() };
+  if (measure === 'Total') {
+    const total = sum(readings.flatMap(({ values }) => values));
+    return {
+      headline: formatValue({ values: [total], unit: last.unit }),
+      details: [`Total of ${readingCount}`, ...listNewestFirst()],
+    };
+  }
   if (measure === 'Change') {
     if (first === last) return { headline: 'Only 1 reading', details: listNewestFirst() };
     return toFigure([first, last], ' to ');
@@ -194,8 +205,11 @@ export const healthTopic: Topic<HealthParams> = {
     // Blood pressure readings are ranked by their systolic value.
     const ranksByDiastolic =
       scanner.contains('diastolic') && ['Lowest', 'Highest', 'Range'].includes(measure ?? '');
-    const asksForSum = type === 'sleep' && !isSingleDay(period) && scanner.contains('altogether');
-    const isUnsupported = ranksByDiastolic || asksForSum;
+    // "Usually on Monday" means every Monday, whereas `period` is only the last one.
+    const asksForRecurringDay =
+      scanner.contains('usual(?:ly)?|normally|typical(?:ly)?') &&
+      scanner.contains(`(?:on|at) (?:an? |the )?(?:${WEEKDAYS.join('|')}|weekend)`);
+    const isUnsupported = ranksByDiastolic || asksForRecurringDay;
     return { keyword: type && 'strong', params: { type, measure, dayPart, isUnsupported } };
   },
 
@@ -212,12 +226,12 @@ export const healthTopic: Topic<HealthParams> = {
     let { dayPart } = params;
     // A night's sleep is recorded on waking, so it belongs to the next day.
     if (type === 'sleep' && dayPart === 'evening' && period) {
-      period = toDayRange(addDays(period.from, 1));
+      period = toDayRange(period.from < today ? addDays(period.from, 1) : today);
       dayPart = undefined;
     }
 
     const readings =
-      measure === 'Latest' && !period
+      measure === 'Latest' && !period && !dayPart
         ? await listReadings(space, { offset: 0, limit: 1 }, profileId, type)
         : await readingsIn(space, profileId, type, period ?? getAllDaysUntil(today));
     const matching = readings.filter(({ time }) => isInDayPart(time, dayPart));

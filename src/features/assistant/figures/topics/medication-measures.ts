@@ -1,5 +1,6 @@
 import { CONSUMED, type Scanner } from '../scanner';
 import type { DoseMeasure } from './dose-figures';
+import type { HistoryMeasure } from './regimen-figures';
 import type { Scope } from './topic';
 
 const OBLIGATION = [
@@ -14,7 +15,9 @@ const AS_PRESCRIBED = `as (?:prescribed|planned|scheduled|usual)|(?:(?:as|like) 
 
 const MEASURES = {
   'Dose history':
-    '(?:last )?(?:changed?|changes|increased?|decreased?|reduced|raised|lowered|(?:go|gone|went) (?:up|down)|start(?:ed)?|stop(?:ped)?)',
+    '(?:last )?(?:changed?|changes|increased?|decreased?|reduced|raised|lowered|(?:go|gone|went) (?:up|down))',
+  Started: '(?:last )?start(?:ed)?',
+  Stopped: '(?:last )?stop(?:ped)?',
   'Last missed': `(?:last(?: time)?|latest|most recent)(?: ${CONSUMED})? (?:miss|missed|forget|forgot)`,
   'Last skipped': `(?:last(?: time)?|latest|most recent)(?: ${CONSUMED})? skip(?:ped)?`,
   Missed:
@@ -32,7 +35,7 @@ const MEASURES = {
   'Still to take': `${OBLIGATION}|${NOT_TAKEN}|due|left|remaining|remains?|outstanding|pending|needs?|overdue|upcoming|coming up|to (?:come|go)`,
   Schedule: 'dosage|dosing|strength|schedule|scheduled|prescribed|regimen?|routine|list|names?',
 };
-export type Measure = DoseMeasure | 'Schedule' | 'Doses a day' | 'Dose history';
+export type Measure = DoseMeasure | 'Schedule' | 'Doses a day' | HistoryMeasure;
 
 /** Infers the measure of a question in the present tense that names neither a measure nor a period. */
 function inferHabitualMeasure(scanner: Scanner): Measure | undefined {

@@ -1,4 +1,11 @@
-import { addDays, daysUpTo, type Day, type DayRange, type Time } from '../../../../base/calendar';
+import {
+  addDays,
+  daysUpTo,
+  wallClock,
+  type Day,
+  type DayRange,
+  type Time,
+} from '../../../../base/calendar';
 import { dosesIn, listMedications, type Dose } from '../../../insights';
 import {
   consumeClockTime,
@@ -13,9 +20,11 @@ import { toNamePattern, type Scanner } from '../scanner';
 import { getDoseFigure } from './dose-figures';
 import { consumeMeasure, type Measure } from './medication-measures';
 import { getDailyDoseFigure, getDoseHistoryFigure, getScheduleFigure } from './regimen-figures';
-import { undefinedIfEmpty, type Topic, type TopicMatch } from './topic';
+import { undefinedIfEmpty, type Scope, type Topic, type TopicMatch } from './topic';
 
 const YEAR_DAY_COUNT = 365;
+/** Until this time, "Did she take it tonight?" asks about the evening before midnight. */
+const END_OF_NIGHT = '05:00';
 
 const MEDICATION_NOUN =
   'doses?|medications?|medicines?|meds?|pills?|tablets?|tabs|capsules?|drugs?|prescriptions(?= .*(?:on|take|taking) )';
@@ -32,6 +41,9 @@ const DOSE_FILLER_WORDS = [
   'usual|regular|daily|received?|supplements?|round|batch|set(?= of )|in total|record',
   '(?<=(?:logged|recorded) )as|how(?= (?:did|is|are|was|were|has|have) .*(?:go|going|gone|been|looking) )',
 ].join('|');
+/** In these, "last" is the day's last scheduled dose, and not the latest one. */
+const LAST_OF_DAY =
+  'last .*of the day|(?:when|what time) is .*last(?! time )(?!.* (?:took|taken|had|gave|given|missed|skipped) )';
 const ORDINALS = ['first', 'second', 'third', 'fourth'];
 
 interface MedicationParams {
@@ -40,8 +52,9 @@ interface MedicationParams {
   dayPart?: DayPart;
   /** The scheduled time of the dose. */
   time?: Time;
-  /** Selects the day's first dose time if 0, the second if 1, and so on. */
+  /** An index into the day's dose times, or -1 for the last. */
   timeIndex?: number;
+  isPreviousEvening?: boolean;
   isUnsupported: boolean;
 }
 
@@ -85,9 +98,21 @@ function getDefaultPeriod(measure: Measure, today: Day): DayRange {
   }
 }
 
+function consumeTimeIndex(scanner: Scanner): number | undefined {
+  if (scanner.contains(LAST_OF_DAY) && scanner.consume('last')) return -1;
+  return [...ORDINALS.keys()].find((index) => scanner.consume(ORDINALS[index] ?? ''));
+}
+
+function getQueryPeriod(measure: Measure, { period, today }: Scope, isPreviousEvening = false) {
+  const requested = period ?? getDefaultPeriod(measure, today);
+  if (isUnbounded(requested)) return daysUpTo(requested.to, YEAR_DAY_COUNT);
+  const isToday = requested.from === today && requested.to === today;
+  return isToday && isPreviousEvening ? toDayRange(addDays(today, -1)) : requested;
+}
+
 function selectByTimeIndex(doses: Dose[], timeIndex: number): Dose[] {
   const times = [...new Set(doses.map(({ time }) => time))];
-  return doses.filter(({ time }) => time === times[timeIndex]);
+  return doses.filter(({ time }) => time === times.at(timeIndex));
 }
 
 export const medicationsTopic: Topic<MedicationParams> = {
@@ -96,6 +121,7 @@ export const medicationsTopic: Topic<MedicationParams> = {
     !scanner.contains(
       'did|was|were|been|had|took|(?<!be )taken|missed|skipped|adherence|compliance',
     ),
+  alternativeParams: ['dayPart', 'time', 'timeIndex', 'isPreviousEvening'],
 
   async parse(scanner, { space, namesOtherPerson, ...scope }) {
     const knownNames = (await listMedications(space, scope.profileId)).map(({ name }) => name);
@@ -103,7 +129,7 @@ export const medicationsTopic: Topic<MedicationParams> = {
     if (!names) return { keyword: 'weak', params: { isUnsupported: true } };
     const time = consumeClockTime(scanner);
     const dayPart = consumeDayPart(scanner);
-    const timeIndex = [...ORDINALS.keys()].find((index) => scanner.consume(ORDINALS[index] ?? ''));
+    const timeIndex = consumeTimeIndex(scanner);
     const measure = consumeMeasure(scanner, scope);
     const keyword = consumeKeyword(scanner, names.length > 0, namesOtherPerson);
     if (keyword === 'strong') scanner.consumeAll(DOSE_FILLER_WORDS);
@@ -119,6 +145,11 @@ export const medicationsTopic: Topic<MedicationParams> = {
       !(measure ?? scope.period ?? dayPart ?? time) &&
       scanner.contains('what|which|is|are|do|does|has|have') &&
       !scanner.contains(`${TAKE_VERB}|had|did|done|sorted|how (?:is|are)`);
+    const asksForCompleteDay = scanner.contains('last (?:take|took|have|had) (?:all|both|every)');
+    const isPreviousEvening =
+      wallClock(space.clock, space.clock.now()).time < END_OF_NIGHT &&
+      (time ? isInDayPart(time, 'evening') : dayPart === 'evening') &&
+      scanner.contains('did|was|were|had|took|taken|given|missed|skipped');
     return {
       keyword,
       knownNames,
@@ -128,7 +159,8 @@ export const medicationsTopic: Topic<MedicationParams> = {
         dayPart,
         time,
         timeIndex,
-        isUnsupported: asksAboutSupply || isOffTopic,
+        isPreviousEvening: isPreviousEvening || undefined,
+        isUnsupported: asksAboutSupply || isOffTopic || asksForCompleteDay,
       },
     };
   },
@@ -138,10 +170,12 @@ export const medicationsTopic: Topic<MedicationParams> = {
     if (timeIndex !== undefined && !isOneDay) return false;
     const isAboutFuture = measure === 'Next' || measure === 'Still to take';
     if (isUnsupported || (isAboutFuture && hasEnded(period, today))) return false;
+    // Only the current schedule is listed, but a follow-up can add a period to it.
+    if (period && (measure === 'Schedule' || measure === 'Doses a day')) return false;
     return !period || isUnbounded(period) || isWithinScheduleLimit(period);
   },
 
-  async run({ names, dayPart, time, timeIndex, ...params }, context) {
+  async run({ names, dayPart, time, timeIndex, isPreviousEvening, ...params }, context) {
     const { space, profileId, today, formats } = context;
     const measure =
       params.measure ?? (hasStarted(context.period, today) ? 'Status' : 'Still to take');
@@ -150,7 +184,7 @@ export const medicationsTopic: Topic<MedicationParams> = {
       measure,
       describeDayPart(dayPart),
       time && `Due at ${formats.time(time)}`,
-      timeIndex === undefined ? undefined : `The ${ORDINALS[timeIndex]} of the day`,
+      timeIndex === undefined ? undefined : `The ${ORDINALS[timeIndex] ?? 'last'} of the day`,
     ];
     const isNamed = ({ name }: { name: string }) => !names || names.includes(name);
     const matchesTime = (doseTime: Time) =>
@@ -159,18 +193,19 @@ export const medicationsTopic: Topic<MedicationParams> = {
     if (names && medications.length === 0)
       return { headline: 'No medication of that name', details: [], labels, period: undefined };
 
-    if (measure === 'Dose history')
-      return { ...getDoseHistoryFigure(medications, context), labels, period: context.period };
+    if (measure === 'Dose history' || measure === 'Started' || measure === 'Stopped')
+      return {
+        ...getDoseHistoryFigure(medications, measure, context),
+        labels,
+        period: context.period,
+      };
     if (measure === 'Schedule' || measure === 'Doses a day') {
       const options = { matchesTime, formats, isNamed: names !== undefined };
       const getFigure = measure === 'Schedule' ? getScheduleFigure : getDailyDoseFigure;
       return { ...getFigure(medications, options), labels, period: toDayRange(today) };
     }
 
-    const requestedPeriod = context.period ?? getDefaultPeriod(measure, today);
-    const period = isUnbounded(requestedPeriod)
-      ? daysUpTo(requestedPeriod.to, YEAR_DAY_COUNT)
-      : requestedPeriod;
+    const period = getQueryPeriod(measure, context, isPreviousEvening);
     const doses = (await dosesIn(space, profileId, period)).filter(
       (dose) => isNamed(dose) && matchesTime(dose.time),
     );

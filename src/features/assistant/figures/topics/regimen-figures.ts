@@ -43,27 +43,41 @@ export function getDailyDoseFigure(medications: Medication[], options: ScheduleO
   };
 }
 
+export type HistoryMeasure = 'Dose history' | 'Started' | 'Stopped';
+
 /** Lists the regimens that began in `period`, newest first. */
 export function getDoseHistoryFigure(
   medications: Medication[],
+  measure: HistoryMeasure,
   { period, formats }: RunContext,
 ): Figure {
   const changes = medications
     .flatMap(({ name, history }) =>
-      history.map((regimen, index) => ({ name, regimen, isFirst: index === 0 })),
+      history.map((regimen, index) => ({ name, regimen, previous: history[index - 1] })),
     )
     .filter(({ regimen }) => !period || isIn(period, regimen.sinceDay))
     .sort((a, b) => a.regimen.sinceDay.localeCompare(b.regimen.sinceDay))
     .reverse();
-  const changeCount = changes.filter(({ isFirst }) => !isFirst).length;
-  return {
-    headline: changeCount > 0 ? counted(changeCount, 'change') : 'No change recorded',
-    details: changes.map(({ name, regimen, isFirst }) =>
-      joinFields(
-        `${isFirst ? 'Added' : 'From'} ${formats.day(regimen.sinceDay)}`,
-        name,
-        writeRegimen(regimen, formats.time),
-      ),
+  const details = changes.map(({ name, regimen, previous }) =>
+    joinFields(
+      `${previous ? 'From' : 'Added'} ${formats.day(regimen.sinceDay)}`,
+      name,
+      writeRegimen(regimen, formats.time),
     ),
-  };
+  );
+  if (measure === 'Dose history') {
+    const changeCount = changes.filter(({ previous }) => previous).length;
+    const headline = changeCount > 0 ? counted(changeCount, 'change') : 'No change recorded';
+    return { headline, details };
+  }
+
+  const latest = changes.find(({ regimen, previous }) =>
+    measure === 'Started'
+      ? regimen.active && !previous?.active
+      : !regimen.active && previous?.active,
+  );
+  if (!latest) return { headline: `Not recorded as ${measure.toLowerCase()}`, details };
+  // The first regimen dates from the entry in the app, which can be later than the first dose.
+  const event = latest.previous ? measure : 'Added';
+  return { headline: `${event} on ${formats.day(latest.regimen.sinceDay)}`, details };
 }

@@ -42,10 +42,11 @@ const AGENDA_QUESTION = [
   '(?:run|walk|take|talk) me through|how (?:does|is) .* look(?:ing)?|(?:how busy|am i busy|am i free)',
 ].join('|');
 
-const UPCOMING_DAY_COUNT = 7;
+/** How many days after today the agenda covers if the question names no period. */
+const AGENDA_DAY_COUNTS = { Upcoming: 7, All: 365 };
 
 interface ReminderParams extends AgendaFilter {
-  measure?: keyof typeof MEASURES;
+  measure?: keyof typeof MEASURES | 'All';
   /** Asks when the reminders with this title are due. */
   title?: string;
 }
@@ -86,13 +87,14 @@ async function consumeTitle(scanner: Scanner, { space, period, isFallback }: Par
 /** Reminders belong to no profile, and a carer's agenda includes every profile's doses. */
 export const remindersTopic: Topic<ReminderParams> = {
   prefersFuture: () => true,
+  alternativeParams: ['measure', 'title'],
 
   async parse(scanner, context) {
     const { period, namesOtherPerson } = context;
     const title = await consumeTitle(scanner, context);
     const dayPart = consumeDayPart(scanner);
     const hasReminderNoun = scanner.consumeAll(REMINDER_NOUN);
-    let measure = scanner.consumeFirstOf(MEASURES);
+    let measure: ReminderParams['measure'] = scanner.consumeFirstOf(MEASURES);
     if (hasReminderNoun && !measure && scanner.consume('miss|missed|late')) measure = 'Overdue';
     if (!measure && !period && scanner.consume('outstanding')) measure = 'Overdue';
     if (measure === 'Next') scanner.consumeAll(MEASURES.Upcoming);
@@ -115,7 +117,7 @@ export const remindersTopic: Topic<ReminderParams> = {
     if (period) scanner.consumeAll('first|earliest');
     if (measure === 'Next') scanner.consumeAll('when|time|day');
 
-    if (hasReminderNoun && !period && !dayPart && !hasAgendaKeyword) measure ??= 'Upcoming';
+    if (hasReminderNoun && !period && !dayPart && !hasAgendaKeyword) measure ??= 'All';
     const params = { measure, title, dayPart, excludesDoses: hasReminderNoun || undefined };
     // Completed occurrences are not stored, so a question about the past has no answer here.
     const isPastTense =
@@ -152,7 +154,7 @@ export const remindersTopic: Topic<ReminderParams> = {
     if (measure === 'Next') return { ...undated, ...(await getNextFigure(context)) };
 
     const { today } = context;
-    const lastDay = measure === 'Upcoming' ? addDays(today, UPCOMING_DAY_COUNT) : today;
+    const lastDay = measure ? addDays(today, AGENDA_DAY_COUNTS[measure]) : today;
     const period = context.period ?? { from: today, to: lastDay };
     return {
       ...(await getAgendaFigure(params, period, context)),

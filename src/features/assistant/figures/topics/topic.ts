@@ -53,6 +53,8 @@ interface TopicResult extends Figure {
 export interface Topic<Params extends object = object> {
   /** Whether this question's bare weekdays and months lie in the future. */
   prefersFuture?(scanner: Scanner): boolean;
+  /** Params that select in competing ways. A follow-up that sets one inherits none of the others. */
+  alternativeParams?: string[];
   parse(scanner: Scanner, context: ParseContext): Promise<TopicMatch<Params>> | TopicMatch<Params>;
   /** False if every word is known but their combination has no exact answer. */
   isSupported(params: Params, scope: Scope): boolean;
