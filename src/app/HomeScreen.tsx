@@ -1,7 +1,5 @@
 import Settings from 'lucide-react-native/icons/settings';
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { PendingLoadsContext } from '../shell/pending-loads';
 import { useAppNavigation } from '../shell/routes';
 import { IconBadge, radius, Row, Screen, spacing, Text, Touchable, useTheme } from '../ui';
 import type { Tile } from './feature';
@@ -10,26 +8,33 @@ import { Parts } from './Parts';
 
 const TILES: Tile[] = [...partsOf('tile'), { route: 'Settings', icon: Settings, tint: 'grey' }];
 
+/** The width of a column that is not available to its label: margins, padding and the icon. */
+const FIXED_COLUMN_WIDTH = 80;
+/** The width that the longest label needs in each text variant, at a font scale of 1. */
+const MIN_LABEL_WIDTH = { label: 76, strong: 96 };
+
 function TileGrid() {
   const { color } = useTheme();
   const { fontScale, width } = useWindowDimensions();
   const navigation = useAppNavigation();
-  const scaledWidth = width / fontScale;
+  const labelWidth = (width / 2 - FIXED_COLUMN_WIDTH) / fontScale;
+  const hasTwoColumns = labelWidth >= MIN_LABEL_WIDTH.label;
+  const isCompact = hasTwoColumns && labelWidth < MIN_LABEL_WIDTH.strong;
 
   return (
-    <Row wrap gap="md">
+    <Row wrap gap="sm">
       {TILES.map(({ route, icon, tint }) => (
         <Touchable
           key={route}
           onPress={() => navigation.navigate(route)}
           style={[
             styles.tile,
-            { backgroundColor: color.surface },
-            scaledWidth < 260 ? styles.wide : scaledWidth < 375 && styles.stacked,
+            { backgroundColor: color.surface, flexBasis: hasTwoColumns ? '40%' : '100%' },
+            isCompact && { gap: spacing.sm },
           ]}
         >
-          <IconBadge glyph={icon} tint={tint} size={44} />
-          <Text variant="strong">{route}</Text>
+          <IconBadge glyph={icon} tint={tint} />
+          <Text variant={isCompact ? 'label' : 'strong'}>{route}</Text>
         </Touchable>
       ))}
     </Row>
@@ -37,15 +42,12 @@ function TileGrid() {
 }
 
 export function HomeScreen() {
-  const [pendingCardCount, setPendingCardCount] = useState(0);
-
   return (
     <Screen title="Home" actions={<Parts name="HomeAction" />}>
-      <PendingLoadsContext value={setPendingCardCount}>
-        <Parts name="HomeCard" />
-      </PendingLoadsContext>
-      {/* A card that loaded later would move the tiles, and a tap meant for one could log a dose. */}
-      {pendingCardCount === 0 && <TileGrid />}
+      <Parts name="HomeBanner" />
+      <TileGrid />
+      {/* Below the tiles, so that a card that loads late cannot take a tap meant for a tile. */}
+      <Parts name="HomeCard" />
     </Screen>
   );
 }
@@ -53,14 +55,11 @@ export function HomeScreen() {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 84,
-    padding: spacing.md,
+    paddingVertical: spacing.md,
+    paddingStart: spacing.md,
     borderRadius: radius.lg,
   },
-  stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.sm },
-  wide: { flexBasis: '100%' },
 });

@@ -2,7 +2,6 @@ import { setExportInterrupted, wasExportInterrupted } from '../session/export-jo
 import { countFormDrafts } from '../session/form-drafts';
 import { useResumeForm } from '../shell/form-drafts';
 import { useLive } from '../shell/live';
-import { useReportLoading } from '../shell/pending-loads';
 import { useSpace } from '../shell/session';
 import { Banner } from '../ui';
 
@@ -12,7 +11,6 @@ export function InterruptionBanners() {
   const resumeForm = useResumeForm();
   const draftCount = useLive(countFormDrafts) ?? 0;
   const hasInterruptedExport = useLive(wasExportInterrupted);
-  useReportLoading(hasInterruptedExport === undefined);
   return (
     <>
       {draftCount > 0 && (

@@ -17,11 +17,11 @@ function PartFailed({ error, retry }: FallbackProps) {
 export function Parts({
   name,
 }: {
-  name: 'HomeAction' | 'HomeCard' | 'SettingsSection' | 'Resident';
+  name: 'HomeAction' | 'HomeBanner' | 'HomeCard' | 'SettingsSection' | 'Resident';
 }) {
-  const hasRoom = name === 'HomeCard' || name === 'SettingsSection';
+  const canShowError = name !== 'HomeAction' && name !== 'Resident';
   return partsOf(name).map((Part, index) => (
-    <ErrorBoundary key={index} Fallback={hasRoom ? PartFailed : undefined}>
+    <ErrorBoundary key={index} Fallback={canShowError ? PartFailed : undefined}>
       <Part />
     </ErrorBoundary>
   ));

@@ -29,7 +29,9 @@ export interface Feature {
   tile?: Tile;
   /** A control in Home's header. */
   HomeAction?: ComponentType;
-  /** Shown on Home above the tiles. It renders nothing when it has nothing to say. */
+  /** Shown on Home above the tiles: the search box, or a notice that needs an answer. */
+  HomeBanner?: ComponentType;
+  /** Shown on Home below the tiles. It renders nothing when it has no content. */
   HomeCard?: ComponentType;
   SettingsSection?: ComponentType;
   /** Mounted from unlock to lock, for work that outlasts a screen. */

@@ -8,7 +8,7 @@ import type { Feature } from '../feature';
 export const assistant: Feature = {
   screens: { Assistant: AssistantScreen },
   tile: { route: 'Assistant', icon: Sparkles, tint: 'purple' },
-  HomeCard: DownloadNotice,
+  HomeBanner: DownloadNotice,
   SettingsSection: ModelSettings,
   Resident: ModelResident,
 };

@@ -8,7 +8,7 @@ import type { Feature } from '../feature';
 
 export const backup: Feature = {
   screens: { Backup: BackupScreen, Restore: RestoreScreen },
-  HomeCard: BackupCard,
+  HomeBanner: BackupCard,
   SettingsSection: BackupSettings,
   Resident: ChangeWatcher,
   start: ({ files }) => void removeStagingDirectory(files).catch(() => undefined),

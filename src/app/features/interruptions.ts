@@ -1,4 +1,4 @@
 import type { Feature } from '../feature';
 import { InterruptionBanners } from '../InterruptionBanners';
 
-export const interruptions: Feature = { HomeCard: InterruptionBanners };
+export const interruptions: Feature = { HomeBanner: InterruptionBanners };

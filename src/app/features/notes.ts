@@ -9,7 +9,7 @@ import type { Feature } from '../feature';
 export const notes: Feature = {
   screens: { Notes: NotesScreen, Note: NoteScreen },
   tile: { route: 'Notes', icon: NotebookPen, tint: 'yellow' },
-  HomeCard: InterruptedImportBanner,
+  HomeBanner: InterruptedImportBanner,
   Resident: BackgroundTasks,
   trash: { source: noteTrash, icon: NotebookPen },
   search: noteSearch,

@@ -7,7 +7,7 @@ import type { Feature } from '../feature';
 
 export const protection: Feature = {
   screens: { IntruderLog: IntruderLogScreen, Protection: ProtectionScreen },
-  HomeCard: UnfinishedSetup,
+  HomeBanner: UnfinishedSetup,
   SettingsSection: SecuritySettings,
   Resident: IntruderCollector,
   start: (device) => void mendInstall(device),

@@ -2,4 +2,4 @@ import { SearchCard } from '../../features/search/screens/SearchCard';
 import { SearchScreen } from '../../features/search/screens/SearchScreen';
 import type { Feature } from '../feature';
 
-export const search: Feature = { screens: { Search: SearchScreen }, HomeCard: SearchCard };
+export const search: Feature = { screens: { Search: SearchScreen }, HomeBanner: SearchCard };

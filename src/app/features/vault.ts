@@ -11,7 +11,7 @@ import type { Feature } from '../feature';
 export const vault: Feature = {
   screens: { Vault: VaultScreen, VaultCamera: CameraScreen, Viewer: ViewerScreen },
   tile: { route: 'Vault', icon: FolderLock, tint: 'teal' },
-  HomeCard: UnfinishedImport,
+  HomeBanner: UnfinishedImport,
   Resident: Importer,
   trash: { source: fileTrash, icon: File },
   search: fileSearch,

@@ -3,7 +3,6 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pill from 'lucide-react-native/icons/pill';
 import { counted } from '../../../base/format';
-import { useReportLoading } from '../../../shell/pending-loads';
 import { useAppNavigation } from '../../../shell/routes';
 import { useSpace } from '../../../shell/session';
 import { useCalendar, useLiveNow } from '../../../shell/time';
@@ -24,7 +23,6 @@ export function Today() {
   const { moment } = useCalendar();
   const agenda = useLiveNow(getAgenda);
   const log = useDoseLog(agenda?.profile.name ?? '');
-  useReportLoading(!agenda);
   if (!agenda) return null;
 
   const {

@@ -1,5 +1,4 @@
 import { dueReminders } from '..';
-import { useReportLoading } from '../../../shell/pending-loads';
 import { useAppNavigation } from '../../../shell/routes';
 import { useLiveNow } from '../../../shell/time';
 import { ListRow, Section } from '../../../ui';
@@ -10,7 +9,6 @@ const SHOWN = 3;
 export function RemindersToday() {
   const navigation = useAppNavigation();
   const due = useLiveNow(dueReminders, SHOWN);
-  useReportLoading(!due);
   if (!due?.count) return null;
   return (
     <Section title="Reminders today">
