@@ -28,7 +28,13 @@ export function Gate() {
   if (!session) return face && <Locked face={face} />;
   return (
     // Nothing is drawn from the moment the app leaves until its return has been checked.
-    <Column grow aria-hidden={!present} style={!present && { opacity: 0 }}>
+    <Column
+      grow
+      // Fabric would flatten this view whenever it is opaque, which reattaches every screen.
+      collapsable={false}
+      aria-hidden={!present}
+      style={!present && { opacity: 0 }}
+    >
       <LockContext value={lockApp}>
         {/* Unmounted by a lock, so that an error screen never stays in place of the calculator. */}
         <ErrorBoundary Fallback={RootErrorScreen}>

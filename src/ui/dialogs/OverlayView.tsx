@@ -32,6 +32,8 @@ export function OverlayView({
   return (
     <>
       <View
+        // Fabric would flatten this view whenever it is not hidden, which reattaches every screen.
+        collapsable={false}
         aria-hidden={top !== undefined}
         style={[styles.app, { backgroundColor: color.background }]}
       >
@@ -40,6 +42,8 @@ export function OverlayView({
       {sheets.map((sheet) => (
         <KeyboardAvoidingView
           key={sheet.id}
+          collapsable={false}
+          onAccessibilityEscape={sheet.dismiss}
           aria-hidden={sheet !== top}
           behavior="padding"
           style={[StyleSheet.absoluteFill, { backgroundColor: color.scrim }]}

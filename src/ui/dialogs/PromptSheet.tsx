@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { sentenceFor } from '../../base/failure';
 import { Button } from '../Button';
 import { TextField } from '../fields';
@@ -24,6 +25,8 @@ export function PromptSheet({
   const [text, setText] = useState(prompt.initial ?? '');
   const [error, setError] = useState<string | null>(null);
   const saving = useRef(false);
+  // If the keyboard stays open, Android sends no event that would lift this sheet above it.
+  const [wasKeyboardVisible] = useState(() => Keyboard.isVisible());
 
   async function submit() {
     if (saving.current) return;
@@ -49,7 +52,7 @@ export function PromptSheet({
       }
     >
       <TextField
-        autoFocus
+        autoFocus={!wasKeyboardVisible}
         selectTextOnFocus
         label={prompt.label}
         value={text}
