@@ -1,10 +1,12 @@
 import { addDays, asUtc, daysBetween, type Day, type DayRange } from './calendar';
+import { isolateRightToLeft } from './format';
 
 const STYLES = {
   short: { day: 'numeric', month: 'short' },
   thisYear: { weekday: 'short', day: 'numeric', month: 'short' },
   otherYear: { day: 'numeric', month: 'short', year: 'numeric' },
-  month: { month: 'long', year: 'numeric' },
+  // The app's months are Gregorian, also in a locale such as fa-IR that has another calendar.
+  month: { month: 'long', year: 'numeric', calendar: 'gregory' },
   weekday: { weekday: 'short' },
 } as const;
 
@@ -20,7 +22,7 @@ export function dayNames(localeTag: string, today: Day) {
     const format =
       formats.get(key) ?? new Intl.DateTimeFormat(localeTag, { ...STYLES[style], timeZone: 'UTC' });
     formats.set(key, format);
-    return format.format(asUtc(day));
+    return isolateRightToLeft(format.format(asUtc(day)));
   }
   const isThisYear = (day: Day) => day.startsWith(today.slice(0, 4));
 

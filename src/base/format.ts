@@ -1,6 +1,15 @@
 import type { Locale } from '../device/system';
 import { asUtc, wallClock, type Day, type Time, type Zone } from './calendar';
 
+const RIGHT_TO_LEFT_LETTER = /[\u05d0-\u08c9]/;
+
+/**
+ * Wraps right-to-left `text` in a Unicode bidi isolate, so that it cannot reorder an adjacent "5 mg".
+ * The left-to-right mark keeps the direction of a line that starts with `text`.
+ */
+export const isolateRightToLeft = (text: string): string =>
+  RIGHT_TO_LEFT_LETTER.test(text) ? `\u200e\u2068${text}\u2069` : text;
+
 export type DateFormats = ReturnType<typeof dateFormats>;
 
 /** Writes days and times as the owner's locale does. Costly to make, so keep one. */
@@ -17,8 +26,8 @@ export function dateFormats(locale: Locale, zone: Zone) {
     hourCycle: locale.uses24Hours ? 'h23' : 'h12',
     timeZone: 'UTC',
   });
-  const day = (value: Day) => days.format(asUtc(value));
-  const time = (value: Time) => times.format(asUtc('2000-01-01', value));
+  const day = (value: Day) => isolateRightToLeft(days.format(asUtc(value)));
+  const time = (value: Time) => isolateRightToLeft(times.format(asUtc('2000-01-01', value)));
   const instant = (at: number) => {
     const wall = wallClock(zone, at);
     return `${day(wall.day)}, ${time(wall.time)}`;
@@ -43,12 +52,3 @@ export function listed(entries: string[], most = 20): string {
   const rest = entries.length - most;
   return (rest > 0 ? [...entries.slice(0, most), `and ${rest} more`] : entries).join('\n');
 }
-
-const RIGHT_TO_LEFT_LETTER = /[\u05d0-\u08c9]/;
-
-/**
- * Wraps right-to-left `text` in a Unicode bidi isolate, so that it cannot reorder an adjacent "5 mg".
- * The left-to-right mark keeps the direction of a line that starts with `text`.
- */
-export const isolateRightToLeft = (text: string): string =>
-  RIGHT_TO_LEFT_LETTER.test(text) ? `\u200e\u2068${text}\u2069` : text;
