@@ -26,12 +26,17 @@ export function safeFileName(name: string): string {
 export function createNamer(taken: string[]): (name: string) => string {
   const fold = (name: string) => name.normalize().toLowerCase();
   const used = new Set(taken.map(fold));
+  // Resuming the count keeps an export of many equal names linear.
+  const lastCopyNumbers = new Map<string, number>();
   return (name) => {
-    const [stem, extension] = split(safeFileName(name));
-    let free = stem + extension;
-    for (let copy = 2; used.has(fold(free)); copy++) free = `${stem} (${copy})${extension}`;
-    used.add(fold(free));
-    return free;
+    const safeName = safeFileName(name);
+    const [stem, extension] = split(safeName);
+    let copyNumber = lastCopyNumbers.get(safeName) ?? 1;
+    let uniqueName = safeName;
+    while (used.has(fold(uniqueName))) uniqueName = `${stem} (${++copyNumber})${extension}`;
+    lastCopyNumbers.set(safeName, copyNumber);
+    used.add(fold(uniqueName));
+    return uniqueName;
   };
 }
 
