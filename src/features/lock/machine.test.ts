@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { createActor, waitFor } from 'xstate';
 import {
   CHOICES,
@@ -142,6 +142,28 @@ test('the Lock screen leads to Setup only if a key is lost', async () => {
   expect(await explained()).toBe('Lock');
   await ports.keyStore.remove(slotName(real.id));
   expect(await explained()).toBe('Setup');
+});
+
+describe('Try again on the lost-key screen', () => {
+  let app, restoreSlot;
+
+  beforeEach(async () => {
+    const { phone, ports, real } = await guardedPhone({ disguise: true, duressPin: null });
+    const record = await ports.keyStore.get(slotName(real.id));
+    restoreSlot = () => ports.keyStore.set(slotName(real.id), record);
+    await ports.keyStore.remove(slotName(real.id));
+    app = await launch(phone);
+    await app.enter(PIN);
+  });
+
+  test('stays there while the key is still lost', async () => {
+    expect((await app.send({ type: 'lookAgain' })).face).toBe('Setup');
+  });
+
+  test('restores the disguise once the key is back', async () => {
+    await restoreSlot();
+    expect((await app.send({ type: 'lookAgain' })).face).toBe('Calculator');
+  });
 });
 
 test('the protections chosen in Setup are in the context before the first lock', async () => {

@@ -92,7 +92,23 @@ export const lockMachine = setup({
     surveyed: { always: [{ guard: 'needsSetup', target: 'choosing' }, { target: 'locked' }] },
     choosing: {
       entry: assign({ face: 'Setup' }),
-      on: { setUp: 'creating', lookAgain: 'surveying', stayedAway: 'surveying' },
+      on: { setUp: 'creating', lookAgain: 'recheckingKeys', stayedAway: 'surveying' },
+    },
+    recheckingKeys: {
+      tags: 'busy',
+      on: { stayedAway: 'surveying' },
+      invoke: {
+        src: 'survey',
+        input: ({ context }) => context.ports,
+        onDone: [
+          {
+            guard: ({ context, event }) => event.output.keys === context.install.keys,
+            target: 'choosing',
+          },
+          { target: 'surveying' },
+        ],
+        onError: 'surveying',
+      },
     },
     creating: {
       tags: 'busy',
