@@ -2,7 +2,6 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   clearIntruders,
@@ -29,7 +28,6 @@ import {
   radius,
   Screen,
   Sheet,
-  useAttempt,
   useDialogs,
   useTheme,
 } from '../../../../ui';
@@ -98,12 +96,13 @@ function EventRow({ event }: { event: IntruderEvent }) {
 export function IntruderLogScreen() {
   const device = useDevice();
   const space = useSpace();
-  const attempt = useAttempt();
   const { confirmPin } = useServices();
   const { items, loadMore } = useLiveList(listIntruders);
 
-  // The unlock did this in silence. If it failed, as on a full disk, this is the place to say so.
-  useEffect(() => attempt(() => collectIntruders(device, space)), [attempt, device, space]);
+  // The same call at unlock may still be running, or may have failed without a message.
+  const collection = useLoaded(space.id, () =>
+    collectIntruders(device, space).then(() => true as const),
+  );
 
   async function clear() {
     if (await confirmPin('To delete every event. This cannot be undone.'))
@@ -114,6 +113,15 @@ export function IntruderLogScreen() {
     <Screen
       title="Intruder log"
       scroll={false}
+      top={
+        Boolean(collection.error) && (
+          <Banner
+            kind="danger"
+            title="New events may be missing"
+            message={sentenceFor(collection.error)}
+          />
+        )
+      }
       footer={Boolean(items?.length) && <Button kind="danger" label="Delete all" onPress={clear} />}
     >
       <List
@@ -121,11 +129,13 @@ export function IntruderLogScreen() {
         onEndReached={loadMore}
         render={(event) => <EventRow event={event} />}
         empty={
-          <EmptyState
-            icon={ShieldCheck}
-            title="No events"
-            message="If someone enters three wrong PINs in a row, it shows here."
-          />
+          collection.value && (
+            <EmptyState
+              icon={ShieldCheck}
+              title="No events"
+              message="If someone enters three wrong PINs in a row, it shows here."
+            />
+          )
         }
       />
     </Screen>
