@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, type Command } from './Button';
 import { Header, type HeaderProps } from './Header';
 import { Column } from './layout';
+import { ScrollContainer } from './ScrollContainer';
 import { contentColumn, radius, spacing, useTheme } from './theme';
 
 /** A screen with no `title` has no header. */
@@ -47,7 +48,7 @@ export function Screen({
         ) : null}
         <Column grow>
           {scroll ? (
-            <ScrollView
+            <ScrollContainer
               keyboardShouldPersistTaps="handled"
               onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
               onContentSizeChange={(_width, height) => setContentHeight(height)}
@@ -57,7 +58,7 @@ export function Screen({
               ]}
             >
               {children}
-            </ScrollView>
+            </ScrollContainer>
           ) : (
             children
           )}

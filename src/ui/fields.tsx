@@ -1,12 +1,14 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { use, useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { use, useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { ActivityContext } from './activity';
+import { useAnnouncement } from './announcement';
 import { IconButton } from './Button';
 import { useAttempt } from './dialogs/context';
 import { Icon } from './Icon';
-import { Column, Row } from './layout';
+import { Row } from './layout';
+import { ScrollIntoViewContext, type ViewInstance } from './ScrollContainer';
 import { Text } from './Text';
 import { radius, spacing, TOUCH_SIZE, type, useTheme } from './theme';
 import type { Action } from './Touchable';
@@ -44,10 +46,17 @@ interface FieldProps {
   error?: string | null;
 }
 
-/** A label above any control, and its error beneath. */
+/** A label above any control, and its error beneath. A new error is scrolled into view. */
 export function Field({ label, help, error, children }: FieldProps & { children: ReactNode }) {
+  const viewRef = useRef<ViewInstance>(null);
+  const scrollIntoView = use(ScrollIntoViewContext);
+  useAnnouncement(error);
+  useEffect(() => {
+    if (error && viewRef.current) scrollIntoView?.(viewRef.current);
+  }, [error, scrollIntoView]);
+
   return (
-    <Column gap="xs">
+    <View ref={viewRef} style={{ gap: spacing.xs }}>
       <Text variant="label" tone="muted">
         {label}
       </Text>
@@ -61,7 +70,7 @@ export function Field({ label, help, error, children }: FieldProps & { children:
           {help}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 

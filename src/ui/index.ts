@@ -1,4 +1,5 @@
 export { ActivityContext } from './activity';
+export { useAnnouncement } from './announcement';
 export { BarButton, Button, IconButton, type Command } from './Button';
 export { Chip, ChipChoice, Tabs, type Option } from './choices';
 export { requiredContext } from './context';

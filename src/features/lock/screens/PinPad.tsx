@@ -14,6 +14,7 @@ import {
   Text,
   TOUCH_SIZE,
   Touchable,
+  useAnnouncement,
   useTheme,
 } from '../../../ui';
 import { KEY_ROW } from './keypad';
@@ -60,6 +61,8 @@ export function PinPad({ action, onSubmit, error, busy = false, retryAt = null }
   const shut = wait !== null;
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const height = windowHeight / Math.max(1, fontScale) < SHORT.screen ? SHORT.key : KEY_SIZE;
+  const visibleError = pin === '' && !busy ? error : null;
+  useAnnouncement(shut ? 'Too many wrong PINs.' : visibleError);
 
   // Digits typed before the app was left are not there for the next person.
   useEffect(() => lifecycle.onChange(() => setPin('')), [lifecycle]);
@@ -86,12 +89,12 @@ export function PinPad({ action, onSubmit, error, busy = false, retryAt = null }
     <Column gap="md" style={styles.pad}>
       <Dots count={pin.length} />
       {shut ? (
-        <Text key="wait" role="timer" variant="small" tone="danger" centered figures>
+        <Text role="timer" variant="small" tone="danger" centered figures>
           Too many wrong PINs. Try again in {wait}.
         </Text>
       ) : (
-        <Text aria-live="assertive" variant="small" tone="danger" centered style={styles.error}>
-          {pin === '' && !busy && error}
+        <Text variant="small" tone="danger" centered style={styles.error}>
+          {visibleError}
         </Text>
       )}
       <Row wrap style={styles.keys}>
