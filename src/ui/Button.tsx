@@ -21,6 +21,8 @@ const KINDS = {
 interface ButtonProps extends Command {
   kind?: keyof typeof KINDS;
   busy?: boolean;
+  /** Uses the label text size, for a button beside small text. */
+  compact?: boolean;
   /** Shares the width of a row with the other buttons in it. */
   grow?: boolean;
 }
@@ -32,6 +34,7 @@ export function Button({
   disabled,
   kind = 'primary',
   busy,
+  compact,
   grow,
 }: ButtonProps) {
   const { color } = useTheme();
@@ -47,7 +50,7 @@ export function Button({
       ) : (
         icon && <Icon glyph={icon} tone={ink} size={20} />
       )}
-      <Text variant="strong" tone={ink} centered>
+      <Text variant={compact ? 'label' : 'strong'} tone={ink} centered>
         {label}
       </Text>
     </Touchable>

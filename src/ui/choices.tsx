@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
     justifyContent: 'center',
   },
   chip: {

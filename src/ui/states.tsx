@@ -83,7 +83,7 @@ export function Banner({ kind = 'info', title, message, action }: BannerProps) {
       </Row>
       {action && (
         <View style={{ alignItems: 'flex-end' }}>
-          <Button kind="plain" {...action} />
+          <Button kind="plain" compact {...action} />
         </View>
       )}
     </View>
