@@ -1,5 +1,5 @@
 /** One file holds every test, because Jest loads React Native and the app again for each file. */
-import { cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { cleanup, fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SelfTest } from '../../dev/self-test/SelfTest';
 import { FACES } from '../../src/app/Locked';
@@ -25,6 +25,7 @@ import {
 } from './support/app';
 import { KEYBOARD_HEIGHT, PIN, SAFE_AREA_INSETS } from './support/constants';
 import {
+  getAncestors,
   getStyle,
   hasKeyboardPadding,
   hideKeyboard,
@@ -47,6 +48,10 @@ const LOCKED_ROUTES = {
 };
 
 const queryByRole = (role) => screen.container.queryAll(({ props }) => props.role === role).at(-1);
+
+function throwError() {
+  throw new Error('Injected fault');
+}
 
 afterEach(hideKeyboard);
 
@@ -73,6 +78,34 @@ describe('the locked app', () => {
   });
 });
 
+describe('an error outside any screen', () => {
+  const ERROR_TITLE = 'This screen could not be shown';
+
+  // React logs the error that the boundary catches.
+  beforeEach(() => console.error.mockImplementationOnce(() => {}));
+  afterEach(cleanup);
+
+  test('at launch is shown, and Try again starts the app', async () => {
+    const device = createEmptyDevice();
+    jest.spyOn(device.display, 'blockCapture').mockImplementationOnce(throwError);
+    await launchApp(device);
+    await findElement(ERROR_TITLE);
+    await pressElements('Try again');
+    expect(await findElement('I am 18 or older')).toBeOnTheScreen();
+  });
+
+  test('in the unlocked app is replaced by the calculator at a lock', async () => {
+    const device = await createDisguisedDevice();
+    await launchApp(device);
+    await pressElements(...PIN, 'Equals', 'Settings');
+    device.lifecycle.onBack = throwError;
+    await pressElements('Change PIN');
+    await findElement(ERROR_TITLE);
+    await pressElements('Lock');
+    expect(await findElement('Equals')).toBeOnTheScreen();
+  });
+});
+
 describe('the unlocked app', () => {
   beforeAll(launchUnlockedApp);
   afterAll(async () => {
@@ -93,6 +126,10 @@ describe('the unlocked app', () => {
       expect(listContentOutside(getActiveScreen(), isSafeAreaView)).toEqual([]);
     });
 
+    test('has a Lock button', () => {
+      expect(within(getActiveScreen()).getByLabelText('Lock')).toBeOnTheScreen();
+    });
+
     test('avoids the keyboard', async () => {
       expect(listContentOutside(getActiveScreen(), hasKeyboardPadding)).not.toEqual([]);
       await showKeyboard();
@@ -105,6 +142,13 @@ describe('the unlocked app', () => {
       else await leaveScreen();
       expect(getStackDepth()).toBe(expectedDepth);
     });
+  });
+
+  test('no ancestor of the stack is flattened, if hiding it would reattach the screens', () => {
+    const hideableViews = getAncestors(getActiveScreen()).filter(
+      ({ type, props }) => type === 'View' && 'aria-hidden' in props,
+    );
+    expect(hideableViews.map(({ props }) => props.collapsable)).toEqual([false, false]);
   });
 
   describe('a form', () => {
@@ -143,6 +187,13 @@ describe('the unlocked app', () => {
     test('avoids the keyboard', async () => {
       await showKeyboard();
       expect(listContentOutside(queryByRole('dialog'), hasKeyboardPadding)).toEqual([]);
+    });
+
+    test('does not take the focus from a keyboard that is already open', async () => {
+      await pressElements('Cancel');
+      await showKeyboard();
+      await pressElements('Rename Family');
+      expect(screen.getByDisplayValue('Family').props.autoFocus).toBe(false);
     });
 
     test('is dismissed without popping its screen', async () => {

@@ -6,7 +6,7 @@ import { KEYBOARD_HEIGHT, WINDOW_FRAME } from './constants';
 
 export const getStyle = (element) => StyleSheet.flatten(element.props.style) ?? {};
 
-const getAncestors = ({ parent }) => (parent ? [parent, ...getAncestors(parent)] : []);
+export const getAncestors = ({ parent }) => (parent ? [parent, ...getAncestors(parent)] : []);
 
 const isContent = ({ type, props }) => ['Text', 'TextInput'].includes(type) || props.accessible;
 
