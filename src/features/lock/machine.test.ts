@@ -56,6 +56,13 @@ test('a PIN whose check outlasts a long absence opens nothing', async () => {
   expect(await app.shows()).toBe('Lock');
 });
 
+test('a lockout that began before the launch is in the context', async () => {
+  const { phone, ports } = await guardedPhone();
+  await phone.miss(5);
+  const { install } = await (await launch(phone)).send();
+  expect(install.retryAt).toBe(ports.clock.elapsed() + 30 * SECOND);
+});
+
 test('Setup that fails on a full disk can be finished once there is room', async () => {
   const phone = quickPhone();
   const app = await launch(phone);

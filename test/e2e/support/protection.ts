@@ -2,20 +2,21 @@ import { expect, PIN } from './test';
 
 export { DURESS_PIN } from '../../../dev/driver';
 
-const KEY_LABELS = {
-  '+': 'Plus',
-  '-': 'Minus',
-  '*': 'Multiply',
-  '/': 'Divide',
-  '=': 'Equals',
-  '.': 'Decimal point',
-  '%': 'Percent',
-  '±': 'Change sign',
-  C: 'All clear',
-};
+const KEY_LABELS = { '+': 'Plus', '=': 'Equals' };
 
+/** Presses the calculator's `keys` in one round trip. */
 export const calculate = (app, keys) =>
-  app.tap(...Array.from(keys, (key) => KEY_LABELS[key] ?? key));
+  app.button('Equals').evaluate(
+    async (equalsKey, labels) => {
+      const buttons = [...equalsKey.closest('main').querySelectorAll('button')];
+      for (const label of labels) {
+        buttons.find((button) => (button.ariaLabel ?? button.textContent) === label).click();
+        // React renders in a microtask.
+        await Promise.resolve();
+      }
+    },
+    Array.from(keys, (key) => KEY_LABELS[key] ?? key),
+  );
 
 export const display = (app) => app.page.getByRole('status');
 
@@ -29,5 +30,15 @@ export async function guessWrong(app, times) {
 }
 
 export const lock = (app) => app.tap('Lock');
+
+/** A `beforeEach` hook that makes the page's PBKDF2 run one iteration. Node cannot unlock the result. */
+export const reducePbkdf2Iterations = ({ page }) =>
+  page.addInitScript(() => {
+    const deriveBits = crypto.subtle?.deriveBits.bind(crypto.subtle);
+    // A sandboxed frame has no Web Crypto.
+    if (!deriveBits) return;
+    crypto.subtle.deriveBits = (algorithm, ...rest) =>
+      deriveBits({ ...algorithm, iterations: 1 }, ...rest);
+  });
 
 export const phoneShows = (app, state) => expect.poll(app.phoneState).toMatchObject(state);
