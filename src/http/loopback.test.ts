@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { get } from 'node:http';
-import { expect, test } from 'vitest';
-import { unlockedPhone } from '../../test/support/phone';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createFreshPhone, unlockedPhone } from '../../test/support/phone';
 import { sourceOf } from '../base/bytes';
+import { createLoopback } from './loopback';
 
 const content = randomBytes(2_500_000);
 
@@ -40,4 +41,17 @@ test('an address works only as it was given, until it is revoked or the app lock
   expect((await fetch(url)).status).toBe(404);
   await session.close();
   await expect(session.loopback.assetUrl('x')).rejects.toMatchObject({ code: 'locked' });
+});
+
+test('a failed start is retried on the next use', async () => {
+  const { ports } = createFreshPhone();
+  const listen = vi.fn(ports.sockets.listen).mockRejectedValueOnce(new Error('EMFILE'));
+  const loopback = createLoopback({ ...ports, sockets: { listen } });
+  onTestFinished(loopback.close);
+  const publishContent = () => loopback.publish('video/mp4', async () => sourceOf(content));
+
+  await expect(publishContent()).rejects.toThrow('EMFILE');
+  const { url } = await publishContent();
+
+  expect((await fetch(url, { method: 'HEAD' })).status).toBe(200);
 });

@@ -50,7 +50,7 @@ export interface Address {
 
 export type Loopback = ReturnType<typeof createLoopback>;
 
-/** The server starts when it is first needed. */
+/** The server starts when it is first needed. If that fails, the next use tries again. */
 export function createLoopback(ports: Pick<Device, 'assets' | 'cipher' | 'clock' | 'sockets'>) {
   const handlers = new Map<string, Handler>();
   let server: Promise<Server> | null = null;
@@ -65,7 +65,10 @@ export function createLoopback(ports: Pick<Device, 'assets' | 'cipher' | 'clock'
 
   async function urlOf(token: string): Promise<string> {
     if (closed) throw failure('locked');
-    server ??= serve(ports, { host: HOST, limits: LIMITS }, route);
+    server ??= serve(ports, { host: HOST, limits: LIMITS }, route).catch((error: unknown) => {
+      server = null;
+      throw error;
+    });
     return `http://${HOST}:${(await server).port}/${token}`;
   }
 
@@ -112,7 +115,8 @@ export function createLoopback(ports: Pick<Device, 'assets' | 'cipher' | 'clock'
     async close(): Promise<void> {
       closed = true;
       handlers.clear();
-      await (await server)?.close();
+      const startedServer = await server?.catch(() => null);
+      await startedServer?.close();
     },
   };
 }
