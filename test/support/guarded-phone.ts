@@ -1,8 +1,8 @@
 import { onTestFinished } from 'vitest';
-import { nodeCipher } from '../../dev/stand-ins/node/cipher';
 import { unlock } from '../../src/features/lock';
 import { setUp } from '../../src/features/lock/install';
 import { findSpace } from '../../src/storage/slots';
+import { lowIterationCipher } from './cipher';
 import { createFreshPhone, PIN } from './phone';
 import { photo } from './samples';
 
@@ -10,15 +10,15 @@ export const DURESS_PIN = '9035';
 export const WRONG_PIN = '0000';
 export const CHOICES = { pin: PIN, duressPin: DURESS_PIN, disguise: false, capture: false };
 
-/** A fresh install with a camera, whose PBKDF2 runs one round so that a test can try many PINs. */
+/** A fresh install with a camera. `roundsAsked` records the iteration count of each PBKDF2 call. */
 export function quickPhone() {
   const phone = createFreshPhone();
   const roundsAsked = [];
   phone.ports.cipher = {
-    ...nodeCipher,
+    ...lowIterationCipher,
     pbkdf2(secret, salt, rounds) {
       roundsAsked.push(rounds);
-      return nodeCipher.pbkdf2(secret, salt, 1);
+      return lowIterationCipher.pbkdf2(secret, salt, rounds);
     },
   };
   phone.ports.camera = { captureUnseen: async () => new Uint8Array(await photo()) };

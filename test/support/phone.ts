@@ -2,9 +2,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { nodeCipher } from '../../dev/stand-ins/node/cipher';
 import { createNodePhone } from '../../dev/stand-ins/node/phone';
 import { sourceOf } from '../../src/base/bytes';
+import { lowIterationCipher } from './cipher';
 
 export const PIN = '4821';
 
@@ -13,12 +13,6 @@ export function tempFolder() {
   onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
 }
-
-/** Runs 1/1000 of the PBKDF2 iterations. A test that needs all of them assigns `nodeCipher` instead. */
-const lowIterationCipher = {
-  ...nodeCipher,
-  pbkdf2: (secret, salt, iterations) => nodeCipher.pbkdf2(secret, salt, iterations / 1000),
-};
 
 /** A fresh install on real SQLCipher and real files. Only `phone.advance` advances its clock. */
 export function createFreshPhone(options = {}) {

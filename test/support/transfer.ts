@@ -1,24 +1,27 @@
 import { once } from 'es-toolkit';
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { waitFor } from 'xstate';
-import { nodeCipher } from '../../dev/stand-ins/node/cipher';
 import { startTransfer } from '../../dev/stand-ins/node/transfer';
 import { createTransport } from '../../dev/stand-ins/node/transfer-transport';
 import { pairWithPhone } from '../../pages/transfer/client';
 import { downloadFile, uploadFile } from '../../pages/transfer/file-transfer';
+import { webCrypto } from '../../pages/web-crypto';
 import { sourceOf } from '../../src/base/bytes';
+import { lowIterationCipher } from './cipher';
 import { unlockedPhone } from './phone';
 
 export const CLIENT_ID = 'test client';
 
 /** RSA key generation is slow, so all test sessions share one key pair. */
-const cipher = { ...nodeCipher, rsaKeyPair: once(nodeCipher.rsaKeyPair) };
+const cipher = { ...lowIterationCipher, rsaKeyPair: once(lowIterationCipher.rsaKeyPair) };
 
 /**
  * Starts a transfer session on loopback. `transport` sends through `network.send`, which a test can
  * replace to inject faults. `directTransport` bypasses it.
  */
 export async function startTestTransfer() {
+  const browserPbkdf2 = vi.spyOn(webCrypto, 'pbkdf2').mockImplementation(cipher.pbkdf2);
+  onTestFinished(() => browserPbkdf2.mockRestore());
   const unlocked = await unlockedPhone();
   const ports = { ...unlocked.phone.ports, cipher };
   const transfer = await startTransfer({ ports, session: unlocked.session });

@@ -56,7 +56,7 @@ export const test = base.extend({
 export async function expectAccessible(app) {
   const { violations } = await new AxeBuilder({ page: app.page })
     .setLegacyMode()
-    .options({ iframes: false })
+    .options({ iframes: false, resultTypes: ['violations'] })
     .include('main')
     .analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');

@@ -2,13 +2,13 @@
 import assert from 'node:assert/strict';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { nodeCipher } from '../../../dev/stand-ins/node/cipher';
 import { createNodePhone } from '../../../dev/stand-ins/node/phone';
 import { pickedFolder } from '../../../dev/stand-ins/node/picks';
 import { sourceOf } from '../../../src/base/bytes';
 import { removeStagingDirectory } from '../../../src/features/backup';
 import { collectIntruders, mendInstall, unlock } from '../../../src/features/lock';
 import { indexEditedNotes } from '../../../src/features/notes';
+import { lowIterationCipher } from '../../support/cipher';
 import { photo } from '../../support/samples';
 import { interceptPort, interceptStorage } from './interception';
 
@@ -17,11 +17,6 @@ export const DURESS_PIN = '9035';
 export const SETUP_CHOICES = { pin: PIN, duressPin: DURESS_PIN, disguise: true, capture: true };
 
 const FROZEN_TIME = Date.parse('2027-03-10T09:00:00Z');
-
-const singleRoundCipher = {
-  ...nodeCipher,
-  pbkdf2: (secret, salt) => nodeCipher.pbkdf2(secret, salt, 1),
-};
 
 /** Starts a locked app on `directory`. Assign `app.intercept` to inject faults into its storage. */
 export async function launchApp(directory) {
@@ -43,7 +38,7 @@ export async function launchApp(directory) {
 
   const ports = {
     ...interceptStorage(phone.ports, dispatchOperation),
-    cipher: singleRoundCipher,
+    cipher: lowIterationCipher,
     camera: { captureUnseen: () => photo() },
   };
 
