@@ -166,5 +166,5 @@ describe.each(Object.entries({ ...PAGED_QUERIES, ...BOUNDED_QUERIES, ...REMINDER
 );
 
 test.each(Object.entries(PAGED_QUERIES))('%s needs no sort', async (_name, [runQuery]) => {
-  expect((await getPlanSteps(runQuery)).join('\n')).not.toContain('TEMP B-TREE');
+  expect((await getPlanSteps(runQuery)).join('\n')).not.toMatch(/TEMP B-TREE(?! FOR DISTINCT)/);
 });

@@ -1,5 +1,10 @@
+import { IndexUpgrade } from '../../features/search/screens/IndexUpgrade';
 import { SearchCard } from '../../features/search/screens/SearchCard';
 import { SearchScreen } from '../../features/search/screens/SearchScreen';
 import type { Feature } from '../feature';
 
-export const search: Feature = { screens: { Search: SearchScreen }, HomeBanner: SearchCard };
+export const search: Feature = {
+  screens: { Search: SearchScreen },
+  Resident: IndexUpgrade,
+  HomeBanner: SearchCard,
+};

@@ -1,9 +1,9 @@
 import { and, eq, inArray, isNull, ne, notExists } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, uniq, without } from 'es-toolkit';
 import { inBatches } from '../../storage/batches';
 import type { Page } from '../../storage/paging';
 import { contactMembers, contacts, type ContactField } from '../../storage/schema/contacts';
-import { fold, idsByTitle, search, type SearchHit } from '../../storage/search';
+import { fold, idsByTitle, search, searchIds, type SearchHit } from '../../storage/search';
 import type { Space } from '../../storage/space';
 import { findItems } from '../vault';
 import { listGroups } from './groups';
@@ -64,31 +64,35 @@ interface ContactFilter {
   query?: string;
 }
 
-interface Place {
+interface ListEntry {
   contactId: string;
   /** The name of the group that it is listed under. */
   section?: string;
   hit?: SearchHit;
 }
 
-/** The first places of the list, with no contact unsealed. */
-async function placesOf({ db }: Space, limit: number, filter: ContactFilter): Promise<Place[]> {
+/** The first entries of the list, with no contact unsealed. */
+async function findListEntries(
+  { db }: Space,
+  limit: number,
+  filter: ContactFilter,
+): Promise<ListEntry[]> {
   if (filter.query) {
     const hits = await search(db, filter.query, { kind: 'contact', limit });
     return hits.map((hit) => ({ contactId: hit.id, hit }));
   }
   const members = () => db.select({ id: contactMembers.contactId }).from(contactMembers);
   const inGroup = (id: string) => ({ among: members().where(eq(contactMembers.groupId, id)) });
-  const places: Place[] = [];
+  const entries: ListEntry[] = [];
   async function add(options: Omit<Parameters<typeof idsByTitle>[2], 'limit'>, section?: string) {
-    if (places.length === limit) return;
-    const ids = await idsByTitle(db, 'contact', { ...options, limit: limit - places.length });
-    for (const contactId of ids) places.push({ contactId, section });
+    if (entries.length === limit) return;
+    const ids = await idsByTitle(db, 'contact', { ...options, limit: limit - entries.length });
+    for (const contactId of ids) entries.push({ contactId, section });
   }
 
   if (filter.groupId) {
     await add(inGroup(filter.groupId));
-    return places;
+    return entries;
   }
   const groups = await listGroups({ db });
   for (const { id, name } of groups) await add(inGroup(id), name);
@@ -98,7 +102,7 @@ async function placesOf({ db }: Space, limit: number, filter: ContactFilter): Pr
     },
     groups.length > 0 ? 'No group' : undefined,
   );
-  return places;
+  return entries;
 }
 
 export interface ListedContact {
@@ -122,10 +126,10 @@ export async function listContacts(
   filter: ContactFilter,
   revealed: boolean,
 ): Promise<ListedContact[]> {
-  const places = (await placesOf(space, offset + limit, filter)).slice(offset);
-  const ids = places.map((place) => place.contactId);
+  const entries = (await findListEntries(space, offset + limit, filter)).slice(offset);
+  const ids = entries.map((place) => place.contactId);
   const byId = new Map((await findContacts(space, ids, revealed)).map((one) => [one.id, one]));
-  return places.flatMap(({ contactId, section, hit }) => {
+  return entries.flatMap(({ contactId, section, hit }) => {
     const contact = byId.get(contactId);
     if (!contact) return [];
     const id = contactId + (section ?? '');
@@ -135,6 +139,8 @@ export async function listContacts(
 
 /** Every contact of the list, once. */
 export async function listContactIds(space: Space, filter: ContactFilter): Promise<string[]> {
-  const places = await placesOf(space, Number.MAX_SAFE_INTEGER, filter);
-  return [...new Set(places.map((place) => place.contactId))].filter((id) => id !== ME);
+  const ids = filter.query
+    ? await searchIds(space.db, filter.query, { kind: 'contact' })
+    : (await findListEntries(space, Number.MAX_SAFE_INTEGER, filter)).map((row) => row.contactId);
+  return without(uniq(ids), ME);
 }

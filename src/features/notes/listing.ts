@@ -5,7 +5,7 @@ import type { Db } from '../../storage/database';
 import type { Page } from '../../storage/paging';
 import { searchEntries } from '../../storage/schema/core';
 import { notes, voiceClips } from '../../storage/schema/notes';
-import { search, type SearchHit } from '../../storage/search';
+import { search, searchIds, type SearchHit } from '../../storage/search';
 import type { Space } from '../../storage/space';
 import type { Note, NoteColor } from './notes';
 import { PREVIEW_LENGTH } from './plain-text';
@@ -68,7 +68,7 @@ export async function listNotes(
   return rows.map(formatSummary);
 }
 
-function findHits(db: Db, page: Page, query: string, color?: NoteColor): Promise<SearchHit[]> {
+function buildSearchOptions(db: Db, color?: NoteColor) {
   const where =
     color &&
     exists(
@@ -77,7 +77,7 @@ function findHits(db: Db, page: Page, query: string, color?: NoteColor): Promise
         .from(notes)
         .where(and(eq(notes.id, searchEntries.recordId), eq(notes.color, color))),
     );
-  return search(db, query, { ...page, kind: 'note', where });
+  return { kind: 'note', where } as const;
 }
 
 export async function searchNotes(
@@ -86,7 +86,7 @@ export async function searchNotes(
   query: string,
   color?: NoteColor,
 ): Promise<NoteSummary[]> {
-  const hits = await findHits(db, page, query, color);
+  const hits = await search(db, query, { ...page, ...buildSearchOptions(db, color) });
   const hitsById = keyBy(hits, (hit) => hit.id);
   const ids = hits.map((hit) => hit.id);
   const summaries = await findSummaries(db, ids);
@@ -95,8 +95,7 @@ export async function searchNotes(
 
 /** Returns the id of every note that matches `query` and `color`, without paging. */
 export async function listNoteIds({ db }: Space, query = '', color?: NoteColor): Promise<string[]> {
-  const rows = query
-    ? await findHits(db, { offset: 0, limit: await db.$count(notes) }, query, color)
-    : await db.select({ id: notes.id }).from(notes).where(buildListFilter(color));
+  if (query) return searchIds(db, query, buildSearchOptions(db, color));
+  const rows = await db.select({ id: notes.id }).from(notes).where(buildListFilter(color));
   return rows.map((row) => row.id);
 }

@@ -19,7 +19,7 @@ export const preferences = sqliteTable('preferences', {
 });
 
 /**
- * One row for each record that search can find, followed by one for each passage of a long record.
+ * One row for each record that search can find, and one for each passage of a long record.
  * Ids are the rowids of `search_words`: see `search/layout.ts`.
  */
 export const searchEntries = sqliteTable(
@@ -28,7 +28,7 @@ export const searchEntries = sqliteTable(
     id: integer('id').primaryKey(),
     kind: text('kind', { enum: ['file', 'note', 'contact', 'hint', 'reminder'] }).notNull(),
     recordId: text('record_id').notNull(),
-    /** Whether rows of passages follow this one. */
+    /** Whether this is the row of a record whose passages have rows of their own. */
     long: integer('long', { mode: 'boolean' }).notNull(),
     title: sealedText('title').notNull(),
     /** In a record's own row, its first passage. */

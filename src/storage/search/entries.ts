@@ -1,8 +1,12 @@
-import { sql } from 'drizzle-orm';
+import { inArray, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../database';
 import { searchEntries } from '../schema/core';
 
 export type Entry = Omit<typeof searchEntries.$inferSelect, 'words'>;
+
+/** A subquery of `values`. It binds one parameter, so the list may have any length. */
+export const selectJsonValues = (values: readonly (string | number)[]): SQL =>
+  sql`(select value from json_each(${JSON.stringify(values)}))`;
 
 /** The rows with these ids, in that order. */
 export async function readEntries(db: Db, ids: number[]): Promise<Entry[]> {
@@ -11,7 +15,14 @@ export async function readEntries(db: Db, ids: number[]): Promise<Entry[]> {
   const entries = await db
     .select({ id, kind, recordId, long, title, passage })
     .from(searchEntries)
-    .where(sql`${id} in (select value from json_each(${JSON.stringify(ids)}))`);
-  const byId = new Map(entries.map((entry) => [entry.id, entry]));
-  return ids.flatMap((wanted) => byId.get(wanted) ?? []);
+    .where(inArray(id, selectJsonValues(ids)));
+  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  return ids.flatMap((entryId) => entriesById.get(entryId) ?? []);
 }
+
+/** A subquery of the lowest or highest id among the rows of the outer `search_entries` row's record. */
+export const selectSiblingId = (aggregate: 'min' | 'max'): SQL =>
+  sql`(
+    select ${sql.raw(aggregate)}(id) from search_entries as sibling
+    where sibling.kind = search_entries.kind and sibling.record_id = search_entries.record_id
+  )`;

@@ -1,6 +1,8 @@
-export { search, type SearchHit } from './find';
+export type { SearchDocument } from './build-entries';
+export { search, searchIds, type SearchHit } from './find';
 export { fold } from './fold';
 export type { SearchKind } from './layout';
-export { reindex, type SearchDocument, type SearchSource } from './reindex';
+export { reindex, type SearchSource } from './reindex';
+export { eraseLegacyTokens } from './removal';
 export { retrieve, type RetrievedRecord } from './retrieve';
 export { idsByTitle } from './sorted';

@@ -85,10 +85,19 @@ export function termsOf(query: string): Term[] {
 const joinWithOr = (expressions: string[]) => `(${expressions.join(' OR ')})`;
 const joinWithAnd = (expressions: string[]) => `(${expressions.join(' AND ')})`;
 
-function buildTermExpression(term: Term, tag: string): string {
-  const buildPrefixPhrase = (phrase: Phrase) => `${quotePhrase(tag, phrase)}*`;
-  return joinWithOr(term.readings.map((phrases) => joinWithAnd(phrases.map(buildPrefixPhrase))));
-}
+const buildPrefixPhrase = (tag: string, phrase: Phrase) => `${quotePhrase(tag, phrase)}*`;
+
+const buildTermExpression = ({ readings }: Term, tag: string) =>
+  joinWithOr(
+    readings.map((phrases) => joinWithAnd(phrases.map((phrase) => buildPrefixPhrase(tag, phrase)))),
+  );
+
+/** The FTS5 expression for rows of `kinds` whose `field` contains `phrase`. */
+export const buildMatchPhrase = (
+  phrase: Phrase,
+  kinds: readonly SearchKind[],
+  field: Field,
+): string => joinWithOr(kinds.map((kind) => buildPrefixPhrase(tagOf(kind, field), phrase)));
 
 /** The FTS5 expression for rows of `kinds` whose `field` matches every one of `terms`. */
 export function buildMatchAll(terms: Term[], kinds: readonly SearchKind[], field: Field): string {

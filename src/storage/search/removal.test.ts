@@ -1,51 +1,111 @@
 import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
-import { beforeEach, expect, test } from 'vitest';
-import { search } from '.';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { eraseLegacyTokens, search } from '.';
 import { unlockedPhone } from '../../../test/support/phone';
 import { indexTexts } from '../../../test/support/search';
-import { removeRecords } from './removal';
-
-const BULK_IDS = range(600).map(String);
+import { deleteFtsRows, insertFtsRows } from './fts-table';
 
 let space;
 
-/** The raw FTS5 pages. A token's first characters may be missing, due to prefix compression. */
-async function readIndexPages() {
-  const pages = await space.db.values(sql`select hex(block) from search_words_data`);
-  return Buffer.from(pages.flat().join(''), 'hex').toString('latin1');
+/** The raw FTS5 pages and page keys. Prefix compression may omit a token's first characters. */
+async function readRawIndex() {
+  const rows = await space.db.values(sql`
+    select hex(block) from search_words_data union all select hex(term) from search_words_idx`);
+  return Buffer.from(rows.flat().join('0a'), 'hex').toString();
 }
+
+const findIds = async (query) => (await search(space.db, query, { limit: 10 })).map(({ id }) => id);
+
+/** Indexes `text` as the records 0 to `count - 1`. */
+const indexCopies = (count, text) => indexTexts(space, { ...range(count).map(() => text) });
 
 beforeEach(async () => {
   ({ space } = await unlockedPhone());
-  await indexTexts(space, { ...BULK_IDS.map(() => 'xylophone'), single: 'quixotic' });
-  expect(await readIndexPages()).toMatch(/(?=[^]*uixotic)(?=[^]*ylophone)/y);
 });
 
-test('a bulk removal erases its tokens from the index pages', async () => {
-  await space.write((tx) => removeRecords(tx, 'note', BULK_IDS));
-  expect(await readIndexPages()).not.toMatch(/ylophone|xyl/);
+test.each([
+  ['short', ''],
+  ['long', 'filler '.repeat(500)],
+  ['large', 'filler '.repeat(5000)],
+])('a word that is removed from a %s record leaves the index', async (_size, filler) => {
+  await indexTexts(space, { edited: `${filler}xylophone` });
+  expect(await readRawIndex()).toContain('ylophone');
+  await indexTexts(space, { edited: `${filler}plain` });
+  expect(await readRawIndex()).not.toMatch(/ylophone|xyl/);
 });
 
-test('a bulk removal leaves other records searchable', async () => {
-  await space.write((tx) => removeRecords(tx, 'note', BULK_IDS));
-  expect(await search(space.db, 'quix', { limit: 10 })).toMatchObject([{ id: 'single' }]);
-});
-
-test('secure-delete is enabled after a bulk removal', async () => {
-  await space.write((tx) => removeRecords(tx, 'note', BULK_IDS));
-  await indexTexts(space, { single: null });
-  expect(await readIndexPages()).not.toContain('uixotic');
-});
-
-test('secure-delete is enabled after a bulk removal rolls back', async () => {
-  const removal = space.write(async (tx) => {
-    await tx.run(sql`
-      create temp trigger fail_delete before delete on search_entries
-      begin select raise(abort, 'injected failure'); end`);
-    await removeRecords(tx, 'note', BULK_IDS);
+describe.each([
+  ['an ASCII', 'xylophone'],
+  ['a Cyrillic', 'ксилофон'],
+])('deleting %s word that is a page key', (_script, stem) => {
+  beforeEach(async () => {
+    // The deleted words fill several pages, and the last of those pages also holds the kept word.
+    const deleted = range(1000).map((index) => stem + index.toString(36));
+    await indexTexts(space, { deleted: deleted.join(' '), kept: 'ящик' });
+    await indexTexts(space, { deleted: null });
   });
-  await expect(removal).rejects.toThrow('injected failure');
-  await indexTexts(space, { single: null });
-  expect(await readIndexPages()).not.toContain('uixotic');
+
+  test('erases the key', async () => {
+    expect(await readRawIndex()).not.toContain(stem);
+  });
+
+  test('leaves the other words of the page searchable', async () => {
+    expect(await findIds('ящик')).toEqual(['kept']);
+  });
+});
+
+test('repeated removals of many records leave no tombstone', async () => {
+  async function addAndRemoveCopies() {
+    await indexCopies(30, 'xylophone');
+    await indexCopies(30, null);
+  }
+  // With plain deletes and `optimize`, this leaves empty upper levels, so FTS5 keeps tombstones.
+  await indexTexts(space, { filler: range(2000).join(' a') });
+  for (let round = 0; round < 3; round++) await addAndRemoveCopies();
+  await indexTexts(space, { filler: null });
+  for (let round = 0; round < 2; round++) await addAndRemoveCopies();
+  expect(await readRawIndex()).not.toContain('ylophone');
+});
+
+describe('a bulk removal', () => {
+  beforeEach(async () => {
+    await indexTexts(space, { kept: 'quixotic' });
+    await indexCopies(1500, 'xylophone');
+    await indexCopies(1500, null);
+  });
+
+  test('erases its tokens', async () => {
+    expect(await readRawIndex()).not.toMatch(/ylophone|xyl/);
+  });
+
+  test('leaves other records searchable', async () => {
+    expect(await findIds('quix')).toEqual(['kept']);
+  });
+
+  test('leaves secure-delete enabled', async () => {
+    await indexTexts(space, { kept: null });
+    expect(await readRawIndex()).not.toContain('uixotic');
+  });
+});
+
+describe('eraseLegacyTokens', () => {
+  test('erases a tombstone', async () => {
+    const rows = [{ id: 1, words: 'nwxylophone' }];
+    await space.write((tx) => insertFtsRows(tx, rows));
+    await space.write(async (tx) => {
+      await tx.run(sql`insert into search_words (search_words, rank) values ('secure-delete', 0)`);
+      await deleteFtsRows(tx, rows);
+    });
+    await eraseLegacyTokens(space);
+    expect(await readRawIndex()).not.toContain('ylophone');
+  });
+
+  test('writes only on its first call', async () => {
+    let writeCount = 0;
+    space.onWrite(() => writeCount++);
+    await eraseLegacyTokens(space);
+    await eraseLegacyTokens(space);
+    expect(writeCount).toBe(1);
+  });
 });

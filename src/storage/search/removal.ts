@@ -1,56 +1,80 @@
 /**
- * Removed tokens must not stay in the index file. FTS5's secure-delete option erases them one at a
- * time. For a large share of the index, it is faster to delete normally and then merge all segments.
+ * No part of a removed token may stay in the index. Secure-delete is therefore never turned off:
+ * a plain delete writes each token again as a tombstone, which `optimize` does not always drop.
  */
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { inBatches } from '../batches';
-import type { Tx } from '../database';
+import { inArray, sql, type SQL } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
+import * as v from 'valibot';
+import type { Db, Tx } from '../database';
+import { preference } from '../preferences';
 import { searchEntries } from '../schema/core';
-import type { SearchKind } from './layout';
+import type { Space } from '../space';
+import { selectJsonValues } from './entries';
+import { deleteFtsRows, FTS_COLUMNS, mergeFtsSegments, rebuildFtsTable } from './fts-table';
 
-/** Securely deleting one entry costs about as much as merging this many. */
-const SECURE_DELETE_COST_RATIO = 100;
-const MIN_BULK_ENTRY_COUNT = 20;
+/** Securely deleting a token costs about as much as inserting this many. */
+const SECURE_DELETE_COST_RATIO = 30;
+/** A smaller removal is faster than measuring the whole index. */
+const MIN_BULK_TOKEN_BYTES = 50_000;
 
-async function deleteEntries(tx: Tx, entryIds: number[]) {
-  const entries = await tx
-    .delete(searchEntries)
-    .where(inArray(searchEntries.id, entryIds))
-    .returning({ id: searchEntries.id, words: searchEntries.words });
-  // FTS5 flushes its pending changes whenever a rowid is lower than the previous one.
-  const rows = entries
-    .sort((a, b) => a.id - b.id)
-    .map(({ id, words }) => sql`('delete', ${id}, ${words})`);
-  await tx.run(
-    sql`insert into search_words (search_words, rowid, words) values ${sql.join(rows, sql`, `)}`,
+const wasRebuilt = preference('local.searchIndexRebuilt', v.boolean(), false);
+
+async function sumTokenBytes(db: Db, where?: SQL): Promise<number> {
+  const [row] = await db
+    .select({ byteCount: sql<number>`total(length(${searchEntries.words}))` })
+    .from(searchEntries)
+    .where(where);
+  return row?.byteCount ?? 0;
+}
+
+async function isRebuildFaster(db: Db, isRemoved: SQL): Promise<boolean> {
+  const removedBytes = await sumTokenBytes(db, isRemoved);
+  return (
+    removedBytes >= MIN_BULK_TOKEN_BYTES &&
+    removedBytes * SECURE_DELETE_COST_RATIO >= (await sumTokenBytes(db))
   );
 }
 
-async function findEntryIds(tx: Tx, kind: SearchKind, recordIds: string[]): Promise<number[]> {
-  const entryIds: number[] = [];
-  await inBatches(recordIds, async (batch) => {
-    const rows = await tx
-      .select({ id: searchEntries.id })
-      .from(searchEntries)
-      .where(and(eq(searchEntries.kind, kind), inArray(searchEntries.recordId, batch)));
-    for (const { id } of rows) entryIds.push(id);
-  });
-  return entryIds;
+/**
+ * Whether a page key is a prefix of one of `deletedTokens`, and of no live token. FTS5 keys each
+ * leaf page by one byte for its prefix index, then the start of its first token. Secure-delete
+ * keeps that key until the page is empty.
+ */
+async function hasStalePageKey(db: Db, deletedTokens: string[]): Promise<boolean> {
+  const rows = await db.values(sql`
+    with recursive deleted_prefixes (bytes) as (
+      select cast(value as blob) from json_each(${JSON.stringify(deletedTokens)})
+      union select substr(bytes, 1, length(bytes) - 1) from deleted_prefixes where length(bytes) > 1
+    ),
+    page_keys (prefix) as materialized (
+      select distinct cast(substr(term, 2) as text) from search_words_idx
+      where substr(term, 2) in deleted_prefixes
+    )
+    select 1 from page_keys where not exists (
+      select 1 from search_words_sorted where term >= prefix and term <= prefix || x'ff'
+    ) limit 1`);
+  return rows.length > 0;
 }
 
-const isBulkRemoval = async (tx: Tx, entryCount: number) =>
-  entryCount >= MIN_BULK_ENTRY_COUNT &&
-  entryCount * SECURE_DELETE_COST_RATIO >= (await tx.$count(searchEntries));
+/** Deletes the rows `entryIds` of `search_entries`, and erases their tokens from the index. */
+export async function removeEntries(tx: Tx, entryIds: number[]): Promise<void> {
+  if (entryIds.length === 0) return;
+  const isRemoved = inArray(searchEntries.id, selectJsonValues(entryIds));
+  if (await isRebuildFaster(tx, isRemoved)) {
+    await tx.delete(searchEntries).where(isRemoved);
+    return rebuildFtsTable(tx);
+  }
+  const rows = await tx.delete(searchEntries).where(isRemoved).returning(FTS_COLUMNS);
+  await deleteFtsRows(tx, rows);
+  const deletedTokens = uniq(rows.flatMap(({ words }) => words.match(/[^ ]+/g) ?? []));
+  if (await hasStalePageKey(tx, deletedTokens)) await mergeFtsSegments(tx);
+}
 
-/** Removes the entries of `recordIds` from the index, and erases their tokens. */
-export async function removeRecords(tx: Tx, kind: SearchKind, recordIds: string[]): Promise<void> {
-  const entryIds = await findEntryIds(tx, kind, recordIds);
-  const deleteAllEntries = () => inBatches(entryIds, (batch) => deleteEntries(tx, batch));
-  if (!(await isBulkRemoval(tx, entryIds.length))) return deleteAllEntries();
-
-  // The option is stored in the database, so a rollback also restores it.
-  await tx.run(sql`insert into search_words (search_words, rank) values ('secure-delete', 0)`);
-  await deleteAllEntries();
-  await tx.run(sql`insert into search_words (search_words) values ('optimize')`);
-  await tx.run(sql`insert into search_words (search_words, rank) values ('secure-delete', 1)`);
+/** Rebuilds the index once per space, because version 1.0.0 could leave page keys and tombstones. */
+export async function eraseLegacyTokens(space: Space): Promise<void> {
+  if (await wasRebuilt.get(space.db)) return;
+  await space.write(async (tx) => {
+    await rebuildFtsTable(tx);
+    await wasRebuilt.set(tx, true);
+  });
 }

@@ -5,7 +5,7 @@ import type { Db } from '../database';
 import { searchEntries } from '../schema/core';
 import { calculateIdf, rankCandidates } from './bm25';
 import { readEntries } from './entries';
-import { KINDS, LONG, quotePhrase, recordOf, tagOf, type SearchKind } from './layout';
+import { getBlockId, KINDS, LONG, quotePhrase, tagOf, type SearchKind } from './layout';
 import { normalizePassage, parseQuestion, type RetrievalTerm } from './question';
 
 export interface RetrievedRecord {
@@ -27,7 +27,8 @@ const MIN_SELECTION_TERM_COUNT = 2;
 const MIN_SCORE_RATIO_WITH_KEYWORD = 0.15;
 const MIN_SCORE_RATIO_WITHOUT_KEYWORD = 0.4;
 
-const TAGS = KINDS.flatMap((kind) => [tagOf(kind, 'whole'), tagOf(kind, 'passage')]);
+const FIELDS = ['whole', 'passage', 'largePassage'] as const;
+const TAGS = KINDS.flatMap((kind) => FIELDS.map((field) => tagOf(kind, field)));
 
 /** A table expression of the short records, and the passages of long ones, that match a term. */
 function buildTermTable({ phrase, isPrefix }: RetrievalTerm) {
@@ -86,7 +87,7 @@ export async function retrieve(
   if (!candidates.some(({ hasKeyword }) => hasKeyword)) return [];
 
   const results = uniqBy(rankCandidates(candidates, weightedTerms, ngrams), ({ id }) =>
-    recordOf(id),
+    getBlockId(id),
   );
   const topScore = results[0]?.score ?? 0;
   return results
