@@ -44,13 +44,15 @@ test('a new contact is validated and saved, then called, messaged, e-mailed and 
   await expectPhoneState(app, { clipboard: 'ada@example.org' });
 });
 
-test('the Me card takes a camera photo and is listed first', async ({ app }) => {
+test('the Me card keeps a camera photo over a lock, and is listed first', async ({ app }) => {
   await importVcard(app, ADA);
   await app.tap('Me Add your own details');
   await app.field('Name').fill(MARKER);
   await app.tap('Add photo', 'Take a photo', 'Allow camera', 'Take photo');
   await expect(app.button('Change photo')).toBeVisible();
-  await app.tap('Save');
+  await app.tap('Lock');
+  await app.unlock();
+  await app.tap('Continue editing', 'Save', 'Contacts');
 
   const rows = app.button(new RegExp(`^(Ada|${MARKER})`));
   await expect(rows).toContainText([MARKER, 'Ada King']);

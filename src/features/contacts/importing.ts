@@ -14,10 +14,10 @@ import type { Db, Tx } from '../../storage/database';
 import { contacts } from '../../storage/schema/contacts';
 import { reindex } from '../../storage/search';
 import type { Space } from '../../storage/space';
+import { createFaceJpeg } from './faces';
 import { addToNamedGroups } from './groups';
 import { idFor, merged, nameKey, samePerson } from './matching';
 import { ME } from './reading';
-import { faceFrom } from './saving';
 import { contactSearch } from './search';
 import { MAX_CARD_COUNT, MAX_FILE_BYTES, MAX_GROUP_COUNT, vcardFailure } from './vcard/failures';
 import { readCards, type ReadCard } from './vcard/read';
@@ -93,7 +93,7 @@ async function storePhotos({ space, images }: FileImport, matches: Match[]) {
   async function store({ card, id, known }: Match) {
     if (!card.photo || known?.photoId || known?.faceItemId) return;
     const base64 = card.photo.replace(/\\n|[\s=]/g, '');
-    const [, jpeg] = await attemptAsync(async () => faceFrom(images, fromBase64(base64)));
+    const [, jpeg] = await attemptAsync(async () => createFaceJpeg(images, fromBase64(base64)));
     if (jpeg) photos.set(id, await space.blobs.store(sourceOf(jpeg)));
     else card.warnings.push(vcardFailure('photoUnreadable'));
   }

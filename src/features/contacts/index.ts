@@ -1,5 +1,13 @@
 export { formatFieldValue, parseFieldDate } from './dates';
 export { exportContacts } from './exporting';
+export {
+  createFaceJpeg,
+  findVaultFaces,
+  parseFace,
+  serializeFace,
+  type FaceUpdate,
+  type SerializedFace,
+} from './faces';
 export { reachesThem, sortFields, typeName } from './fields';
 export {
   addToGroup,
@@ -24,11 +32,9 @@ export {
   checkContact,
   checkField,
   clearMe,
-  faceFrom,
   saveContact,
   type ContactDraft,
   type DraftField,
-  type FaceUpdate,
 } from './saving';
 export { contactSearch, contactTrash } from './search';
 export { buildContactUri, type UriScheme } from './uris';

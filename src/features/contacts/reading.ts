@@ -5,7 +5,7 @@ import type { Page } from '../../storage/paging';
 import { contactMembers, contacts, type ContactField } from '../../storage/schema/contacts';
 import { fold, idsByTitle, search, searchIds, type SearchHit } from '../../storage/search';
 import type { Space } from '../../storage/space';
-import { findItems } from '../vault';
+import { findVaultFaces } from './faces';
 import { listGroups } from './groups';
 import { getSortName } from './search';
 
@@ -41,11 +41,10 @@ export async function findContacts(
       (member) => member.contactId,
     );
     const itemIds = rows.flatMap((row) => row.faceItemId ?? []);
-    const items = await findItems(space, itemIds, revealed);
+    const vaultFaces = await findVaultFaces(space, itemIds, revealed);
     for (const { id, name, nameParts, fields, notes, photoId, faceItemId } of rows) {
       const groupIds = memberships[id]?.map((member) => member.groupId) ?? [];
-      const faceBlobId =
-        photoId ?? items.find((item) => item.id === faceItemId)?.thumbnailId ?? null;
+      const faceBlobId = photoId ?? vaultFaces.get(faceItemId ?? '') ?? null;
       found.set(id, { id, name, nameParts, fields, notes, groupIds, faceBlobId });
     }
   });

@@ -1,11 +1,16 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { sourceOf } from '../../base/bytes';
 import { requireValid, type FieldErrors } from '../../base/fields';
-import type { Bytes } from '../../device/bytes';
-import type { Images } from '../../device/media';
-import { contactMembers, contacts, type ContactField } from '../../storage/schema/contacts';
+import {
+  contactGroups,
+  contactMembers,
+  contacts,
+  type ContactField,
+} from '../../storage/schema/contacts';
+import { vaultItems } from '../../storage/schema/vault';
 import { fold, reindex } from '../../storage/search';
 import type { Space } from '../../storage/space';
+import type { FaceUpdate } from './faces';
 import { sortFields } from './fields';
 import { ME, type Contact } from './reading';
 import { contactSearch, contactTrash } from './search';
@@ -13,12 +18,6 @@ import { contactSearch, contactTrash } from './search';
 export interface DraftField extends ContactField {
   /** Only what the owner typed is checked, so an odd imported value never stands in the way of a save. */
   edited?: boolean;
-}
-
-/** Sets the face to the vault photo `itemId` or to `jpeg` from `faceFrom`. With neither, removes it. */
-export interface FaceUpdate {
-  itemId?: string;
-  jpeg?: Bytes;
 }
 
 export interface ContactDraft extends Pick<Contact, 'name' | 'notes' | 'groupIds'> {
@@ -41,11 +40,13 @@ export const checkContact = ({ name, fields }: ContactDraft): FieldErrors<Contac
   fields: fields.map(checkField).find(Boolean),
 });
 
-/** A picture as a contact keeps it: small, upright and without metadata. Null if it cannot be decoded. */
-export const faceFrom = async (images: Images, picture: Bytes): Promise<Bytes | null> =>
-  (await images.toJpeg(picture, { maxSide: 720, quality: 0.8 }))?.bytes ?? null;
+const selectExistingItemId = (itemId: string | null = null) =>
+  sql`(select id from ${vaultItems} where id = ${itemId})`;
 
-/** Adds a contact, or changes the one with this id. Resolves to its id. */
+/**
+ * Inserts or updates contact `id`, and resolves to `id`. A resumed `draft` may name a group or a
+ * vault photo that has been deleted since, which is skipped.
+ */
 export async function saveContact(
   space: Space,
   draft: ContactDraft,
@@ -74,13 +75,16 @@ export async function saveContact(
         notes: draft.notes.trim(),
         updatedAt: space.clock.now(),
         trashedAt: null,
-        ...(face && { faceItemId: face.itemId ?? null, photoId: photo?.id ?? null }),
+        ...(face && { faceItemId: selectExistingItemId(face.itemId), photoId: photo?.id ?? null }),
       };
       if (before) await tx.update(contacts).set(values).where(eq(contacts.id, id));
       else await tx.insert(contacts).values({ id, ...values });
       await tx.delete(contactMembers).where(eq(contactMembers.contactId, id));
-      for (const groupId of draft.groupIds)
-        await tx.insert(contactMembers).values({ groupId, contactId: id });
+      await tx
+        .insert(contactMembers)
+        .select(
+          sql`select id, ${id} from ${contactGroups} where ${inArray(contactGroups.id, draft.groupIds)}`,
+        );
       await reindex(tx, contactSearch, [id]);
     },
     photo ? [photo] : [],

@@ -1,16 +1,18 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import {
   checkContact,
   findContact,
   ME,
+  parseFace,
   saveContact,
+  serializeFace,
   sortFields,
   typeName,
   type Contact,
   type ContactDraft,
   type DraftField,
-  type FaceUpdate,
+  type SerializedFace,
 } from '..';
 import { today } from '../../../base/calendar';
 import { useForm } from '../../../shell/form';
@@ -39,8 +41,7 @@ type KeyedField = DraftField & { key: string };
 
 interface FormDraft extends Omit<ContactDraft, 'face'> {
   fields: KeyedField[];
-  /** Marks the form dirty. The photo's bytes stay out, since `useForm` serializes the draft on each render. */
-  isFaceChanged?: boolean;
+  face?: SerializedFace;
 }
 
 function createDraft(contact: Contact | null, groupId?: string): FormDraft {
@@ -74,14 +75,9 @@ function ContactForm({
   const space = useSpace();
   const dialogs = useDialogs();
   const form = useForm<FormDraft>(createDraft(contact, groupId), checkContact);
-  const [face, setFace] = useState<FaceUpdate>();
   const [addedFieldKey, setAddedFieldKey] = useState<string>();
-  const { name, fields, groupIds } = form.draft;
-
-  function updateFace(update: FaceUpdate) {
-    setFace(update);
-    form.change({ isFaceChanged: true });
-  }
+  const { name, fields, groupIds, face: serializedFace } = form.draft;
+  const face = useMemo(() => serializedFace && parseFace(serializedFace), [serializedFace]);
 
   async function addField() {
     const options = ADDABLE_FIELD_TYPES.map((type) => ({ value: type, label: typeName(type) }));
@@ -115,7 +111,7 @@ function ContactForm({
         name={name}
         face={face}
         savedBlobId={contact?.faceBlobId}
-        onChange={updateFace}
+        onChange={(update) => form.change({ face: serializeFace(update) })}
       />
       <TextField label="Name" autoCapitalize="words" autoFocus={!contact} {...form.text('name')} />
       {fields.map((field) => (

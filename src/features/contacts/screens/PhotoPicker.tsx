@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import FolderLock from 'lucide-react-native/icons/folder-lock';
 import Trash from 'lucide-react-native/icons/trash';
-import { faceFrom, type ContactDraft, type FaceUpdate } from '..';
+import { createFaceJpeg, findVaultFaces, type ContactDraft, type FaceUpdate } from '..';
 import { failure } from '../../../base/failure';
 import type { Bytes } from '../../../device/bytes';
 import { PhotoCamera } from '../../../shell/camera';
@@ -10,7 +10,6 @@ import { useDevice } from '../../../shell/phone';
 import { useServices } from '../../../shell/services';
 import { useRevealed } from '../../../shell/session';
 import { Button, Sheet, spacing, Text, Touchable, useDialogs } from '../../../ui';
-import { findItems } from '../../vault';
 import { Avatar } from './Avatar';
 
 interface PhotoPickerProps extends Pick<ContactDraft, 'name' | 'face'> {
@@ -22,8 +21,9 @@ export function PhotoPicker({ name, face, savedBlobId, onChange }: PhotoPickerPr
   const { images } = useDevice();
   const { pickVaultFiles } = useServices();
   const dialogs = useDialogs();
-  const [vaultItem] = useLive(findItems, face?.itemId ? [face.itemId] : [], useRevealed()) ?? [];
-  const blobId = face ? vaultItem?.thumbnailId : savedBlobId;
+  const pickedItemId = face?.itemId ?? '';
+  const vaultFaces = useLive(findVaultFaces, [pickedItemId], useRevealed());
+  const blobId = face ? vaultFaces?.get(pickedItemId) : savedBlobId;
   const hasPhoto = Boolean(face?.jpeg ?? blobId);
 
   async function pickVaultPhoto() {
@@ -46,7 +46,7 @@ export function PhotoPicker({ name, face, savedBlobId, onChange }: PhotoPickerPr
       </Sheet>
     ));
     if (!photo) return;
-    const jpeg = await faceFrom(images, photo);
+    const jpeg = await createFaceJpeg(images, photo);
     if (!jpeg) throw failure('unreadable');
     onChange({ jpeg });
   }
