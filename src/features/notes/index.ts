@@ -19,4 +19,4 @@ export {
   type NoteColor,
 } from './notes';
 export { noteSearch } from './search';
-export { noteTrash } from './trash';
+export { deleteNotesForever, noteTrash } from './trash';

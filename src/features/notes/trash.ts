@@ -1,5 +1,6 @@
 import { desc, isNotNull } from 'drizzle-orm';
 import { notes } from '../../storage/schema/notes';
+import type { Space } from '../../storage/space';
 import { trashable, type Trashable } from '../../storage/trashable';
 import { formatSummary, selectSummaryRows } from './listing';
 import { noteSearch } from './search';
@@ -15,3 +16,9 @@ export const noteTrash: Trashable = {
     return rows.map((row) => ({ ...formatSummary(row), trashedAt: row.trashedAt ?? 0 }));
   },
 };
+
+/** Bypasses Trash, where the text of a hidden file would stay readable. */
+export function deleteNotesForever(space: Space, deletedNotes: { id: string }[]): Promise<void> {
+  const ids = deletedNotes.map((note) => note.id);
+  return space.write((tx) => noteTrash.deleteForever(tx, ids));
+}

@@ -1,7 +1,7 @@
 import { counted, listed } from '../../../base/format';
 import { useSpace } from '../../../shell/session';
 import { useDialogs } from '../../../ui';
-import { noteTrash } from '../../notes';
+import { deleteNotesForever } from '../../notes';
 import { findScanNotes } from '../../tools';
 
 /** Returns a function that offers to delete the notes that hold the text of `hiddenItemIds`. */
@@ -20,7 +20,6 @@ export function useScanNotePrompt(): (hiddenItemIds: string[]) => Promise<void> 
       cancel: 'Keep',
       destructive: true,
     });
-    const noteIds = notes.map((note) => note.id);
-    if (isConfirmed) await space.write((tx) => noteTrash.deleteForever(tx, noteIds));
+    if (isConfirmed) await deleteNotesForever(space, notes);
   };
 }
