@@ -6,6 +6,7 @@ import {
 } from '@10play/tentap-editor/web';
 import { createElement, useEffect } from 'react';
 import { createRoot } from 'react-dom/client';
+import { deferOffscreenLayout } from './deferred-layout';
 import { InertLinkBridge } from './link-bridge';
 import { MARKDOWN_EXTENSIONS } from './markdown-extensions';
 import { NoteBridge, postBodyPatch } from './note-bridge';
@@ -25,6 +26,7 @@ function NoteEditor({ bridges }: { bridges: BridgeExtension[] }) {
   const editor = useTenTap({ bridges, tiptapOptions });
   useEffect(() => {
     if (!editor) return;
+    deferOffscreenLayout(editor.view.dom);
     editor.on('update', () => postBodyPatch(editor));
     // Opening the keyboard resizes the web view, which can hide the caret.
     addEventListener('resize', () => editor.isFocused && editor.commands.scrollIntoView());

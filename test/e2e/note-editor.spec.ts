@@ -123,7 +123,19 @@ test('editing an imported note preserves every other block', async ({ app, page 
   expect(await exportMarkdown(app)).toBe(markdown.replace('First', 'First edited\n\nSecond'));
 });
 
-test('imported and pasted HTML runs no script and opens no connection', async ({ app, page }) => {
+test('the end of a long note can be edited before it has been laid out', async ({ app, page }) => {
+  const markdown = `# Page\n\n${'Line\n\n'.repeat(700)}End\n`;
+  await importNoteFiles(app, { 'Page.md': markdown });
+  await app.tap('Page');
+  await getNoteBody(app).locator('p').first().click();
+  await page.keyboard.press('ControlOrMeta+a');
+  await page.keyboard.press('ArrowRight');
+  await page.keyboard.type('ed');
+  expect(await exportMarkdown(app)).toBe(markdown.replace('End', 'Ended'));
+});
+
+test('imported and pasted HTML stays inert until a link is confirmed', async ({ app, page }) => {
+  const getOpenedLink = async () => (await app.phoneState()).openedLink;
   const { url, getCount } = await startConnectionCounter();
   const html = [
     `<img src="${url}/a.png" onerror="top.scriptRan=true">`,
@@ -145,22 +157,14 @@ test('imported and pasted HTML runs no script and opens no connection', async ({
   await expect(app.button('Remove link')).toHaveCount(0);
   await pasteData(app, { 'text/html': html });
   await body.locator('a', { hasText: 'Pasted link' }).click();
-  await expect(app.button('Open link')).toBeVisible();
+  await app.tap('Open link');
+  await expect(app.role('dialog', 'Open in another app?')).toContainText(url);
 
   expect(await page.evaluate('window.scriptRan')).toBeUndefined();
   expect(getCount()).toBe(0);
-});
-
-test('a link opens in another app only after confirmation', async ({ app }) => {
-  const getOpenedLink = async () => (await app.phoneState()).openedLink;
-  await importNoteFiles(app, { 'Page.md': '[Report](https://example.org)' });
-  await app.tap('Page');
-  await getNoteBody(app).getByText('Report').click();
-  await app.tap('Open link');
-  await expect(app.role('dialog', 'Open in another app?')).toContainText('https://example.org');
   expect(await getOpenedLink()).toBeFalsy();
   await app.tap('Open');
-  await expect.poll(getOpenedLink).toBe('https://example.org');
+  await expect.poll(getOpenedLink).toBe(url);
 });
 
 test('cut and paste use the expiring clipboard and keep formatting', async ({ app, page }) => {

@@ -91,7 +91,7 @@ export async function openDraft(session: Session, lifecycle: Lifecycle, id: stri
     session.touch();
     unsavedChanges = { ...unsavedChanges, ...changes };
     cancelAutosave ??= space.clock.after(AUTOSAVE_DELAY_MS, runAutosave);
-    state.setState({ status: 'saving' });
+    if (state.getState().status !== 'saving') state.setState({ status: 'saving' });
   }
 
   async function saveDraft() {

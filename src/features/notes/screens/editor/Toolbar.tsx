@@ -1,6 +1,12 @@
-import { useBridgeState, useKeyboard, type EditorBridge } from '@10play/tentap-editor';
+import {
+  useBridgeState,
+  useKeyboard,
+  type BridgeState,
+  type EditorBridge,
+} from '@10play/tentap-editor';
+import { omit } from 'es-toolkit';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import { Fragment, useState } from 'react';
+import { Fragment, memo, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import {
   Icon,
@@ -34,10 +40,13 @@ function ToolbarButton({ label, icon, onPress, disabled, isActive }: ToolbarItem
   );
 }
 
-export function Toolbar({ editor }: { editor: EditorBridge }) {
+interface ToolbarViewProps extends Partial<BridgeState> {
+  editor: EditorBridge;
+}
+
+const ToolbarView = memo(function ToolbarView({ editor, ...state }: ToolbarViewProps) {
   const { color } = useTheme();
   const { isKeyboardUp } = useKeyboard();
-  const state = useBridgeState(editor);
   const [isEditingLink, setIsEditingLink] = useState(false);
 
   function hideKeyboard() {
@@ -86,6 +95,11 @@ export function Toolbar({ editor }: { editor: EditorBridge }) {
       </Row>
     </>
   );
+});
+
+/** Omits `selection`, which changes on every keystroke and would re-render every button. */
+export function Toolbar({ editor }: { editor: EditorBridge }) {
+  return <ToolbarView editor={editor} {...omit(useBridgeState(editor), ['selection'])} />;
 }
 
 const styles = StyleSheet.create({
