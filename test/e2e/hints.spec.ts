@@ -46,7 +46,6 @@ test('after a lock, a generated password is neither on the clipboard nor on disk
 }) => {
   await app.tap('Generate a password');
   const password = await copyGeneratedPassword(app);
-  await app.goHome();
   await app.tap('Lock');
   await expect(app.button('Unlock')).toBeVisible();
   await app.advance(31 * SECOND);
@@ -66,9 +65,7 @@ test('the generator validates and applies its length and character sets', async 
   expect(await copyGeneratedPassword(app)).toMatch(/^[A-Z\d]{64}$/);
 });
 
-test('the form refuses the username, and saves a password-like hint only after a warning', async ({
-  app,
-}) => {
+test('a hint is validated and saved, then edited, deleted and restored', async ({ app }) => {
   await submitHint(app, { username: MARKER, hint: MARKER });
   await expect(app.text('The hint cannot be the same as the username.')).toBeVisible();
   await expectAccessible(app);
@@ -78,10 +75,7 @@ test('the form refuses the username, and saves a password-like hint only after a
   await expect(app.field('Hint')).toHaveValue('Tr0ub4dor&3xyz');
   await app.tap('Save', 'Save anyway');
   await expect(app.button(`Bank ${MARKER} Tr0ub4dor&3xyz`)).toBeVisible();
-});
 
-test('the filtered list follows an edit, a delete and its undo', async ({ app }) => {
-  await submitHint(app, { hint: `the cat ${MARKER}` });
   await app.field('Search hints').fill('ban');
   await app.tap(/^Bank/);
   await app.field('Hint').fill('the dog');
