@@ -13,7 +13,8 @@ export function deferOffscreenLayout(body: HTMLElement): void {
 
   function extendLayout(visibleIndex: number) {
     laidOutCount = Math.max(laidOutCount, visibleIndex + LOOKAHEAD_BLOCK_COUNT);
-    style.textContent = `.tiptap > :nth-child(n + ${laidOutCount}) {
+    // The caret cannot move to the end of a last block that is skipped.
+    style.textContent = `.tiptap > :nth-child(n + ${laidOutCount}):not(:last-child) {
       content-visibility: auto;
       contain-intrinsic-block-size: auto 6rem;
     }`;

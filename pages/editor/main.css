@@ -106,7 +106,7 @@ li > label + div {
   font-family: ui-monospace, Menlo, monospace;
   font-size: 0.875em;
 }
-:is(pre, code, [data-image]) {
+:where(pre, code, [data-image]) {
   padding: 0.125em 0.25em;
   border-radius: 4px;
   background: var(--fill);

@@ -128,8 +128,11 @@ test('the end of a long note can be edited before it has been laid out', async (
   await importNoteFiles(app, { 'Page.md': markdown });
   await app.tap('Page');
   await getNoteBody(app).locator('p').first().click();
-  await page.keyboard.press('ControlOrMeta+a');
-  await page.keyboard.press('ArrowRight');
+  await getNoteBody(app).evaluate(async () => {
+    // ProseMirror restores its own selection 20 ms after it gains focus.
+    await new Promise((resolve) => setTimeout(resolve, 20));
+    globalThis.getSelection().modify('move', 'forward', 'documentboundary');
+  });
   await page.keyboard.type('ed');
   expect(await exportMarkdown(app)).toBe(markdown.replace('End', 'Ended'));
 });
