@@ -3,11 +3,12 @@ import { eq, inArray } from 'drizzle-orm';
 import { attemptAsync } from 'es-toolkit';
 import { readAll, sourceOf } from '../../base/bytes';
 import { closing } from '../../base/closing';
-import { failure, failureIn, throwIfCancelled, wasStopped } from '../../base/failure';
+import { throwIfCancelled, wasStopped } from '../../base/failure';
 import { pipeline } from '../../base/pipeline';
 import type { Images } from '../../device/media';
 import type { PickedFile } from '../../device/pickers';
 import type { Job } from '../../session/jobs';
+import { openPicked } from '../../session/open-picked';
 import { inBatches } from '../../storage/batches';
 import type { BlobRow } from '../../storage/blobs';
 import type { Db, Tx } from '../../storage/database';
@@ -164,10 +165,10 @@ async function importBatch(context: FileImport, batch: ReadCard[]) {
 }
 
 const readVcardFile = (file: PickedFile) =>
-  closing(file.open(), (reader) => {
+  closing(openPicked(file), (reader) => {
     if (reader.size > MAX_FILE_BYTES) throw vcardFailure('fileTooLarge');
     return readAll(reader);
-  }).catch((error: unknown) => Promise.reject(failureIn(error) ?? failure('unreadable')));
+  });
 
 async function importFile(context: FileImport, file: PickedFile, job: Job) {
   const { space, report, namesakes, uids } = context;

@@ -1,10 +1,11 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { readAll } from '../../../base/bytes';
 import { closing } from '../../../base/closing';
-import { failure, failureIn, wasStopped } from '../../../base/failure';
+import { wasStopped } from '../../../base/failure';
 import type { Bytes } from '../../../device/bytes';
 import type { PickedFile } from '../../../device/pickers';
 import type { Job } from '../../../session/jobs';
+import { openPicked } from '../../../session/open-picked';
 import type { Session } from '../../../session/session';
 import { noteFailure } from '../failures';
 import { insertNotes, type NoteContent } from '../notes';
@@ -19,16 +20,11 @@ const MAX_BATCH_BYTES = 500_000;
 
 const getFileNames = (files: Iterable<PickedFile>) => Array.from(files, (file) => file.name);
 
-async function readFileBytes(file: PickedFile): Promise<Bytes> {
-  try {
-    return await closing(file.open(), (reader) => {
-      if (reader.size > MAX_FILE_BYTES) throw noteFailure('fileTooLarge');
-      return readAll(reader);
-    });
-  } catch (error) {
-    throw failureIn(error) ?? failure('unreadable');
-  }
-}
+const readFileBytes = (file: PickedFile) =>
+  closing(openPicked(file), (reader) => {
+    if (reader.size > MAX_FILE_BYTES) throw noteFailure('fileTooLarge');
+    return readAll(reader);
+  });
 
 /** Rejects invalid byte sequences, because replacing them with U+FFFD would lose text. */
 function decodeFileText(bytes: Bytes): string {
