@@ -23,7 +23,8 @@ export function formatFieldValue(field: ContactField, localeTag: string): string
   return new Intl.DateTimeFormat(localeTag, {
     day: 'numeric',
     month: 'long',
-    year: hasYear ? 'numeric' : undefined,
+    // Without its year, a date has no fixed equivalent in another calendar.
+    ...(hasYear ? { year: 'numeric' } : { calendar: 'gregory' }),
     timeZone: 'UTC',
   }).format(asUtc(date));
 }

@@ -29,6 +29,10 @@ test.each([
   expect(formatFieldValue(createField(type, value), 'en-GB')).toBe(expected);
 });
 
+test('formats a date without a year in the Gregorian calendar', () => {
+  expect(formatFieldValue(createField('BDAY', '--03-21'), 'en-GB-u-ca-persian')).toBe('21 March');
+});
+
 test.each([
   ['TEL', 'ask Bo', 'A phone number needs digits.'],
   ['EMAIL', 'ada.example.org', 'Enter an address such as name@example.org.'],

@@ -36,5 +36,5 @@ export {
   type ContactDraft,
   type DraftField,
 } from './saving';
-export { contactSearch, contactTrash } from './search';
+export { contactSearch, contactTrash, getSortName } from './search';
 export { buildContactUri, type UriScheme } from './uris';

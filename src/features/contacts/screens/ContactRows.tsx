@@ -1,4 +1,4 @@
-import { ME, reachesThem, type Contact, type ListedContact } from '..';
+import { getSortName, ME, reachesThem, type Contact, type ListedContact } from '..';
 import { useAppNavigation } from '../../../shell/routes';
 import type { Selection } from '../../../shell/selection';
 import { CheckRow, Highlighted, ListRow, Section, Text } from '../../../ui';
@@ -15,7 +15,7 @@ export function ContactRow({ item, selection }: { item: ListedContact; selection
   const { contact, hit } = item;
   const { id, name, faceBlobId } = contact;
   const content = {
-    leading: <Avatar name={name} blobId={faceBlobId} />,
+    leading: <Avatar name={getSortName(contact)} blobId={faceBlobId} />,
     title: hit ? <Highlighted spans={hit.markedTitle} /> : name,
     detail: hit?.snippet.some((span) => span.marked) ? (
       <Highlighted spans={hit.snippet} />
@@ -41,7 +41,7 @@ export function MeCard({ me }: { me: Contact | null }) {
   return (
     <Section>
       <ListRow
-        leading={<Avatar name={me?.name ?? ''} blobId={me?.faceBlobId} size={56} />}
+        leading={<Avatar name={me ? getSortName(me) : ''} blobId={me?.faceBlobId} size={56} />}
         title={<Text variant="strong">{me?.name ?? 'Me'}</Text>}
         detail={me ? 'Me' : 'Add your own details'}
         lines={2}

@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { clearMe, findContact, listGroups, ME, reachesThem } from '..';
+import { clearMe, findContact, getSortName, listGroups, ME, reachesThem } from '..';
 import { useLeaveWhen } from '../../../shell/leaving';
 import { useLive } from '../../../shell/live';
 import { useCopy } from '../../../shell/phone';
@@ -87,7 +87,7 @@ export function ContactScreen({ route }: ScreenProps<'Contact'>) {
   return (
     <Screen title={title} footer={<ContactFooter id={id} />}>
       <Column gap="sm" style={{ alignItems: 'center' }}>
-        <Avatar name={contact.name} blobId={contact.faceBlobId} size={104} />
+        <Avatar name={getSortName(contact)} blobId={contact.faceBlobId} size={104} />
         <Text role="heading" variant="heading" centered style={{ alignSelf: 'stretch' }}>
           {contact.name}
         </Text>

@@ -1,6 +1,4 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileUser from 'lucide-react-native/icons/file-user';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
@@ -12,18 +10,9 @@ import { useBackButton } from '../../../shell/leaving';
 import { useLive, useLiveList } from '../../../shell/live';
 import type { ScreenProps } from '../../../shell/routes';
 import { useSelection } from '../../../shell/selection';
-import { getSelectionHeader } from '../../../shell/selection-header';
+import { getSelectionHeader, ListHeaderActions } from '../../../shell/selection-header';
 import { useRevealed, useSpace } from '../../../shell/session';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  List,
-  NoMatches,
-  Screen,
-  SearchBox,
-  useDialogs,
-} from '../../../ui';
+import { Button, EmptyState, List, NoMatches, Screen, SearchBox, useDialogs } from '../../../ui';
 import { FilterChips } from '../../../ui/FilterChips';
 import { useVcardPicker } from './ContactImporter';
 import { ContactRow, MeCard } from './ContactRows';
@@ -92,12 +81,7 @@ export function ContactsScreen({ navigation }: ScreenProps<'Contacts'>) {
         mainAction: hasRows && createCommand,
         footer: hasNoContacts && <Button kind="plain" {...importCommand} />,
         actions: (
-          <>
-            {hasRows && (
-              <IconButton label="Select" icon={CircleCheck} onPress={() => selection.set([])} />
-            )}
-            <IconButton label="More" icon={EllipsisVertical} onPress={openMenu} />
-          </>
+          <ListHeaderActions selection={selection} hasRows={hasRows} onOpenMenu={openMenu} />
         ),
       };
 

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import {
   checkContact,
   findContact,
+  getSortName,
   ME,
   parseFace,
   saveContact,
@@ -108,7 +109,7 @@ function ContactForm({
   return (
     <Screen title={getTitle(id)} footer={<Button label="Save" onPress={submitForm} />}>
       <PhotoPicker
-        name={name}
+        name={getSortName({ name, nameParts: contact?.nameParts ?? [] })}
         face={face}
         savedBlobId={contact?.faceBlobId}
         onChange={(update) => form.change({ face: serializeFace(update) })}

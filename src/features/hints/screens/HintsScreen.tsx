@@ -22,10 +22,11 @@ import { GeneratorLink } from './GeneratorLink';
 function HintRow({ id, site, username, hint, hit }: ListedHint) {
   const navigation = useAppNavigation();
   const copyText = useCopy();
+  const shortSite = stripUrlPrefix(site) || site;
   return (
     <ListRow
-      leading={<Monogram name={stripUrlPrefix(site)} fallbackIcon={KeyRound} />}
-      title={hit ? <Highlighted spans={hit.markedTitle} /> : site}
+      leading={<Monogram name={shortSite} fallbackIcon={KeyRound} />}
+      title={hit ? <Highlighted spans={hit.markedTitle} /> : shortSite}
       detail={hit ? <Highlighted spans={hit.snippet} /> : `${username}\n${hint}`.trim()}
       lines={3}
       onPress={() => navigation.navigate('Hint', { id })}

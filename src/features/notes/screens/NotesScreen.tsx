@@ -1,6 +1,4 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,11 +8,11 @@ import { useBackButton } from '../../../shell/leaving';
 import { useLive, useLiveList } from '../../../shell/live';
 import type { ScreenProps } from '../../../shell/routes';
 import { useSelection } from '../../../shell/selection';
-import { getSelectionHeader } from '../../../shell/selection-header';
+import { getSelectionHeader, ListHeaderActions } from '../../../shell/selection-header';
 import { useSpace } from '../../../shell/session';
 import type { Page } from '../../../storage/paging';
 import type { Space } from '../../../storage/space';
-import { Column, IconButton, List, Screen, SearchBox, useDialogs } from '../../../ui';
+import { Column, List, Screen, SearchBox, useDialogs } from '../../../ui';
 import { ColorFilter } from './colors';
 import { useExport } from './files/useExport';
 import { useImport } from './files/useImport';
@@ -93,15 +91,11 @@ export function NotesScreen({ navigation }: ScreenProps<'Notes'>) {
     title: 'Notes',
     mainAction: hasNotes && newNoteCommand,
     actions: (
-      <>
-        <IconButton
-          label="Select"
-          icon={CircleCheck}
-          disabled={!items?.length}
-          onPress={() => selection.set([])}
-        />
-        <IconButton label="More" icon={EllipsisVertical} onPress={openMenu} />
-      </>
+      <ListHeaderActions
+        selection={selection}
+        hasRows={Boolean(items?.length)}
+        onOpenMenu={openMenu}
+      />
     ),
   };
   const selectionModeProps = {
