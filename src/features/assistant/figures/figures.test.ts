@@ -93,6 +93,7 @@ describe('with the household’s records', () => {
     [['What is Mum’s schedule of pills?', 'and yesterday?'], undefined],
     [['When is the dentist?', 'what about overdue?'], '1 reminder overdue'],
     [['How did I sleep last night?', 'and today?'], '7.2 h'],
+    [['How many hours did I sleep this week?', 'and blood pressure?'], '120/78 mmHg'],
     [['Did I run this week?', 'and Mum?'], 'No habit of that name'],
   ])('the conversation %j ends with %s', async (questions, expectedHeadline) => {
     expect((await getFigure(...questions))?.headline).toBe(expectedHeadline);

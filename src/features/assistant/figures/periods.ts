@@ -26,9 +26,10 @@ const MIN_DAY = '1900-01-01';
 const MAX_SCHEDULE_DAYS = 366;
 const RANGE_SEPARATOR = '(?:(?:up |through )?to|until|till|through|-)';
 const ANY_PERIOD = `(?:${PERIOD_RULES.map(({ pattern }) => pattern).join('|')})`;
+const MONTH_WITHOUT_YEAR = `${MONTH}(?! (?:\\S+ )?(?:20\\d\\d|year) )`;
 const COMPARATIVE =
   '(?:more|less|fewer|higher|lower|better|worse|longer|shorter|bigger|smaller|cheaper|pricier|up|down)';
-const COMPARISON_CONJUNCTION =
+export const COMPARISON_CONJUNCTION =
   'than|vs|v|versus|against|compared? (?:to|with)|stack up against|(?<=(?:up|down) )on';
 
 /** "The morning after Monday" is one morning, not every morning since. */
@@ -144,7 +145,7 @@ function consumePeriod(scanner: Scanner, calendar: Calendar): ParsedPeriod {
   const closedRange = consumeClosedRange(scanner, calendar);
   // In "November 2025 to December", the nearest December may be in another year than the one meant.
   const exceedsYear = closedRange && addMonths(closedRange.from, 12) < closedRange.to;
-  if (exceedsYear && !scanner.contains('20\\d\\d\\S* .*(?:20\\d\\d\\S*|today|now)')) return null;
+  if (exceedsYear && scanner.contains(MONTH_WITHOUT_YEAR)) return null;
   if (closedRange !== undefined) return closedRange;
 
   const openRange = consumeOpenRange(scanner, calendar);

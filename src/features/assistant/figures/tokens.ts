@@ -98,7 +98,7 @@ const SYNONYMS: Rewrite[] = [
 ];
 
 const WEEKDAY = `(?:${WEEKDAYS.join('|')})`;
-const WEEKDAY_RANGE = `(${WEEKDAY}) ((?:to|and|until|till|through|-) ${WEEKDAY})`;
+const WEEKDAY_RANGE = `(?<!(?:this|last|next|past|coming) )(${WEEKDAY}) ((?:to|and|until|till|through|-) ${WEEKDAY})`;
 const WEEK = '((?:this|last|next) week)';
 
 /** In "Friday to Sunday next week", the week applies to both weekdays. */

@@ -13,7 +13,14 @@ import {
 } from '../../../insights';
 import { consumeDayPart, describeDayPart, isInDayPart, type DayPart } from '../day-parts';
 import { toDayRange, WEEKDAYS } from '../period-rules';
-import { getAllDaysUntil, hasStarted, isSingleDay, isUnbounded } from '../periods';
+import {
+  COMPARISON_CONJUNCTION,
+  getAllDaysUntil,
+  hasEnded,
+  hasStarted,
+  isSingleDay,
+  isUnbounded,
+} from '../periods';
 import { CONSUMED, type Scanner } from '../scanner';
 import {
   joinFields,
@@ -121,7 +128,11 @@ function consumeMeasure(
   const spansNights = type === 'sleep' && !isSingleDay(period) && !isPerNight;
   if (spansNights && scanner.consumeAll('total|altogether')) return 'Total';
   if (isHabitual || isPerNight) return 'Average';
-  if (spansNights && period && scanner.contains('how many hours')) return 'Total';
+  // Compared periods can differ in length, and "was I sleeping" is per night, so both get averages.
+  const asksForHours =
+    scanner.contains('how many hours') &&
+    !scanner.contains(`sleeping|getting|${COMPARISON_CONJUNCTION}`);
+  if (spansNights && period && asksForHours) return 'Total';
   // A comparison shows both periods. Without one, "Am I heavier?" asks for the change.
   const isComparative = scanner.consumeAll(
     '(?:heavier|lighter)(?: or (?:heavier|lighter))?|happier',
@@ -138,8 +149,8 @@ async function consumeWeightUnit(scanner: Scanner, space: Space, profileId: stri
   scanner.consumeAll(WEIGHT_UNITS[latest?.unit === 'lb' ? 'lb' : 'kg']);
 }
 
-function getDefaultMeasure({ period }: RunContext): Measure | undefined {
-  if (!period || isUnbounded(period)) return 'Latest';
+function getDefaultMeasure({ period, today }: RunContext): Measure | undefined {
+  if (!period || (isUnbounded(period) && hasEnded(period, today))) return 'Latest';
   return isSingleDay(period) ? undefined : 'Average';
 }
 
@@ -221,7 +232,10 @@ export const healthTopic: Topic<HealthParams> = {
 
   async run({ type = 'bp', ...params }, context) {
     const { space, profileId, today } = context;
-    const measure = params.measure ?? getDefaultMeasure(context);
+    // A follow-up can inherit 'Total' from a question about sleep.
+    const requestedMeasure =
+      params.measure === 'Total' && type !== 'sleep' ? undefined : params.measure;
+    const measure = requestedMeasure ?? getDefaultMeasure(context);
     let { period } = context;
     let { dayPart } = params;
     // A night's sleep is recorded on waking, so it belongs to the next day.

@@ -1,3 +1,4 @@
+import { isSingleDay } from '../periods';
 import { CONSUMED, type Scanner } from '../scanner';
 import type { DoseMeasure } from './dose-figures';
 import type { HistoryMeasure } from './regimen-figures';
@@ -94,6 +95,9 @@ export function consumeMeasure(scanner: Scanner, scope: Scope): Measure | undefi
   const measure = refineMeasure(scanner, scanner.consumeFirstOf(MEASURES), scope);
   const redundantWords = measure && REDUNDANT_WORDS[measure];
   if (redundantWords) scanner.consumeAll(redundantWords);
+  // The status of one day lists each dose with its amount.
+  if (!measure && isSingleDay(scope.period) && scanner.contains('take|took|taken|have|had'))
+    scanner.consume(`how much(?= ${CONSUMED} )`);
   const asksForDoseCount = scanner.contains('how many (?:doses|times|pills|tablets)');
   return measure === 'Schedule' && asksForDoseCount ? 'Doses a day' : measure;
 }
