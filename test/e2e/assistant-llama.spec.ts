@@ -21,14 +21,23 @@ test.afterEach(() => {
   delete process.env.PREVIEW_MODEL;
 });
 
-test('all four actions run on llama.cpp with an imported model', async ({ app, dataFolder }) => {
+test('a corrupt model is deleted, and all four actions run on llama.cpp with a whole one', async ({
+  app,
+  dataFolder,
+}) => {
   const longText = `${MARKER} ${'the board met again at the harbour '.repeat(150)}`;
   await startWithNotes(app, dataFolder, { Minutes: longText, Ferry: 'the ferry is at the port' });
   await scriptModel(app);
   await app.tap('Assistant');
-  await app.pick('Import a GGUF file', [process.env.PREVIEW_MODEL]);
+  const truncatedModel = readFileSync(process.env.PREVIEW_MODEL).subarray(0, 100_000);
+  await app.pick('Import a GGUF file', { [`${MARKER}.gguf`]: truncatedModel });
+  await sendMessage(app, 'Where is the ferry?');
+  await expect(app.heading('The model is not working')).toBeVisible();
+  await app.tap('Delete model', 'Delete');
+  await expect(app.button('Download')).toBeVisible();
 
-  await app.tap(/^Summarize note/, /^Minutes/);
+  await app.pick('Import a GGUF file', [process.env.PREVIEW_MODEL]);
+  await app.tap('New chat', /^Summarize note/, /^Minutes/);
   await expect(getAnswer(app, 0)).toContainText(RANDOM_REPLY, { timeout: 60_000 });
   expect((await getInferenceCalls(app)).prompts[0]).toContain('Part of a note');
 
@@ -43,16 +52,4 @@ test('all four actions run on llama.cpp with an imported model', async ({ app, d
   await sendMessage(app, 'Where is the ferry?');
   await expect(getAnswer(app, 0)).toContainText(RANDOM_REPLY);
   await expect(app.button('Ferry')).toBeVisible();
-});
-
-test('a corrupt model gives a message and can be deleted', async ({ app, dataFolder }) => {
-  const truncatedModel = readFileSync(process.env.PREVIEW_MODEL).subarray(0, 100_000);
-  await startWithNotes(app, dataFolder, {});
-  await app.tap('Assistant');
-  await app.pick('Import a GGUF file', { [`${MARKER}.gguf`]: truncatedModel });
-  await app.tap(/^Draft email/, 'Say what it is about');
-  await sendMessage(app, MARKER);
-  await expect(app.heading('The model is not working')).toBeVisible();
-  await app.tap('Delete model', 'Delete');
-  await expect(app.button('Download')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { PDFDocument } from 'pdf-lib';
 import { createNodePhone } from '../../dev/stand-ins/node/phone';
+import { runInTransaction } from '../../scripts/seed/space';
 import { daysIn, daysUpTo, HOUR, today } from '../../src/base/calendar';
 import { dateFormats } from '../../src/base/format';
 import { activeProfile } from '../../src/features/insights';
@@ -85,11 +86,13 @@ test('a carer keeps a parent’s doses and habits apart from their own', async (
   await app.role('tab', 'Habits').click();
   await app.tap('Add habit');
   await fillFields(app, { Name: 'Walk' });
+  await expectAccessible(app);
   await app.tap('Save', /^Walk/);
   await app.role('checkbox', 'Walk, Yesterday').click();
   await expectAccessible(app);
   await app.tap('Back');
   await expect(app.text('1 of 7 this week · 1-day streak')).toBeVisible();
+  await expectAccessible(app);
 
   await app.role('tab', 'Medications').click();
   await app.tap('Add medication');
@@ -136,16 +139,15 @@ test('a report of 90 full days and up to 22 medications prints on one page', asy
   const { locale, clock } = phone.ports;
   const { space, close } = await phone.setUp(PIN);
   const profile = await activeProfile(space);
-  const { measure, prescribe } = recorderFor(space, locale, profile.id);
+  const { prescribe } = recorderFor(space, locale, profile.id);
   const range = daysUpTo(today(clock), 90);
-  for (const day of daysIn(range))
-    for (const [type, value1] of Object.entries({
-      bp: '130/85',
-      weight: '71.5',
-      sleep: '7',
-      mood: '4',
-    }))
-      await measure({ type, value1, day, note: 'A long note. '.repeat(20) });
+  const valuesByType = { bp: '130/85', weight: '71.5', sleep: '7', mood: '4' };
+  await runInTransaction(space, async (batch) => {
+    const { measure } = recorderFor(batch, locale, profile.id);
+    for (const day of daysIn(range))
+      for (const [type, value1] of Object.entries(valuesByType))
+        await measure({ type, value1, day, note: 'A long note. '.repeat(20) });
+  });
 
   for (const addedCount of [4, 18]) {
     for (let count = 0; count < addedCount; count++)

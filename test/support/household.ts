@@ -1,3 +1,4 @@
+import { runInTransaction } from '../../scripts/seed/space';
 import { asUtc, MINUTE } from '../../src/base/calendar';
 import {
   activeProfile,
@@ -80,8 +81,7 @@ const REMINDERS = parseRows(`
   File story  | 2027-03-12 | 17:00
   Pay rent    | 2027-03-15 | 09:00`);
 
-/** Seeds a fictional carer's records, and sets the clock to 21:00 on Wednesday 10 March 2027. */
-export async function seedHousehold({ phone, space }) {
+async function addRecords(phone, space) {
   const { locale } = phone.ports;
   phone.setDate(asUtc('2027-03-01'));
   const targets = {
@@ -118,3 +118,7 @@ export async function seedHousehold({ phone, space }) {
   }
   return targets;
 }
+
+/** Seeds a fictional carer's records, and sets the clock to 21:00 on Wednesday 10 March 2027. */
+export const seedHousehold = ({ phone, space }) =>
+  runInTransaction(space, (batch) => addRecords(phone, batch));
