@@ -57,3 +57,11 @@ test('the input switches to Follow up after a draft', async () => {
   await sendRequest({ task: 'email', text: 'Thank Omar' });
   expect(chat.state.getState().inputMode).toBe('followUp');
 });
+
+test('New chat keeps the text that is being typed', async () => {
+  const { chat, pendingTurn } = await setUpStreamingReply();
+  chat.state.setState({ inputText: 'Thank Omar' });
+  chat.startNewChat();
+  await pendingTurn;
+  expect(chat.state.getState()).toMatchObject({ turns: [], inputText: 'Thank Omar' });
+});

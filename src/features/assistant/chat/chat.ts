@@ -102,7 +102,11 @@ export function createChat({ space, beforeClose }: Session, model: Model, locale
     state,
     sendRequest,
     stopTurn,
-    clearChat,
+    /** Removes every turn, and keeps the text that is being typed. */
+    startNewChat() {
+      controller.abort();
+      state.setState({ turns: [], inputMode: 'ask' });
+    },
     /** Removes turn `id` and sends `request` as the newest turn. */
     replaceTurn(id: number, request: ChatRequest): Promise<void> {
       stopTurn();

@@ -77,7 +77,7 @@ export function ChatView() {
       scroll={false}
       actions={
         turns.length > 0 && (
-          <IconButton label="New chat" icon={SquarePen} onPress={chat.clearChat} />
+          <IconButton label="New chat" icon={SquarePen} onPress={() => chat.startNewChat()} />
         )
       }
       footer={<Composer actions={actions} inputRef={inputRef} />}

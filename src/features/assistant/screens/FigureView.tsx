@@ -4,7 +4,7 @@ import { useDevice } from '../../../shell/phone';
 import { useAppNavigation } from '../../../shell/routes';
 import { useSpace } from '../../../shell/session';
 import { Card, Column, IconButton, radius, Text, useTheme } from '../../../ui';
-import { switchProfile } from '../../insights';
+import { switchProfile, type ReadingType } from '../../insights';
 import { joinFields, runFigureQuery, type FigureQuery } from '../figures';
 import { AnswerFooter } from './AnswerFooter';
 import { FigureDetails } from './FigureDetails';
@@ -19,7 +19,8 @@ export function FigureView({ query }: { query: FigureQuery }) {
   async function openRecords() {
     if (query.topic === 'reminders') return navigation.push('Reminders');
     await switchProfile(space, query.profileId);
-    navigation.push('Insights', { tab: query.topic });
+    const { type } = query.params as { type?: ReadingType };
+    navigation.push('Insights', { tab: query.topic, type });
   }
 
   if (figure === undefined) return null;

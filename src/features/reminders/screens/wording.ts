@@ -8,6 +8,7 @@ export function formatRepeatRule(reminder: Reminder, calendar: Calendar, firstWe
   if (repeat === 'daily') return 'Daily';
   if (repeat === 'monthly') return `Monthly on\u00a0day\u00a0${Number(firstDay.slice(8))}`;
   if (repeat === 'hourly') return everyHours === 1 ? 'Every hour' : `Every ${everyHours} hours`;
+  if (weekdays.length === 7) return 'Every day';
   const chosen = weekdaysFrom(firstWeekday).filter((weekday) => weekdays.includes(weekday));
   return `Every ${chosen.map(calendar.weekday).join(', ')}`;
 }

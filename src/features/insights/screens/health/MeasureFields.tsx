@@ -81,7 +81,14 @@ export function MeasureFields({ form, autoFocus }: MeasureFieldsProps) {
       </Field>
     );
   }
-  if (type === 'sleep') return <NumberField label="Hours of sleep" {...numberField} />;
+  if (type === 'sleep')
+    return (
+      <NumberField
+        label="Hours of sleep"
+        help="For the night that ended on this date"
+        {...numberField}
+      />
+    );
   return (
     <>
       <NumberField label="Weight" {...numberField} />

@@ -5,7 +5,7 @@ import type { DoseLog } from './useDoseLog';
 
 export function TakeAllRow({ doses, log }: { doses: Dose[]; log: DoseLog }) {
   const title = doses.every(({ status }) => status === 'due')
-    ? `Take all ${doses.length} due now`
+    ? `Take the ${doses.length} doses due now`
     : `Log ${doses.length} missed doses as taken on time`;
   return (
     <ListRow icon={CheckCheck} tone="accent" title={title} onPress={() => log.takeDoses(doses)} />

@@ -32,6 +32,8 @@ export function useAddProfile() {
 }
 
 const ADD = 'add';
+/** In a narrower window the icon would truncate the screen's title. */
+const MIN_WIDTH_FOR_ICON = 390;
 
 export function ProfileSwitcher() {
   const space = useSpace();
@@ -62,7 +64,7 @@ export function ProfileSwitcher() {
       style={[styles.target, { maxWidth: width * 0.36 }]}
     >
       <Row gap="xs" style={[styles.chip, { backgroundColor: color.accentSoft }]}>
-        <Icon glyph={UserRound} tone="accent" size={16} />
+        {width >= MIN_WIDTH_FOR_ICON && <Icon glyph={UserRound} tone="accent" size={16} />}
         <Text variant="label" tone="accent" numberOfLines={1}>
           {active.name}
         </Text>
