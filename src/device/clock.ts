@@ -5,6 +5,6 @@ export interface Clock {
   elapsed(): number;
   /** Minutes east of UTC at an instant, in the time zone that the phone is set to right now. */
   utcOffsetMinutes(at: number): number;
-  /** Calls back after some elapsed time, late if the app is in the background. Returns a cancel. */
+  /** Starts a timer on `elapsed`, and returns its cancel function. A suspended app fires it late. */
   after(milliseconds: number, callback: () => void): () => void;
 }

@@ -1,41 +1,51 @@
 import type { Clock } from '../device/clock';
 
-const LONGEST_TIMEOUT = 2 ** 31 - 1;
+const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
 /**
- * Timers that go by elapsed time. React Native's own follow the wall clock on iOS, and stand still
- * while the phone sleeps on Android, so each of those only prompts a look at `elapsed`.
+ * Timers on the `elapsed` clock. React Native's timers follow the wall clock on iOS, and exclude
+ * system sleep on Android, so a `setTimeout` callback only triggers a comparison with the deadline.
  */
 export function createTimers(elapsed: Clock['elapsed']) {
-  const waiting = new Set<() => void>();
+  const pendingChecks = new Set<() => void>();
 
   const after: Clock['after'] = (milliseconds, callback) => {
-    const due = elapsed() + milliseconds;
-    const arm = () => setTimeout(look, Math.min(due - elapsed(), LONGEST_TIMEOUT));
-    let timeout = arm();
+    const deadline = elapsed() + milliseconds;
+    const scheduleCheck = () =>
+      setTimeout(checkDeadline, Math.min(deadline - elapsed(), MAX_TIMEOUT_MS));
+    let timeout = scheduleCheck();
 
-    function cancel() {
+    function cancelTimer() {
       clearTimeout(timeout);
-      waiting.delete(look);
+      pendingChecks.delete(checkDeadline);
     }
 
-    function look() {
-      if (elapsed() >= due) {
-        cancel();
+    function checkDeadline() {
+      if (elapsed() >= deadline) {
+        cancelTimer();
         return callback();
       }
       clearTimeout(timeout);
-      timeout = arm();
+      timeout = scheduleCheck();
     }
 
-    waiting.add(look);
-    return cancel;
+    pendingChecks.add(checkDeadline);
+    return cancelTimer;
   };
 
-  /** Fires what has fallen due, and sets the rest again. */
-  function catchUp() {
-    for (const look of [...waiting]) if (waiting.has(look)) look();
+  /** Fires the timers that are due, and reschedules the others. */
+  function checkTimers() {
+    for (const checkDeadline of [...pendingChecks])
+      if (pendingChecks.has(checkDeadline)) checkDeadline();
   }
 
-  return { after, catchUp };
+  /** Replaces `setTimeout` for as long as it `isSuspended` and a timer is pending. */
+  async function pollTimers(waitForInterval: () => Promise<void>, isSuspended: () => boolean) {
+    do {
+      await waitForInterval();
+      checkTimers();
+    } while (isSuspended() && pendingChecks.size > 0);
+  }
+
+  return { after, checkTimers, pollTimers };
 }
