@@ -47,6 +47,8 @@ const withAliases = (config: ExpoConfig) =>
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     const main = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults);
     main.$['android:exported'] = 'false';
+    // Recents can show this label, which is fixed and would default to the app's real name.
+    main.$['android:label'] = '';
     delete main['intent-filter'];
     const launcher = {
       'android:name': LAUNCHER,

@@ -28,7 +28,8 @@ export default defineContract('System', ['display', 'launcher', 'links', 'locale
       await launcher.setDisguised(disguised);
       await launcher.setDisguised(disguised);
       const icon = disguised ? 'calculator' : 'toolbox';
-      await context.promptTester(`The home screen must show a ${icon}. Tap it.`, (phone) =>
+      const instruction = `The app switcher and the home screen must show a ${icon}. Tap it.`;
+      await context.promptTester(instruction, (phone) =>
         assertEqual(phone.state.getState().disguised, disguised),
       );
     }
