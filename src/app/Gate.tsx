@@ -18,12 +18,15 @@ export function Gate() {
   const face = LockActor.useSelector((state) => state.context.face);
   const lockApp = useCallback(() => actor.send({ type: 'lock' }), [actor]);
 
-  // A recording of the PIN pad would show the PIN. A calculator that refused one would stand out.
-  const secret = session !== null || face !== 'Calculator';
-  useLayoutEffect(
-    () => void display.blockCapture(secret).catch(() => undefined),
-    [display, secret],
-  );
+  // Android unmounts the app, but keeps its process, when it destroys or recreates the activity.
+  useLayoutEffect(() => lockApp, [lockApp]);
+
+  // Repeated for each face and session, because it rejects at launch if the app has no window yet.
+  useLayoutEffect(() => {
+    // A recording of the PIN pad would show the PIN. A calculator that refused one would stand out.
+    const isSecret = session !== null || face !== 'Calculator';
+    display.blockCapture(isSecret).catch(() => undefined);
+  }, [display, face, session]);
 
   if (!session) return face && <Locked face={face} />;
   return (

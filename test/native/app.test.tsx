@@ -1,5 +1,5 @@
 /** One file holds every test, because Jest loads React Native and the app again for each file. */
-import { cleanup, fireEvent, screen, within } from '@testing-library/react-native';
+import { cleanup, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SelfTest } from '../../dev/self-test/SelfTest';
 import { FACES } from '../../src/app/Locked';
@@ -76,6 +76,25 @@ describe('the locked app', () => {
     await navigateBack();
     expect(await findElement('I am 18 or older')).toBeOnTheScreen();
   });
+
+  test('blocks screen capture even if it has no window at the first render', async () => {
+    const device = createSeededDevice();
+    const blockCapture = jest.fn(async () => {}).mockRejectedValueOnce(new Error('No window'));
+    await launchApp({ ...device, display: { ...device.display, blockCapture } });
+    await waitForRoute('Lock');
+    expect(blockCapture.mock.calls).toEqual([[true], [true]]);
+  });
+});
+
+test('unmounting the unlocked app closes its database', async () => {
+  const device = createSeededDevice();
+  const openConnection = jest.spyOn(device.sql, 'open');
+  await launchApp(device);
+  await pressElements(...PIN, 'Unlock');
+  await waitForRoute('Home');
+  const closeConnection = jest.spyOn(await openConnection.mock.results[0].value, 'close');
+  await cleanup();
+  await waitFor(() => expect(closeConnection).toHaveBeenCalled(), { timeout: 15_000 });
 });
 
 describe('an error outside any screen', () => {
