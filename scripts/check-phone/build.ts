@@ -18,6 +18,9 @@ const EXPO_OPTIONS = {
 const listVisibleEntries = (directory: string) =>
   readdirSync(directory).filter((name) => !name.startsWith('.'));
 
+export const listPatchedPackages = (): string[] =>
+  readdirSync('patches').map((fileName) => fileName.replace(/\+.*/, ''));
+
 /** Packages are symlinked, except those that a prebuild patches. */
 function copyProject(outputDirectory: string) {
   for (const name of listVisibleEntries('.')) {
@@ -25,7 +28,7 @@ function copyProject(outputDirectory: string) {
     cpSync(name, join(outputDirectory, name), { recursive: true });
   }
 
-  const patchedPackages = readdirSync('patches').map((fileName) => fileName.split('+')[0]);
+  const patchedPackages = listPatchedPackages();
   mkdirSync(join(outputDirectory, 'node_modules'));
   for (const name of listVisibleEntries('node_modules')) {
     const source = resolve('node_modules', name);

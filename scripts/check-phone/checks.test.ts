@@ -105,6 +105,14 @@ const MUTATIONS = {
     replaceText('gradleProperties', 'rnllamaBuildFromSource=true', ''),
     replaceText('podfile', "ENV['RNLLAMA", "# ENV['RNLLAMA"),
   ],
+  'the players bypass the system proxy': [
+    replaceText('audioModule', '.proxy(java.net.Proxy.NO_PROXY)', ''),
+    replaceText('videoDataSource', '.proxy(java.net.Proxy.NO_PROXY)', ''),
+  ],
+  'every patched Expo module builds from source': [appendItem('patchedPackages', 'expo-image')],
+  'no iOS library uses a class that React Native has removed': [
+    appendItem('objectiveCSources', 'RCTCxxBridge *cxxBridge = nil;'),
+  ],
   'the debug key cannot sign a release': [replaceText('appGradle', /.*signingConfig = null/, '')],
 };
 

@@ -8,6 +8,7 @@ import {
 import {
   checkCleartextTraffic,
   checkLlamaLogging,
+  checkPlayerProxy,
   checkSigningConfig,
   checkSqlCipher,
   checkSystemBackup,
@@ -16,8 +17,10 @@ import {
 import {
   checkBundledModules,
   checkFirebaseComponents,
+  checkPatchedModules,
   checkTelemetryLibraries,
 } from './dependency-checks';
+import { checkObjectiveCClasses } from './objective-c-checks';
 import type { Release } from './release';
 
 /** Each check returns the violations that it finds. */
@@ -34,6 +37,9 @@ export const CHECKS: Record<string, (release: Release) => string[]> = {
   'cleartext traffic is limited to loopback': checkCleartextTraffic,
   'web view telemetry is disabled': checkWebViewTelemetry,
   'llama.rn logging is disabled': checkLlamaLogging,
+  'the players bypass the system proxy': checkPlayerProxy,
+  'every patched Expo module builds from source': checkPatchedModules,
+  'no iOS library uses a class that React Native has removed': checkObjectiveCClasses,
   'the debug key cannot sign a release': checkSigningConfig,
 };
 

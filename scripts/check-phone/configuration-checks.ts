@@ -93,6 +93,12 @@ export const checkLlamaLogging = (release: Release) =>
     'iOS builds from source': /^ENV\['RNLLAMA_BUILD_FROM_SOURCE'\] = '1'$/m.test(release.podfile),
   });
 
+export const checkPlayerProxy = ({ audioModule, videoDataSource }: Release) =>
+  listFailedConditions({
+    'expo-audio sets NO_PROXY': audioModule.includes('Proxy.NO_PROXY'),
+    'expo-video sets NO_PROXY': videoDataSource.includes('Proxy.NO_PROXY'),
+  });
+
 export const checkSigningConfig = ({ appGradle }: Release) =>
   listFailedConditions({
     'the release signingConfig is null': appGradle.includes('release.signingConfig = null'),

@@ -59,3 +59,13 @@ export function checkFirebaseComponents({ manifest, libraryManifests }: Release)
     .map(getAndroidName)
     .filter((name) => /firebase|datatransport/i.test(name) || FIREBASE_COMPONENTS.includes(name));
 }
+
+/** Autolinking prefers an Expo module's precompiled binary, which a patch does not change. */
+export function checkPatchedModules({ packageJson, patchedPackages }: Release): string[] {
+  const { expo } = JSON.parse(packageJson) as {
+    expo: { autolinking: { buildFromSource?: string[] } };
+  };
+  return patchedPackages.filter(
+    (name) => name.startsWith('expo') && !expo.autolinking.buildFromSource?.includes(name),
+  );
+}

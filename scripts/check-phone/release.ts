@@ -1,8 +1,9 @@
 import { execFile } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { mapValues, uniq } from 'es-toolkit';
+import { listPatchedPackages } from './build';
 
 const FILE_PATHS = {
   manifest: 'android/app/src/main/AndroidManifest.xml',
@@ -14,20 +15,28 @@ const FILE_PATHS = {
   entitlements: 'ios/Toolkit/Toolkit.entitlements',
   podfile: 'ios/Podfile',
   podfileProperties: 'ios/Podfile.properties.json',
+  packageJson: 'package.json',
   lockfile: 'package-lock.json',
   iosStorage: 'modules/toolkit-system/ios/Storage.swift',
   webViewProps: 'src/phone/views/private-web-view.ts',
   llamaLog: 'node_modules/llama.rn/cpp/rn-llama.cpp',
   llamaCommonLog: 'node_modules/llama.rn/cpp/common/log.cpp',
+  audioModule: 'node_modules/expo-audio/android/src/main/java/expo/modules/audio/AudioModule.kt',
+  videoDataSource:
+    'node_modules/expo-video/android/src/main/java/expo/modules/video/utils/DataSourceUtils.kt',
 };
 
 /** The contents of every file that the checks read. */
 export type Release = Record<keyof typeof FILE_PATHS, string> & {
   /** The path of each module in the two bundles. */
   bundledModules: string[];
+  patchedPackages: string[];
   libraryManifests: string[];
   /** The Gradle script or podspec of each linked library. */
   libraryBuildScripts: string[];
+  reactNativeHeaders: string[];
+  /** The `.m` and `.mm` files of each linked React Native library. */
+  objectiveCSources: string[];
 };
 
 interface AutolinkingOutput {
@@ -50,32 +59,40 @@ async function listLinkedDirectories(command: string, platform: string): Promise
   ];
 }
 
-function readMatchingFiles(directory: string, namePattern: RegExp): string[] {
+function readMatchingFiles(directory: string, pathPattern: RegExp, { recursive = false } = {}) {
   if (!existsSync(directory)) return [];
-  return readdirSync(directory)
-    .filter((name) => namePattern.test(name))
-    .map((name) => readFileSync(join(directory, name), 'utf8'));
+  return readdirSync(directory, { encoding: 'utf8', recursive })
+    .filter((path) => pathPattern.test(path))
+    .map((path) => readFileSync(join(directory, path), 'utf8'));
 }
 
 export async function readRelease(
   projectDirectory: string,
   bundledModules: string[],
 ): Promise<Release> {
-  const directoryLists = await Promise.all([
-    listLinkedDirectories('resolve', 'android'),
-    listLinkedDirectories('resolve', 'apple'),
-    listLinkedDirectories('react-native-config', 'android'),
+  const [iosLibraryRoots, ...otherDirectoryLists] = await Promise.all([
     listLinkedDirectories('react-native-config', 'ios'),
+    listLinkedDirectories('react-native-config', 'android'),
+    listLinkedDirectories('resolve', 'apple'),
+    listLinkedDirectories('resolve', 'android'),
   ]);
-  const libraryDirectories = uniq(directoryLists.flat());
+  const libraryDirectories = uniq([iosLibraryRoots, ...otherDirectoryLists].flat());
+  /** Reads the copy of `packageRoot` in `projectDirectory`, which has the patches. */
+  const readPackageFiles = (packageRoot: string, pathPattern: RegExp) =>
+    readMatchingFiles(join(projectDirectory, relative('.', packageRoot)), pathPattern, {
+      recursive: true,
+    });
   return {
     ...mapValues(FILE_PATHS, (path) => readFileSync(join(projectDirectory, path), 'utf8')),
     bundledModules,
+    patchedPackages: listPatchedPackages(),
     libraryManifests: libraryDirectories.flatMap((directory) =>
       readMatchingFiles(join(directory, 'src/main'), /^AndroidManifest/),
     ),
     libraryBuildScripts: libraryDirectories.flatMap((directory) =>
       readMatchingFiles(directory, /^build\.gradle(\.kts)?$|\.podspec$/),
     ),
+    reactNativeHeaders: readPackageFiles('node_modules/react-native', /\.h$/),
+    objectiveCSources: iosLibraryRoots.flatMap((root) => readPackageFiles(root, /\.mm?$/)),
   };
 }
