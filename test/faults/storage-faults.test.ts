@@ -7,7 +7,7 @@ import { saveIdleMinutes } from '../../src/features/lock';
 import { MARKER } from '../support/disk';
 import { createFaultInjector, FAULT_MODES } from './harness/fault-modes';
 import { assertRecovery, createFixture, launchFixture, removeFixture } from './harness/runner';
-import { IS_EXHAUSTIVE, sampleIndexes } from './harness/settings';
+import { IS_EXHAUSTIVE, sampleIndexes, SEED } from './harness/settings';
 import { createSyncTracker } from './harness/sync-tracker';
 import { SCENARIOS } from './scenarios';
 
@@ -18,6 +18,12 @@ for (const scenario of SCENARIOS) fixtures.push(await createFixture(scenario));
 afterAll(() => fixtures.forEach(removeFixture));
 
 const listFaultPoints = ({ operations }, mode) => operations.filter(FAULT_MODES[mode].appliesTo);
+
+/** The sample gives each scenario every third mode, so that three scenarios cover all modes. */
+const selectModes = (scenarioIndex) =>
+  Object.keys(FAULT_MODES).filter(
+    (_mode, modeIndex) => IS_EXHAUSTIVE || (SEED + scenarioIndex + modeIndex) % 3 === 0,
+  );
 
 /** Runs the scenario of `fixture` with one fault, then restarts the app and checks its data. */
 async function checkFaultPoint(fixture, mode, pointIndex) {
@@ -65,11 +71,11 @@ test('the scenarios have at least 1,000 points for kills, write errors and full 
   expect(sumBy(['kill', 'writeError', 'diskFull'], countPoints)).toBeGreaterThanOrEqual(1000);
 });
 
-for (const fixture of fixtures) {
+for (const [scenarioIndex, fixture] of fixtures.entries()) {
   describe(fixture.scenario.name, () => {
     test('powerLoss after completion', () => checkFaultPoint(fixture, 'powerLoss', Infinity));
 
-    for (const mode of Object.keys(FAULT_MODES)) {
+    for (const mode of selectModes(scenarioIndex)) {
       const points = listFaultPoints(fixture, mode);
       const label = `${fixture.scenario.name} ${mode}`;
       for (const index of sampleIndexes(label, points.length, POINTS_PER_MODE)) {
