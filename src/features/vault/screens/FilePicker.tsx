@@ -42,7 +42,7 @@ function FilePicker({
           {multiple && (
             <Button
               grow
-              label={`Choose ${selectedItems.length}`}
+              label={selectedItems.length > 0 ? `Choose ${selectedItems.length}` : 'Choose'}
               disabled={selectedItems.length === 0}
               onPress={submitSelection}
             />
