@@ -31,8 +31,10 @@ export async function cleanedCopy(
   const bytes = withoutMetadata(photo, item.mime);
   if (bytes) return { name: item.name, mime: item.mime, bytes };
   const jpeg = await images.toJpeg(photo, REDRAWN);
-  if (!jpeg) throw vaultFailure('metadataStays');
-  return { name: replaceExtension(item.name, '.jpg'), mime: 'image/jpeg', bytes: jpeg.bytes };
+  // The system's encoder adds metadata of its own.
+  const cleanJpeg = jpeg && withoutMetadata(jpeg.bytes, 'image/jpeg');
+  if (!cleanJpeg) throw vaultFailure('metadataStays');
+  return { name: replaceExtension(item.name, '.jpg'), mime: 'image/jpeg', bytes: cleanJpeg };
 }
 
 /** Exports what it can. A file that fails is named in the report, and the rest go out. */

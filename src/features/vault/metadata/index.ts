@@ -10,9 +10,10 @@ const CLEANERS: Record<string, (photo: Bytes) => Bytes | null> = {
 };
 
 /**
- * A photo with the same pixels and nothing else: each cleaner keeps a short list of parts and drops
- * all others. Null when the photo has to be drawn anew: it has another format or a broken
- * structure, or would lie on its side without its metadata.
+ * Returns `photo` with only the segments on its format's allowlist. The ICC profile is not on it,
+ * because it names the device's maker, and in a screenshot can hold the display's serial number.
+ * Returns null if the photo must be re-encoded: it has another format or an invalid structure, or
+ * would lose its orientation.
  */
 export function withoutMetadata(photo: Bytes, mime: string): Bytes | null {
   try {

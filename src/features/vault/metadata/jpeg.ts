@@ -3,29 +3,24 @@ import type { Bytes } from '../../../device/bytes';
 import { MAX_SEGMENT_COUNT } from './limits';
 import { orientationOnly, textAt, viewOf } from './orientation';
 
-const [START_OF_SCAN, END_OF_IMAGE, APP0, APP1, APP2, APP14] = [0xda, 0xd9, 0xe0, 0xe1, 0xe2, 0xee];
+const [START_OF_SCAN, END_OF_IMAGE, APP0, APP1, APP14] = [0xda, 0xd9, 0xe0, 0xe1, 0xee];
 const JFIF_BYTES = 12;
 
-const segmentOf = (marker: number, ...parts: Bytes[]): Bytes => {
+function createSegment(marker: number, ...parts: Bytes[]): Bytes {
   const data = concatBytes(parts);
   return concatBytes([Uint8Array.of(0xff, marker, 0, data.length + 2), data]);
-};
+}
 
-/** What stays of a segment: all of it if the picture needs it, and otherwise little or nothing. */
-function keptOf(marker: number, segment: Bytes): Bytes | null {
-  const named = (name: string) => textAt(segment, 4, name.length) === name;
-  if (
-    marker < APP0 ||
-    (marker === APP2 && named('ICC_PROFILE')) ||
-    (marker === APP14 && named('Adobe'))
-  )
-    return segment;
+/** Returns the part of `segment` that a decoder needs, or null if it needs none. */
+function filterSegment(marker: number, segment: Bytes): Bytes | null {
+  const hasIdentifier = (identifier: string) => textAt(segment, 4, identifier.length) === identifier;
+  if (marker < APP0 || (marker === APP14 && hasIdentifier('Adobe'))) return segment;
   // JFIF can hold a thumbnail, which may show what has since been cropped away.
-  if (marker === APP0 && named('JFIF'))
-    return segmentOf(APP0, segment.subarray(4, 4 + JFIF_BYTES), Uint8Array.of(0, 0));
+  if (marker === APP0 && hasIdentifier('JFIF'))
+    return createSegment(APP0, segment.subarray(4, 4 + JFIF_BYTES), Uint8Array.of(0, 0));
   const orientation =
-    marker === APP1 && named('Exif') ? orientationOnly(segment.subarray(4)) : null;
-  return orientation && segmentOf(APP1, toUtf8('Exif\0\0'), orientation);
+    marker === APP1 && hasIdentifier('Exif') ? orientationOnly(segment.subarray(4)) : null;
+  return orientation && createSegment(APP1, toUtf8('Exif\0\0'), orientation);
 }
 
 /** Coded data ends at the first marker that is not an escaped byte or a restart. */
@@ -52,7 +47,7 @@ export function cleanJpeg(jpeg: Bytes): Bytes | null {
     }
     const headerEnd = offset + 2 + view.getUint16(offset + 2);
     const end = marker === START_OF_SCAN ? endOfScan(jpeg, headerEnd) : headerEnd;
-    const part = keptOf(marker, jpeg.subarray(offset, end));
+    const part = filterSegment(marker, jpeg.subarray(offset, end));
     if (part) outputParts.push(part);
     offset = end;
   }

@@ -34,6 +34,13 @@ test.each(FORMATS)(
   },
 );
 
+test.each(FORMATS)('a %s loses its ICC profile', async (format) => {
+  const original = await photo({ format, orientation: 1 });
+  const clean = withoutMetadata(original, `image/${format}`);
+  expect((await sharp(original).metadata()).hasProfile).toBe(true);
+  expect((await sharp(clean).metadata()).hasProfile).toBe(false);
+});
+
 test.each(FORMATS)('a %s that is stored on its side still shows upright', async (format) => {
   const clean = await exported(await photo({ format }));
   expect(clean.includes(MARKER)).toBe(false);

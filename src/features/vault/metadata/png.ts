@@ -4,7 +4,7 @@ import { MAX_SEGMENT_COUNT } from './limits';
 import { orientationOnly, textAt, viewOf } from './orientation';
 
 const PICTURE_CHUNKS = new Set(
-  'IHDR PLTE IDAT IEND tRNS gAMA cHRM sRGB iCCP cICP sBIT bKGD pHYs acTL fcTL fdAT'.split(' '),
+  'IHDR PLTE IDAT IEND tRNS gAMA cHRM sRGB cICP sBIT bKGD pHYs acTL fcTL fdAT'.split(' '),
 );
 
 export function cleanPng(png: Bytes): Bytes | null {

@@ -3,8 +3,8 @@ import type { Bytes } from '../../../device/bytes';
 import { MAX_SEGMENT_COUNT } from './limits';
 import { orientationOnly, textAt, viewOf } from './orientation';
 
-const PICTURE_CHUNKS = new Set(['VP8X', 'VP8 ', 'VP8L', 'ALPH', 'ANIM', 'ANMF', 'ICCP']);
-const HAS_EXIF_OR_XMP = 0b1100;
+const PICTURE_CHUNKS = new Set(['VP8X', 'VP8 ', 'VP8L', 'ALPH', 'ANIM', 'ANMF']);
+const ICC_EXIF_XMP_FLAGS = 0b10_1100;
 
 export function cleanWebp(webp: Bytes): Bytes | null {
   const view = viewOf(webp);
@@ -22,6 +22,6 @@ export function cleanWebp(webp: Bytes): Bytes | null {
   const cleanView = viewOf(clean);
   cleanView.setUint32(4, clean.length - 8, true);
   if (textAt(clean, 12, 4) === 'VP8X')
-    cleanView.setUint8(20, cleanView.getUint8(20) & ~HAS_EXIF_OR_XMP);
+    cleanView.setUint8(20, cleanView.getUint8(20) & ~ICC_EXIF_XMP_FLAGS);
   return clean;
 }
