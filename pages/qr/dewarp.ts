@@ -8,6 +8,11 @@ import { scaleImage } from '../imaging/filters';
 import type { GrayImage } from '../imaging/grayscale';
 
 const SAMPLES_PER_MODULE = 6;
+const SAMPLE_ANGLES = range(SAMPLES_PER_MODULE).map(
+  (step) => (2 * Math.PI * (step + 0.5)) / SAMPLES_PER_MODULE,
+);
+const SAMPLE_COSINES = SAMPLE_ANGLES.map(Math.cos);
+const SAMPLE_SINES = SAMPLE_ANGLES.map(Math.sin);
 const OUTPUT_PIXELS_PER_MODULE = 4;
 const QUIET_ZONE = 3;
 /** The modules per side of QR versions 1 to 40. */
@@ -30,22 +35,33 @@ const interpolate = (a: number, b: number, fraction: number) => a + (b - a) * fr
 
 const sumValues = (values: Float32Array) => values.reduce((sum, value) => sum + value, 0);
 
-function createSampler({ width, height, pixels }: GrayImage, position: Position): Sampler {
-  const { topLeft, topRight, bottomLeft, bottomRight } = position;
-
-  function getCoordinate(axis: 'x' | 'y', u: number, v: number, length: number) {
-    const top = interpolate(topLeft[axis], topRight[axis], u);
-    const bottom = interpolate(bottomLeft[axis], bottomRight[axis], u);
+/** Returns the bilinear map from code coordinates to the pixel coordinate on `axis`. */
+function createAxisMap(position: Position, axis: 'x' | 'y', length: number) {
+  // Read once, because a computed property access would dominate the sampling loop.
+  const topLeft = position.topLeft[axis];
+  const topRight = position.topRight[axis];
+  const bottomLeft = position.bottomLeft[axis];
+  const bottomRight = position.bottomRight[axis];
+  return (u: number, v: number) => {
+    const top = interpolate(topLeft, topRight, u);
+    const bottom = interpolate(bottomLeft, bottomRight, u);
     return clamp(interpolate(top, bottom, v) - 0.5, 0, length - 1.001);
-  }
+  };
+}
+
+function createSampler({ width, height, pixels }: GrayImage, position: Position): Sampler {
+  const getX = createAxisMap(position, 'x', width);
+  const getY = createAxisMap(position, 'y', height);
   const sampleRow = (index: number, fraction: number) =>
     interpolate(pixels[index] ?? 0, pixels[index + 1] ?? 0, fraction);
 
   return (u, v) => {
-    const x = getCoordinate('x', u, v, width);
-    const y = getCoordinate('y', u, v, height);
-    const index = Math.floor(y) * width + Math.floor(x);
-    return interpolate(sampleRow(index, x % 1), sampleRow(index + width, x % 1), y % 1);
+    const x = getX(u, v);
+    const y = getY(u, v);
+    const column = Math.floor(x);
+    const row = Math.floor(y);
+    const index = row * width + column;
+    return interpolate(sampleRow(index, x - column), sampleRow(index + width, x - column), y - row);
   };
 }
 
@@ -60,10 +76,9 @@ function measurePhases(sample: Sampler, dimension: number, rowCount = dimension)
     for (let step = 0; step < sampleCount; step++) {
       const current = sample((step + 1) / sampleCount, v);
       const energy = (current - previous) ** 2;
-      const angle = (2 * Math.PI * (step + 0.5)) / SAMPLES_PER_MODULE;
       const index = row * dimension + Math.floor(step / SAMPLES_PER_MODULE);
-      cos[index] = (cos[index] ?? 0) + energy * Math.cos(angle);
-      sin[index] = (sin[index] ?? 0) + energy * Math.sin(angle);
+      cos[index] = (cos[index] ?? 0) + energy * (SAMPLE_COSINES[step % SAMPLES_PER_MODULE] ?? 0);
+      sin[index] = (sin[index] ?? 0) + energy * (SAMPLE_SINES[step % SAMPLES_PER_MODULE] ?? 0);
       previous = current;
     }
   }
