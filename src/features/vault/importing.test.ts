@@ -5,9 +5,11 @@ import { expect, test, vi } from 'vitest';
 import {
   deleteOriginals,
   exportItems,
+  hasImportJob,
   importFiles,
   listItems,
   listUnfinished,
+  runImportJob,
   verifyImported,
 } from '.';
 import { pickedFolder } from '../../../dev/stand-ins/node/picks';
@@ -185,6 +187,15 @@ test('a failed commit is reported for its batch, and the next batch is imported'
   const { failed } = await importFiles(vault, files, null, quietJob());
   expect(failed).toMatchObject([{ name: 'first' }]);
   expect(await stored(space)).toMatchObject([{ name: 'second' }]);
+});
+
+test('hasImportJob distinguishes an import from other jobs', async () => {
+  const { session, vault } = await unlockedPhone();
+  session.jobs.hold();
+  const report = runImportJob(session, vault, [picked('a', 'x')], null);
+  expect(hasImportJob(session.jobs.running.getState())).toBe(true);
+  await report;
+  expect(hasImportJob(session.jobs.running.getState())).toBe(false);
 });
 
 test('a damaged file fails its check and its export, and leaves the others alone', async () => {

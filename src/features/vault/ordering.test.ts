@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
-import { createFolder, getItemWindow, listItemIds, listItems, trashItems } from '.';
+import { createFolder, getItemWindow, listItemIds, listItems, searchItemIds, trashItems } from '.';
 import { unlockedPhone } from '../../../test/support/phone';
 import { commitFiles } from './adding';
 
@@ -88,4 +88,9 @@ test('sorted by name, a correct index needs one query of the search index', asyn
   const { ids } = await getItemWindow(space, folderId, 'name', { id: allIds[150], index: 150 });
   expect(ids).toContain(allIds[150]);
   expect(queryIndex).toHaveBeenCalledOnce();
+});
+
+test('without a page, a search returns the ids of all matches', async () => {
+  const { space } = await createFolderWithFiles({ count: 50 });
+  expect(await searchItemIds(space, 'scan')).toHaveLength(51);
 });

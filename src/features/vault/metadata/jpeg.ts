@@ -13,7 +13,8 @@ function createSegment(marker: number, ...parts: Bytes[]): Bytes {
 
 /** Returns the part of `segment` that a decoder needs, or null if it needs none. */
 function filterSegment(marker: number, segment: Bytes): Bytes | null {
-  const hasIdentifier = (identifier: string) => textAt(segment, 4, identifier.length) === identifier;
+  const hasIdentifier = (identifier: string) =>
+    textAt(segment, 4, identifier.length) === identifier;
   if (marker < APP0 || (marker === APP14 && hasIdentifier('Adobe'))) return segment;
   // JFIF can hold a thumbnail, which may show what has since been cropped away.
   if (marker === APP0 && hasIdentifier('JFIF'))
