@@ -1,0 +1,1 @@
+/* Changes no table. It raises user_version, because older apps cannot search large records. */
