@@ -1,30 +1,34 @@
-import { delay } from 'es-toolkit';
 import { VisionCamera } from 'react-native-vision-camera';
 import type { Camera } from '../device/media';
-import { createFrames } from './frames';
+import { clock } from './clock';
+import { createFrameGrabber } from './frames';
 
-/** A camera's first frames are dark, until it has found its exposure. */
-const SETTLING_MS = 600;
+/** A camera's first frames are dark, until auto-exposure converges. */
+const EXPOSURE_DELAY_MS = 600;
+
+/** `setTimeout` would leave the camera on if the intruder left the app during the capture. */
+const waitForExposure = () =>
+  new Promise<void>((resolve) => clock.after(EXPOSURE_DELAY_MS, resolve));
 
 export const camera: Camera = {
   async captureUnseen() {
     // On iOS, opening the camera would ask the intruder for the permission.
     if (VisionCamera.cameraPermissionStatus !== 'authorized')
       throw new Error('No camera permission');
-    const frames = createFrames();
+    const { output, subscribe, grabFrame } = createFrameGrabber();
     const session = await VisionCamera.createCameraSession(false);
-    const stopWatching = frames.watch();
+    const unsubscribe = subscribe();
     try {
-      const outputs = [{ output: frames.output, mirrorMode: 'off' as const }];
+      const outputs = [{ output, mirrorMode: 'off' as const }];
       await session.configure([{ input: 'front', outputs, constraints: [] }]);
       await session.start();
-      await frames.next();
-      await delay(SETTLING_MS);
-      return await frames.next();
+      await grabFrame();
+      await waitForExposure();
+      return await grabFrame();
     } finally {
       await session.stop();
       await session.configure([]);
-      stopWatching();
+      unsubscribe();
     }
   },
 };

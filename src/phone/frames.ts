@@ -1,15 +1,16 @@
-import { withTimeout } from 'es-toolkit';
 import { CommonResolutions, HybridFrameConverter, VisionCamera } from 'react-native-vision-camera';
 import { provider } from 'react-native-vision-camera-worklets';
 import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
 import { SECOND } from '../base/calendar';
 import type { Bytes } from '../device/bytes';
+import type { Unsubscribe } from '../device/system';
+import { clock } from './clock';
 
 const JPEG_QUALITY = 85;
-const PATIENCE_MS = 5 * SECOND;
+const FRAME_TIMEOUT_MS = 5 * SECOND;
 
-/** A camera output that gives single frames of its video as JPEG. Unlike a photo, a frame is silent. */
-export function createFrames() {
+/** A camera output that encodes single video frames as JPEG. Unlike a photo, a frame is silent. */
+export function createFrameGrabber() {
   const output = VisionCamera.createFrameOutput({
     targetResolution: CommonResolutions.HD_4_3,
     pixelFormat: 'yuv',
@@ -20,36 +21,43 @@ export function createFrames() {
     dropFramesWhileBusy: true,
   });
   const cameraThread = provider.createRuntimeForThread(output.thread);
-  const wanted = createSynchronizable(false);
-  const waiting: ((jpeg: Bytes) => void)[] = [];
+  const isFrameRequested = createSynchronizable(false);
+  const pendingCallbacks: ((jpeg: Bytes) => void)[] = [];
 
-  function deliver(jpeg: ArrayBuffer) {
-    for (const resolve of waiting.splice(0)) resolve(new Uint8Array(jpeg));
+  function deliverFrame(jpeg: ArrayBuffer) {
+    for (const callback of pendingCallbacks.splice(0)) callback(new Uint8Array(jpeg));
   }
 
-  return {
-    output,
-    /** Takes frames from the camera until the returned function is called. */
-    watch(): () => void {
-      cameraThread.setOnFrameCallback(output, (frame) => {
-        'worklet';
-        try {
-          if (!wanted.getDirty()) return;
-          const image = HybridFrameConverter.convertFrameToImage(frame);
-          const { buffer } = image.toEncodedImageData('jpg', JPEG_QUALITY);
-          image.dispose();
-          wanted.setBlocking(false);
-          scheduleOnRN(deliver, buffer);
-        } finally {
-          // The camera stalls until it has its buffer back.
-          frame.dispose();
-        }
+  /** Receives the camera's frames. `grabFrame` times out without a subscription. */
+  function subscribe(): Unsubscribe {
+    cameraThread.setOnFrameCallback(output, (frame) => {
+      'worklet';
+      try {
+        if (!isFrameRequested.getDirty()) return;
+        const image = HybridFrameConverter.convertFrameToImage(frame);
+        const { buffer } = image.toEncodedImageData('jpg', JPEG_QUALITY);
+        image.dispose();
+        isFrameRequested.setBlocking(false);
+        scheduleOnRN(deliverFrame, buffer);
+      } finally {
+        // The camera stalls until the frame's buffer is released.
+        frame.dispose();
+      }
+    });
+    return () => cameraThread.setOnFrameCallback(output, undefined);
+  }
+
+  const grabFrame = () =>
+    new Promise<Bytes>((resolve, reject) => {
+      const cancelTimeout = clock.after(FRAME_TIMEOUT_MS, () =>
+        reject(new Error(`The camera delivered no frame within ${FRAME_TIMEOUT_MS} ms`)),
+      );
+      pendingCallbacks.push((jpeg) => {
+        cancelTimeout();
+        resolve(jpeg);
       });
-      return () => cameraThread.setOnFrameCallback(output, undefined);
-    },
-    next(): Promise<Bytes> {
-      wanted.setBlocking(true);
-      return withTimeout(() => new Promise((resolve) => waiting.push(resolve)), PATIENCE_MS);
-    },
-  };
+      isFrameRequested.setBlocking(true);
+    });
+
+  return { output, subscribe, grabFrame };
 }

@@ -2,15 +2,15 @@ import { useEffect, useImperativeHandle, useState, useSyncExternalStore } from '
 import { StyleSheet } from 'react-native';
 import { Camera, usePhotoOutput } from 'react-native-vision-camera';
 import type { ViewfinderProps } from '../../device/views';
-import { createFrames } from '../frames';
+import { createFrameGrabber } from '../frames';
 import { lifecycle } from '../system';
 
 export function Viewfinder({ ref, facing, onReady, onError }: ViewfinderProps) {
   const photos = usePhotoOutput({ containerFormat: 'jpeg' });
-  const [frames] = useState(createFrames);
+  const [frameGrabber] = useState(createFrameGrabber);
   const appState = useSyncExternalStore(lifecycle.onChange, lifecycle.state);
 
-  useEffect(() => frames.watch(), [frames]);
+  useEffect(() => frameGrabber.subscribe(), [frameGrabber]);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -22,7 +22,7 @@ export function Viewfinder({ ref, facing, onReady, onError }: ViewfinderProps) {
         photo.dispose();
       }
     },
-    grabFrame: frames.next,
+    grabFrame: frameGrabber.grabFrame,
   }));
 
   return (
@@ -30,7 +30,7 @@ export function Viewfinder({ ref, facing, onReady, onError }: ViewfinderProps) {
       // On Android the library would keep the camera running behind another app.
       isActive={appState !== 'background'}
       device={facing}
-      outputs={[photos, frames.output]}
+      outputs={[photos, frameGrabber.output]}
       resizeMode="contain"
       // Android's faster surface would ignore its parent's corners and opacity.
       implementationMode="compatible"
