@@ -17,7 +17,7 @@ export function ScrollContainer({ onLayout, ...rest }: Omit<ScrollViewProps, 'on
     const contentView = scrollViewRef.current?.getInnerViewRef();
     if (!contentView || hasScrolledInCommit.current) return;
     hasScrolledInCommit.current = true;
-    void Promise.resolve().then(() => (hasScrolledInCommit.current = false));
+    queueMicrotask(() => (hasScrolledInCommit.current = false));
     view.measureLayout(contentView, (_left, top, _width, height) => {
       const minOffset = top + height + spacing.sm - viewport.current.height;
       const maxOffset = top - spacing.sm;
