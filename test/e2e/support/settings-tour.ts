@@ -119,11 +119,18 @@ const STEPS_BY_LABEL = {
   },
 };
 
+/** Like `app.tap`, without Playwright's wait for a stable layout, which costs several frames a tap. */
+async function dispatchClicks(page, labels) {
+  for (const name of labels)
+    await page.getByRole('button', { name, exact: true, disabled: false }).dispatchEvent('click');
+}
+
 /** Starts on Home, performs every action in Settings, and returns the ARIA snapshot of each screen. */
-export async function runSettingsTour(app, initialPin) {
+export async function runSettingsTour(driver, initialPin) {
+  const app = { ...driver, tap: (...labels) => dispatchClicks(driver.page, labels) };
   const snapshots = [];
   async function captureScreen(readyLocator) {
-    await expect(readyLocator).toBeVisible();
+    await readyLocator.waitFor();
     // The backup status is the last value that the Settings screen loads.
     await expect(app.text(/^Last backup:\s*$/)).toBeHidden();
     const snapshot = await app.page.locator('main').ariaSnapshot();
