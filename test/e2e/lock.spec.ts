@@ -125,6 +125,7 @@ test('a lost key is explained, and a restore leaves the old data alone', async (
   await expectAccessible(app);
 
   await app.tap('Restore a backup');
+  await expect(app.text('one that you have not used here')).toBeVisible();
   await app.choosePin(DURESS_PIN);
   await expect(app.heading(/^Restore/).first()).toBeVisible();
   expect(fingerprints(join(dataFolder, 'app/spaces', id))).toEqual(before);

@@ -3,7 +3,17 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Power from 'lucide-react-native/icons/power';
 import { useState } from 'react';
-import { Button, Center, IconBadge, ListRow, Row, Screen, Section, Text } from '../../../../ui';
+import {
+  Button,
+  Center,
+  IconBadge,
+  ListRow,
+  Row,
+  Screen,
+  Section,
+  Text,
+  useAnnouncement,
+} from '../../../../ui';
 import { LockActor } from '../lock-actor';
 import type { StartProps } from './Welcome';
 
@@ -11,6 +21,8 @@ export function KeyLost({ onContinue, onRestore }: StartProps) {
   const actor = LockActor.useActorRef();
   const busy = LockActor.useSelector((state) => state.hasTag('busy'));
   const [looked, setLooked] = useState(false);
+  const retryError = looked && !busy ? 'The key is still missing.' : null;
+  useAnnouncement(retryError);
 
   function lookAgain() {
     setLooked(true);
@@ -21,8 +33,8 @@ export function KeyLost({ onContinue, onRestore }: StartProps) {
     <Screen
       footer={
         <>
-          <Text aria-live="polite" variant="small" tone="danger" centered>
-            {looked && !busy && 'The key is still missing.'}
+          <Text variant="small" tone="danger" centered>
+            {retryError}
           </Text>
           <Button label="Restore a backup" onPress={onRestore} />
           <Row wrap gap="sm">

@@ -8,6 +8,10 @@ import { Welcome } from './Welcome';
 
 type Step = 'start' | 'pin' | 'restorePin' | 'protections' | 'duressPin';
 
+/** The newest slot wins, so a reused PIN would hide the old space if its slot came back. */
+const REPLACEMENT_PIN_ADVICE =
+  '4 to 12 digits. Choose one that you have not used here, so that the old data opens if its key comes back.';
+
 export function SetupScreen() {
   const actor = LockActor.useActorRef();
   const { keys, disguise, capture } = LockActor.useSelector((state) => state.context.install);
@@ -43,7 +47,7 @@ export function SetupScreen() {
       return (
         <PinStep
           title="Choose a PIN"
-          message={PIN_ADVICE}
+          message={keys === 'none' ? PIN_ADVICE : REPLACEMENT_PIN_ADVICE}
           save={takePin}
           onBack={() => setStep('start')}
         />
