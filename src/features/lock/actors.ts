@@ -16,10 +16,10 @@ import { enterSpace, unlock, type UnlockPorts } from './unlocking';
 
 export type LockPorts = UnlockPorts & InstallPorts & Pick<Device, 'lifecycle'>;
 
-interface Entry {
+interface CheckInput {
   ports: LockPorts;
   install: Install;
-  entries: string[];
+  currentEntry: string | null;
 }
 
 export const actors = {
@@ -34,10 +34,10 @@ export const actors = {
   create: fromPromise<Session, { ports: LockPorts; choices: SetupChoices }>(
     async ({ input: { ports, choices } }) => enterSpace(ports, await setUp(ports, choices)),
   ),
-  check: fromPromise<Verdict<Session>, Entry>(
-    async ({ input: { ports, install, entries }, signal }) => {
+  check: fromPromise<Verdict<Session>, CheckInput>(
+    async ({ input: { ports, install, currentEntry }, signal }) => {
       const place = install.disguise ? 'calculator' : 'lock';
-      const verdict = await unlock(ports, place, entries[0] ?? '');
+      const verdict = await unlock(ports, place, currentEntry ?? '');
       if (signal.aborted) await verdict.match?.close();
       return verdict;
     },

@@ -56,6 +56,15 @@ test('a PIN whose check outlasts a long absence opens nothing', async () => {
   expect(await app.shows()).toBe('Lock');
 });
 
+test('a PIN entered after a return is checked, also while an earlier check is running', async () => {
+  const { phone } = await guardedPhone({ disguise: true });
+  const app = await launch(phone);
+  app.enter(WRONG_PIN);
+  leaveFor(phone, SECOND);
+  await app.enter(PIN);
+  expect(await app.shows()).toBe('Home');
+});
+
 test('a lockout that began before the launch is in the context', async () => {
   const { phone, ports } = await guardedPhone();
   await phone.miss(5);

@@ -15,6 +15,8 @@ interface LockContext {
   present: boolean;
   /** PINs to check, in turn. The calculator never waits, so they can come faster than that. */
   entries: string[];
+  /** The entry that is being checked. It is no longer in `entries`. */
+  currentEntry: string | null;
   /** The last wrong PIN and the one before it. They are kept only while a key is lost. */
   misses: string[];
   wrongPin: boolean;
@@ -30,7 +32,7 @@ type LockEvent =
   | { type: 'protected'; protections: Protections }
   | { type: 'lock' | 'explainLoss' | 'lookAgain' | 'restoreShown' };
 
-const FORGOTTEN = { entries: [], misses: [], wrongPin: false, error: null };
+const FORGOTTEN = { entries: [], currentEntry: null, misses: [], wrongPin: false, error: null };
 
 export const lockMachine = setup({
   types: {
@@ -147,7 +149,12 @@ export const lockMachine = setup({
     },
     checking: {
       tags: 'busy',
-      entry: assign({ wrongPin: false, error: null }),
+      entry: assign(({ context: { entries } }) => ({
+        currentEntry: entries[0] ?? null,
+        entries: entries.slice(1),
+        wrongPin: false,
+        error: null,
+      })),
       on: { stayedAway: 'surveying' },
       invoke: {
         src: 'check',
@@ -160,13 +167,17 @@ export const lockMachine = setup({
           },
           {
             target: 'locked',
-            actions: assign(({ context: { install, entries, misses }, event: { output } }) => ({
-              install: { ...install, retryAt: output.retryAt },
-              entries: entries.slice(1),
-              misses:
-                install.keys === 'whole' ? [] : [...entries.slice(0, 1), ...misses.slice(0, 1)],
-              wrongPin: true,
-            })),
+            actions: assign(
+              ({ context: { install, currentEntry, misses }, event: { output } }) => ({
+                install: { ...install, retryAt: output.retryAt },
+                currentEntry: null,
+                misses:
+                  install.keys === 'whole' || currentEntry === null
+                    ? []
+                    : [currentEntry, ...misses.slice(0, 1)],
+                wrongPin: true,
+              }),
+            ),
           },
         ],
         onError: {
