@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { Text } from 'react-native';
 import type { Glyph } from './Icon';
@@ -18,7 +17,7 @@ function getInitials(name: string): string {
 
 function selectTint(name: string): Tint {
   const characters = Array.from(name.slice(0, MAX_HASHED_LENGTH));
-  const hash = sumBy(characters, (character) => character.charCodeAt(0));
+  const hash = characters.reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return TINTS[hash % TINTS.length] ?? 'grey';
 }
 

@@ -9,6 +9,7 @@ export { OverlayView } from './dialogs/OverlayView';
 export { Sheet } from './dialogs/Sheet';
 export { useDialogs } from './dialogs/useDialogs';
 export { Field, FieldBox, Input, SearchBox, TextField } from './fields';
+export { FilterChips } from './FilterChips';
 export { BackButton } from './Header';
 export { Highlighted } from './Highlighted';
 export { Icon, IconBadge, type Glyph } from './Icon';
@@ -16,8 +17,10 @@ export { Card, Center, Column, Row } from './layout';
 export { List } from './List';
 export { LockContext } from './LockButton';
 export { CheckMark } from './marks';
+export { Monogram } from './Monogram';
 export { CheckRow, ListRow, Section, SwitchRow } from './rows';
 export { END_CLEARANCE, Screen } from './Screen';
+export { Segments } from './Segments';
 export { Banner, EmptyState, NoMatches, ProgressBar, Spinner } from './states';
 export { Text } from './Text';
 export {

@@ -2,8 +2,7 @@ import { View } from 'react-native';
 import type { Bytes } from '../../../device/bytes';
 import { Thumbnail } from '../../../shell/blobs';
 import { useDevice } from '../../../shell/phone';
-import { radius, useTheme } from '../../../ui';
-import { Monogram } from '../../../ui/Monogram';
+import { Monogram, radius, useTheme } from '../../../ui';
 
 interface AvatarProps {
   name: string;

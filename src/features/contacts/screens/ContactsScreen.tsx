@@ -12,8 +12,16 @@ import type { ScreenProps } from '../../../shell/routes';
 import { useSelection } from '../../../shell/selection';
 import { getSelectionHeader, ListHeaderActions } from '../../../shell/selection-header';
 import { useRevealed, useSpace } from '../../../shell/session';
-import { Button, EmptyState, List, NoMatches, Screen, SearchBox, useDialogs } from '../../../ui';
-import { FilterChips } from '../../../ui/FilterChips';
+import {
+  Button,
+  EmptyState,
+  FilterChips,
+  List,
+  NoMatches,
+  Screen,
+  SearchBox,
+  useDialogs,
+} from '../../../ui';
 import { useVcardPicker } from './ContactImporter';
 import { ContactRow, MeCard } from './ContactRows';
 import { SelectionActions } from './SelectionActions';

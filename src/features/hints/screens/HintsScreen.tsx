@@ -12,11 +12,11 @@ import {
   IconButton,
   List,
   ListRow,
+  Monogram,
   NoMatches,
   Screen,
   SearchBox,
 } from '../../../ui';
-import { Monogram } from '../../../ui/Monogram';
 import { GeneratorLink } from './GeneratorLink';
 
 function HintRow({ id, site, username, hint, hit }: ListedHint) {

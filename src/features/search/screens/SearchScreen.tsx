@@ -7,8 +7,15 @@ import { RECORD_KINDS } from '../../../shell/record-kinds';
 import type { Page } from '../../../storage/paging';
 import { search, type SearchHit, type SearchKind } from '../../../storage/search';
 import type { Space } from '../../../storage/space';
-import { EmptyState, IconBadge, List, NoMatches, Screen, SearchBox } from '../../../ui';
-import { FilterChips } from '../../../ui/FilterChips';
+import {
+  EmptyState,
+  FilterChips,
+  IconBadge,
+  List,
+  NoMatches,
+  Screen,
+  SearchBox,
+} from '../../../ui';
 
 const KIND_OPTIONS = Object.entries(RECORD_KINDS).map(([kind, { name }]) => ({
   value: kind as SearchKind,

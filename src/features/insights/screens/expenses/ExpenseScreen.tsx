@@ -6,8 +6,7 @@ import { useDevice } from '../../../../shell/phone';
 import type { ScreenProps } from '../../../../shell/routes';
 import { useSpace } from '../../../../shell/session';
 import { useCalendar } from '../../../../shell/time';
-import { ChipChoice, Column, TextField, useDialogs } from '../../../../ui';
-import { Segments } from '../../../../ui/Segments';
+import { ChipChoice, Column, Segments, TextField, useDialogs } from '../../../../ui';
 import type { Target } from '../../entry';
 import {
   checkExpense,
