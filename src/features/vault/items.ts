@@ -4,10 +4,10 @@ import { inBatches } from '../../storage/batches';
 import type { Tx } from '../../storage/database';
 import type { Page } from '../../storage/paging';
 import { folders, vaultItems } from '../../storage/schema/vault';
-import { reindex, search } from '../../storage/search';
+import { reindex, search, searchIds } from '../../storage/search';
 import type { Space } from '../../storage/space';
 import { preserveExtension, requireName } from './names';
-import { ALL_ROWS, filterByFolder, getOrderBy, listItemIds, type Sort } from './ordering';
+import { filterByFolder, getOrderBy, listItemIds, type Sort } from './ordering';
 import { fileSearch, inPlainSight } from './search';
 
 export type VaultItem = Omit<typeof vaultItems.$inferSelect, 'text' | 'trashedAt'>;
@@ -56,17 +56,14 @@ export async function listItems(
     .offset(page.offset);
 }
 
-export async function searchItemIds(
-  { db }: Space,
-  query: string,
-  page = ALL_ROWS,
-): Promise<string[]> {
-  const hits = await search(db, query, { kind: 'file', ...page });
-  return hits.map((hit) => hit.id);
-}
+export const searchItemIds = ({ db }: Space, query: string): Promise<string[]> =>
+  searchIds(db, query, { kind: 'file' });
 
-export const searchItems = async (space: Space, page: Page, query: string): Promise<VaultItem[]> =>
-  findItems(space, await searchItemIds(space, query, page), false);
+export async function searchItems(space: Space, page: Page, query: string): Promise<VaultItem[]> {
+  const hits = await search(space.db, query, { kind: 'file', ...page });
+  const ids = hits.map((hit) => hit.id);
+  return findItems(space, ids, false);
+}
 
 /** Changes files, and keeps the search index in step. */
 export async function changeItems(

@@ -10,7 +10,7 @@ import { inPlainSight } from './search';
 export type Sort = 'newest' | 'oldest' | 'name' | 'largest';
 type ItemKind = typeof vaultItems.$inferSelect.kind;
 
-export const ALL_ROWS: Page = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
+const ALL_ROWS: Page = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
 
 /** Up to this file count, unsealing a folder's names is cheaper than filtering the search index. */
 const MAX_IN_MEMORY_SORT_COUNT = 200;
