@@ -44,9 +44,13 @@ export async function mergeFtsSegments(tx: Tx): Promise<void> {
 }
 
 /** Empties the table, and inserts every row of `search_entries` again. */
-export async function rebuildFtsTable(tx: Tx): Promise<void> {
+export async function rebuildFtsTable(
+  tx: Tx,
+  onProgress?: (rowCount: number) => void,
+): Promise<void> {
   await tx.run(sql`insert into search_words (search_words) values ('delete-all')`);
   let lastId: number | undefined = 0;
+  let rowCount = 0;
   while (lastId !== undefined) {
     const rows: FtsRow[] = await tx
       .select(FTS_COLUMNS)
@@ -55,6 +59,8 @@ export async function rebuildFtsTable(tx: Tx): Promise<void> {
       .orderBy(searchEntries.id)
       .limit(REBUILD_BATCH_SIZE);
     await insertFtsRows(tx, rows);
+    rowCount += rows.length;
+    onProgress?.(rowCount);
     lastId = rows.at(-1)?.id;
   }
 }

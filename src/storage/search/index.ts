@@ -3,6 +3,6 @@ export { search, searchIds, type SearchHit } from './find';
 export { fold } from './fold';
 export type { SearchKind } from './layout';
 export { reindex, type SearchSource } from './reindex';
-export { eraseLegacyTokens } from './removal';
 export { retrieve, type RetrievedRecord } from './retrieve';
 export { idsByTitle } from './sorted';
+export { countLegacyRows, eraseLegacyTokens } from './upgrade';

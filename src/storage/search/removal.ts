@@ -4,11 +4,8 @@
  */
 import { inArray, sql, type SQL } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
-import * as v from 'valibot';
 import type { Db, Tx } from '../database';
-import { preference } from '../preferences';
 import { searchEntries } from '../schema/core';
-import type { Space } from '../space';
 import { selectJsonValues } from './entries';
 import { deleteFtsRows, FTS_COLUMNS, mergeFtsSegments, rebuildFtsTable } from './fts-table';
 
@@ -16,8 +13,6 @@ import { deleteFtsRows, FTS_COLUMNS, mergeFtsSegments, rebuildFtsTable } from '.
 const SECURE_DELETE_COST_RATIO = 30;
 /** A smaller removal is faster than measuring the whole index. */
 const MIN_BULK_TOKEN_BYTES = 50_000;
-
-const wasRebuilt = preference('local.searchIndexRebuilt', v.boolean(), false);
 
 async function sumTokenBytes(db: Db, where?: SQL): Promise<number> {
   const [row] = await db
@@ -68,13 +63,4 @@ export async function removeEntries(tx: Tx, entryIds: number[]): Promise<void> {
   await deleteFtsRows(tx, rows);
   const deletedTokens = uniq(rows.flatMap(({ words }) => words.match(/[^ ]+/g) ?? []));
   if (await hasStalePageKey(tx, deletedTokens)) await mergeFtsSegments(tx);
-}
-
-/** Rebuilds the index once per space, because version 1.0.0 could leave page keys and tombstones. */
-export async function eraseLegacyTokens(space: Space): Promise<void> {
-  if (await wasRebuilt.get(space.db)) return;
-  await space.write(async (tx) => {
-    await rebuildFtsTable(tx);
-    await wasRebuilt.set(tx, true);
-  });
 }

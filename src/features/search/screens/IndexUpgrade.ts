@@ -1,14 +1,14 @@
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
-import { useSpace } from '../../../shell/session';
-import { eraseLegacyTokens } from '../../../storage/search';
+import { upgradeIndex } from '..';
+import { useSession } from '../../../shell/session';
 
 /** Mounted from unlock to lock. */
 export function IndexUpgrade() {
-  const space = useSpace();
+  const session = useSession();
   useEffect(() => {
-    // After a failure, such as a full disk, the next unlock retries.
-    eraseLegacyTokens(space).catch(noop);
-  }, [space]);
+    // After a cancellation or a failure, such as a full disk, the next unlock retries.
+    upgradeIndex(session).catch(noop);
+  }, [session]);
   return null;
 }
