@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './dev/driver';
 
@@ -6,7 +7,8 @@ export default defineConfig({
   globalSetup: './test/e2e/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  // Unlike '100%', this respects the CPU affinity of a container.
+  workers: availableParallelism(),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

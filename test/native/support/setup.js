@@ -8,3 +8,6 @@ process.env.EXPO_OS = Platform.OS;
 
 // tentap's hooks import react-native-webview, which requires this module at load time.
 NativeModules.RNCWebViewModule = {};
+
+// React captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
