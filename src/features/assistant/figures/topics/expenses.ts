@@ -54,13 +54,14 @@ const MEASURES: Record<ExpenseMeasure, string> = {
   ].join('|'),
 };
 
-/** These use the same vocabulary to ask for a balance, an income, a quantity or a habitual amount. */
+/** These use the same vocabulary to ask for a balance, an income, a quantity, a habit or a due date. */
 const UNSUPPORTED = [
   `(?<!(?:spen[dt]|most of|chunk of|share of) .*)(?:money|cash)(?!.* (?:${STRONG_KEYWORDS}|${SPENDING_IDIOMS}|blow|blown|blew|go|goes|went|gone|going|out|left my|left her|left his) )`,
   '(?:is|was|were|am|been|get|got)(?: \\S+)? paid(?! (?:for|on|out) )',
   'is .*expensive(?= $)',
   'how much(?! was ) .*(?:buy|bought|purchased?)',
   '(?:do|does) (?!.*(?:most|come to|add up)).*(?:spend|pay|cost|buy)',
+  `(?:${WHEN}) (?:is|are|am)(?!.* (?:last|latest|recent) )`,
 ];
 
 /** These say where or when money was spent, as in "When did Mum last go to the pharmacy?". */
