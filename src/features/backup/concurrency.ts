@@ -1,8 +1,11 @@
 import { partition } from 'es-toolkit';
 import { CHUNK_BYTES } from '../../crypto/sealed-stream';
 
-/** A single-chunk blob is dominated by open and fsync latency, which overlaps well. */
-const SMALL_BLOB_WORKERS = 16;
+/**
+ * Writing a single-chunk blob is dominated by fsync latency, which overlaps well. Reading one is
+ * CPU-bound, and further workers only make its buffers outlive a minor garbage collection.
+ */
+const SMALL_BLOB_WORKERS = { write: 16, read: 4 };
 /** A larger blob already has several chunks in flight, so this limit bounds memory. */
 const LARGE_BLOB_WORKERS = 3;
 
@@ -12,6 +15,7 @@ const LARGE_BLOB_WORKERS = 3;
  */
 export async function forEachBlob<Item extends { size: number }>(
   blobs: Item[],
+  workload: keyof typeof SMALL_BLOB_WORKERS,
   task: (blob: Item) => Promise<void>,
 ): Promise<void> {
   const errors: unknown[] = [];
@@ -27,7 +31,7 @@ export async function forEachBlob<Item extends { size: number }>(
     ({ size }) => size <= CHUNK_BYTES,
   );
   await Promise.all([
-    ...Array.from({ length: SMALL_BLOB_WORKERS }, () => runWorker(smallBlobs)),
+    ...Array.from({ length: SMALL_BLOB_WORKERS[workload] }, () => runWorker(smallBlobs)),
     ...Array.from({ length: LARGE_BLOB_WORKERS }, () => runWorker(largeBlobs)),
   ]);
   if (errors.length > 0) throw errors[0];

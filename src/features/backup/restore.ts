@@ -72,7 +72,7 @@ async function copyBlobs(
   }
 
   try {
-    await forEachBlob(reader.blobs, (entry) =>
+    await forEachBlob(reader.blobs, 'write', (entry) =>
       missingBlobIds.has(entry.id) ? copyBlob(entry) : verifyBlob(entry),
     );
     return copies;

@@ -44,7 +44,7 @@ export async function verifyBackup(
 
   const reportBytes = createProgressReporter(job, reader.blobs, VERIFY_PHASE);
   const corruptBlobIds: string[] = [];
-  await forEachBlob(reader.blobs, async (blob) => {
+  await forEachBlob(reader.blobs, 'read', async (blob) => {
     try {
       await reader.readChunks(blob, ({ plaintext }) => reportBytes(plaintext.length));
     } catch (error) {
