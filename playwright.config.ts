@@ -7,8 +7,8 @@ export default defineConfig({
   globalSetup: './test/e2e/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  // Unlike '100%', this respects the CPU affinity of a container.
-  workers: availableParallelism(),
+  // The extra worker uses the CPU time in which the others wait for a frame or the disk.
+  workers: availableParallelism() + 1,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
