@@ -16,6 +16,9 @@ beforeAll(async () => {
 }, 180_000);
 afterAll(() => rmSync(projectDirectory, { recursive: true, force: true }));
 
+const getFailedChecks = (candidate) =>
+  runChecks(candidate).filter(({ violations }) => violations.length > 0);
+
 const replaceText = (field, pattern, replacement) => ({
   description: `${field}: ${pattern} -> "${replacement}"`,
   apply: () => ({ ...release, [field]: release[field].replace(pattern, replacement) }),
@@ -114,11 +117,11 @@ const MUTATIONS = {
 };
 
 test('an unmodified prebuild passes every check', () => {
-  expect(runChecks(release).filter(({ violations }) => violations.length > 0)).toEqual([]);
+  expect(getFailedChecks(release)).toEqual([]);
 });
 
-describe.each(Object.keys(CHECKS))('"%s" fails', (checkName) => {
+describe.each(Object.keys(CHECKS))('only "%s" fails', (checkName) => {
   test.each(MUTATIONS[checkName])('on $description', ({ apply }) => {
-    expect(CHECKS[checkName](apply())).not.toEqual([]);
+    expect(getFailedChecks(apply()).map(({ name }) => name)).toEqual([checkName]);
   });
 });
