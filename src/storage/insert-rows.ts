@@ -15,9 +15,12 @@ export function insertValues(
 ): Promise<void> {
   const target = `"${tableName}" (${columnNames.map((name) => `"${name}"`).join()})`;
   const rowPlaceholders = `(${columnNames.map(() => '?').join()})`;
+  const command = onConflict === 'replace' ? 'insert or replace' : 'insert';
+  // `insert or ignore` would also skip a row that violates NOT NULL.
+  const upsertClause = onConflict === 'ignore' ? ' on conflict do nothing' : '';
   return inBatches(rows, (batch) =>
     query(
-      `insert or ${onConflict} into ${target} values ${batch.map(() => rowPlaceholders).join()}`,
+      `${command} into ${target} values ${batch.map(() => rowPlaceholders).join()}${upsertClause}`,
       batch.flat(),
     ),
   );
