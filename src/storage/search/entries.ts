@@ -1,12 +1,9 @@
 import { inArray, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../database';
+import { selectJsonValues } from '../json-values';
 import { searchEntries } from '../schema/core';
 
 export type Entry = Omit<typeof searchEntries.$inferSelect, 'words'>;
-
-/** A subquery of `values`. It binds one parameter, so the list may have any length. */
-export const selectJsonValues = (values: readonly (string | number)[]): SQL =>
-  sql`(select value from json_each(${JSON.stringify(values)}))`;
 
 /** The rows with these ids, in that order. */
 export async function readEntries(db: Db, ids: number[]): Promise<Entry[]> {

@@ -1,8 +1,9 @@
 import { inArray, sql } from 'drizzle-orm';
 import { partition, uniq } from 'es-toolkit';
 import type { Db } from '../database';
+import { selectJsonValues } from '../json-values';
 import { searchEntries } from '../schema/core';
-import { readEntries, selectJsonValues, selectSiblingId, type Entry } from './entries';
+import { readEntries, selectSiblingId, type Entry } from './entries';
 import { getBlockId, ID_STEP, type Field } from './layout';
 import { buildMatchAll, buildMatchAny, type Term } from './query';
 import { firstMatches } from './snippets';

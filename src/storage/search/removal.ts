@@ -5,8 +5,8 @@
 import { inArray, sql, type SQL } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Db, Tx } from '../database';
+import { selectJsonValues } from '../json-values';
 import { searchEntries } from '../schema/core';
-import { selectJsonValues } from './entries';
 import { deleteFtsRows, FTS_COLUMNS, mergeFtsSegments, rebuildFtsTable } from './fts-table';
 
 /** Securely deleting a token costs about as much as inserting this many. */

@@ -1,8 +1,9 @@
-import { and, sql } from 'drizzle-orm';
+import { and, inArray, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { throwIfCancelled } from '../../../base/failure';
 import type { BlobRow } from '../../../storage/blobs';
 import type { Db } from '../../../storage/database';
+import { selectJsonValues } from '../../../storage/json-values';
 import { notes } from '../../../storage/schema/notes';
 import type { SearchSource } from '../../../storage/search';
 import { createIndexer } from './indexer';
@@ -40,10 +41,9 @@ async function partitionRows(db: Db, table: SQLiteTable, backupRows: Row[]) {
   const keyFields = getPrimaryKeyFields(table);
   const getKey = (row: Row) => JSON.stringify(keyFields.map(([property]) => row[property]));
   // One JSON parameter costs the query builder far less than a parameter per row.
-  const keyFilters = keyFields.map(([property, column]) => {
-    const values = JSON.stringify(backupRows.map((row) => row[property]));
-    return sql`${column} in (select value from json_each(${values}))`;
-  });
+  const keyFilters = keyFields.map(([property, column]) =>
+    inArray(column, selectJsonValues(backupRows.map((row) => row[property]))),
+  );
   const trashFields = getFields(table).filter(([property]) => property === 'trashedAt');
   const candidates: Row[] = await db
     .select(Object.fromEntries([...keyFields, ...trashFields]))
