@@ -17,9 +17,16 @@ import { sealingQuery } from './sealed-columns';
 
 /** Reads. Both a space's `db` and a `Tx` are one. */
 export type Db = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values' | '$count'>;
-/** Reads and writes inside one transaction. */
-export interface Tx extends Db, Pick<SqliteRemoteDatabase, 'insert' | 'update' | 'delete' | 'run'> {
+
+export interface WritableDb
+  extends Db, Pick<SqliteRemoteDatabase, 'insert' | 'update' | 'delete' | 'run'> {
   insertRows: RowInserter;
+}
+
+/** Reads and writes inside one transaction. */
+export interface Tx extends WritableDb {
+  /** The disk space that is left for the journal and for new pages. */
+  getFreeBytes(): Promise<number>;
 }
 
 export interface Database {
@@ -29,7 +36,7 @@ export interface Database {
   close(): Promise<void>;
 }
 
-export function drizzleOver(query: SqlConnection['query']): Tx {
+export function drizzleOver(query: SqlConnection['query']): WritableDb {
   const builder = drizzle(async (sql, params: SqlValue[], method) => {
     const rows = await query(sql, params);
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
@@ -79,7 +86,7 @@ export async function openDatabase(
   const inTurn = <Result>(task: () => Promise<Result>) =>
     closed ? Promise.reject(failure('locked')) : queue(task);
   const query = sealingQuery(cipher, columnKey, connection);
-  const tx = drizzleOver(query);
+  const tx = Object.assign(drizzleOver(query), { getFreeBytes: () => files.freeBytes() });
 
   return {
     db: drizzleOver((statement, params) => inTurn(() => query(statement, params))),

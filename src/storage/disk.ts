@@ -11,9 +11,17 @@ export async function requireFreeSpace(files: Files, bytes: number): Promise<voi
   if ((await files.freeBytes()) < bytes + RESERVE_BYTES) throw failure('diskFull');
 }
 
+/** The text of SQLITE_FULL. The phone's driver exposes no result code. */
+const SQLITE_FULL_TEXT = 'database or disk is full';
+
+export const isSqliteFull = (error: unknown): boolean =>
+  error instanceof Error && (error.message.includes(SQLITE_FULL_TEXT) || isSqliteFull(error.cause));
+
 /** Each system words a full disk differently, so after a failed write the disk itself is asked. */
 export async function explainWriteError(files: Files, error: unknown): Promise<unknown> {
   if (error instanceof Failure) return error;
+  // A rollback has already freed the space that the transaction used up.
+  if (isSqliteFull(error)) return failure('diskFull');
   return (await files.freeBytes()) < RESERVE_BYTES ? failure('diskFull') : error;
 }
 

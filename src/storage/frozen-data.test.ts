@@ -13,7 +13,7 @@ import { collectIntruders, listIntruders } from '../features/lock';
 import { surveyInstall } from '../features/lock/install';
 import { correctNote, listNoteIds, noteTrash, readNoteText } from '../features/notes';
 import { lastSchedules } from '../features/reminders/alarms/schedules';
-import { eraseLegacyTokens, retrieve, search } from './search';
+import { rebuildIndex, retrieve, search } from './search';
 
 function loadFrozenPhone(version = 1) {
   const phone = createFreshPhone();
@@ -41,7 +41,7 @@ test('the search index of version 1 finds every kind of record', async () => {
 
 test('the search index of version 1 finds every kind of record after its rebuild', async () => {
   const { space } = await openFrozenSpace(expected.real.pin);
-  await eraseLegacyTokens(space);
+  await rebuildIndex(space);
   expect(await searchKinds(space, MARKER)).toEqual(['contact', 'file', 'hint', 'note', 'reminder']);
 });
 

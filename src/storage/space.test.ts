@@ -32,6 +32,15 @@ test('text is sealed inside the database too, under a fresh IV each time', async
   expect(one.slice(0, 24)).not.toBe(other.slice(0, 24));
 });
 
+test('SQLITE_FULL is reported as a full disk, even if there is space after the rollback', async () => {
+  const { space } = await unlockedPhone();
+  await space.db.values(sql`pragma max_page_count = 1`);
+
+  await expect(space.write((tx) => first.set(tx, 'x'.repeat(100_000)))).rejects.toMatchObject({
+    code: 'diskFull',
+  });
+});
+
 test('a failed write takes its blob with it, and leaves a write beside it alone', async () => {
   const { phone, space } = await unlockedPhone();
   const blob = await space.blobs.store(sourceOf(toUtf8(MARKER)));

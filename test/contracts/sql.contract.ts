@@ -2,6 +2,7 @@ import { fromUtf8, readAll } from '../../src/base/bytes';
 import { closing } from '../../src/base/closing';
 import type { Device } from '../../src/device';
 import type { Sql } from '../../src/device/sql';
+import { isSqliteFull } from '../../src/storage/disk';
 import { migrate } from '../../src/storage/migrate';
 import migrations from '../../src/storage/migrations/bundle.json';
 import { assertEqual, assertRejects, assertTrue } from './assertions';
@@ -99,6 +100,13 @@ export default defineContract('SQL', ['files', 'sql'], {
     await assertRejects(query('insert into items values (?)', [1]), 'the duplicate is rejected');
     await exec('rollback');
     assertEqual(await query('select count(*) from items', []), [[0]]);
+  },
+
+  async 'reports SQLITE_FULL in a form that the app recognizes'(ports, context) {
+    const { exec, query } = await openEmptyDatabase(ports, context);
+    await exec('create table items (value); pragma max_page_count = 4');
+    const insertion = query('insert into items values (zeroblob(100000))', []);
+    assertEqual(await insertion.catch(isSqliteFull), true);
   },
 
   async 'runs every migration of the app'(ports, context) {

@@ -1,10 +1,10 @@
-import { IndexUpgrade } from '../../features/search/screens/IndexUpgrade';
+import { IndexRebuilder } from '../../features/search/screens/IndexRebuilder';
 import { SearchCard } from '../../features/search/screens/SearchCard';
 import { SearchScreen } from '../../features/search/screens/SearchScreen';
 import type { Feature } from '../feature';
 
 export const search: Feature = {
   screens: { Search: SearchScreen },
-  Resident: IndexUpgrade,
+  Resident: IndexRebuilder,
   HomeBanner: SearchCard,
 };

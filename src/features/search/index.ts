@@ -1,17 +1,17 @@
 import { throwIfCancelled } from '../../base/failure';
 import type { Session } from '../../session/session';
-import { countLegacyRows, eraseLegacyTokens } from '../../storage/search';
+import { countRowsToRebuild, rebuildIndex } from '../../storage/search';
 
 /** A smaller index is rebuilt too quickly for a progress bar. */
 const MIN_ROW_COUNT_FOR_PROGRESS = 1000;
 
 /** Rebuilds an index from an earlier version, as a job. It does nothing once that has succeeded. */
-export async function upgradeIndex({ space, jobs }: Session): Promise<void> {
-  const totalCount = await countLegacyRows(space.db);
+export async function rebuildIndexIfPending({ space, jobs }: Session): Promise<void> {
+  const totalCount = await countRowsToRebuild(space.db);
   if (totalCount === null) return;
   const title = totalCount >= MIN_ROW_COUNT_FOR_PROGRESS ? 'Updating search' : null;
   await jobs.run(title, ({ signal, progress }) =>
-    eraseLegacyTokens(space, (rowCount) => {
+    rebuildIndex(space, (rowCount) => {
       throwIfCancelled(signal);
       progress(rowCount / Math.max(1, totalCount));
     }),

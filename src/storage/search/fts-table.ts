@@ -15,6 +15,8 @@ interface FtsRow {
 export const FTS_COLUMNS = { id: searchEntries.id, words: searchEntries.words };
 
 const REBUILD_BATCH_SIZE = 500;
+/** A rewrite journals the old pages and adds the new ones, and pages are larger than their blocks. */
+const REWRITE_SPACE_RATIO = 3;
 
 /** FTS5 flushes its pending changes whenever a rowid is lower than the previous one. */
 const sortById = (rows: FtsRow[]) => sortBy(rows, ['id']);
@@ -33,6 +35,12 @@ export const deleteFtsRows = (tx: Tx, rows: FtsRow[]): Promise<void> =>
       sql`insert into search_words (search_words, rowid, words) values ${sql.join(values, sql`, `)}`,
     );
   });
+
+/** Whether the disk can hold what `mergeFtsSegments` or `rebuildFtsTable` writes. */
+export async function hasSpaceToRewrite(tx: Tx): Promise<boolean> {
+  const [row] = await tx.values<[number]>(sql`select total(length(block)) from search_words_data`);
+  return (await tx.getFreeBytes()) >= REWRITE_SPACE_RATIO * (row?.[0] ?? 0);
+}
 
 /** Rewrites every page and every page key from the live tokens. */
 export async function mergeFtsSegments(tx: Tx): Promise<void> {

@@ -5,4 +5,4 @@ export type { SearchKind } from './layout';
 export { reindex, type SearchSource } from './reindex';
 export { retrieve, type RetrievedRecord } from './retrieve';
 export { idsByTitle } from './sorted';
-export { countLegacyRows, eraseLegacyTokens } from './upgrade';
+export { countRowsToRebuild, rebuildIndex } from './pending-rebuild';

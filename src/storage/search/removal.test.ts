@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
-import { beforeEach, describe, expect, test } from 'vitest';
-import { eraseLegacyTokens, search } from '.';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { countRowsToRebuild, rebuildIndex, search } from '.';
 import { unlockedPhone } from '../../../test/support/phone';
 import { indexTexts } from '../../../test/support/search';
 import { deleteFtsRows, insertFtsRows } from './fts-table';
 
-let space;
+let phone, space;
 
 /** The raw FTS5 pages and page keys. Prefix compression may omit a token's first characters. */
 async function readRawIndex() {
@@ -20,8 +20,14 @@ const findIds = async (query) => (await search(space.db, query, { limit: 10 })).
 /** Indexes `text` as the records 0 to `count - 1`. */
 const indexCopies = (count, text) => indexTexts(space, { ...range(count).map(() => text) });
 
+/** The words of `deleted` fill several pages, and the last of those also holds the word of `kept`. */
+function indexPageKeys(stem) {
+  const words = range(1000).map((index) => stem + index.toString(36));
+  return indexTexts(space, { deleted: words.join(' '), kept: 'ящик' });
+}
+
 beforeEach(async () => {
-  ({ space } = await unlockedPhone());
+  ({ phone, space } = await unlockedPhone());
 });
 
 test.each([
@@ -40,9 +46,7 @@ describe.each([
   ['a Cyrillic', 'ксилофон'],
 ])('deleting %s word that is a page key', (_script, stem) => {
   beforeEach(async () => {
-    // The deleted words fill several pages, and the last of those pages also holds the kept word.
-    const deleted = range(1000).map((index) => stem + index.toString(36));
-    await indexTexts(space, { deleted: deleted.join(' '), kept: 'ящик' });
+    await indexPageKeys(stem);
     await indexTexts(space, { deleted: null });
   });
 
@@ -52,6 +56,31 @@ describe.each([
 
   test('leaves the other words of the page searchable', async () => {
     expect(await findIds('ящик')).toEqual(['kept']);
+  });
+});
+
+describe('deleting a page key with no space to rewrite the index', () => {
+  let freeBytesMock;
+  beforeEach(async () => {
+    await rebuildIndex(space);
+    await indexPageKeys('xylophone');
+    freeBytesMock = vi.spyOn(phone.ports.files, 'freeBytes').mockResolvedValue(0);
+    await indexTexts(space, { deleted: null });
+  });
+
+  test('removes the record from search', async () => {
+    expect(await findIds('xylophone')).toEqual([]);
+  });
+
+  test('leaves a rebuild pending for as long as there is no space', async () => {
+    await rebuildIndex(space);
+    expect(await countRowsToRebuild(space.db)).toBe(1);
+  });
+
+  test('lets a rebuild erase the key once there is space', async () => {
+    freeBytesMock.mockRestore();
+    await rebuildIndex(space);
+    expect(await readRawIndex()).not.toContain('xylophone');
   });
 });
 
@@ -89,13 +118,13 @@ describe('a bulk removal', () => {
   });
 });
 
-test('eraseLegacyTokens erases a tombstone', async () => {
+test('rebuildIndex erases a tombstone', async () => {
   const rows = [{ id: 1, words: 'nwxylophone' }];
   await space.write((tx) => insertFtsRows(tx, rows));
   await space.write(async (tx) => {
     await tx.run(sql`insert into search_words (search_words, rank) values ('secure-delete', 0)`);
     await deleteFtsRows(tx, rows);
   });
-  await eraseLegacyTokens(space);
+  await rebuildIndex(space);
   expect(await readRawIndex()).not.toContain('ylophone');
 });

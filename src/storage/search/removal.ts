@@ -7,7 +7,14 @@ import { uniq } from 'es-toolkit';
 import type { Db, Tx } from '../database';
 import { selectJsonValues } from '../json-values';
 import { searchEntries } from '../schema/core';
-import { deleteFtsRows, FTS_COLUMNS, mergeFtsSegments, rebuildFtsTable } from './fts-table';
+import {
+  deleteFtsRows,
+  FTS_COLUMNS,
+  hasSpaceToRewrite,
+  mergeFtsSegments,
+  rebuildFtsTable,
+} from './fts-table';
+import { requestRebuild } from './pending-rebuild';
 
 /** Securely deleting a token costs about as much as inserting this many. */
 const SECURE_DELETE_COST_RATIO = 30;
@@ -55,12 +62,15 @@ async function hasStalePageKey(db: Db, deletedTokens: string[]): Promise<boolean
 export async function removeEntries(tx: Tx, entryIds: number[]): Promise<void> {
   if (entryIds.length === 0) return;
   const isRemoved = inArray(searchEntries.id, selectJsonValues(entryIds));
-  if (await isRebuildFaster(tx, isRemoved)) {
+  if ((await isRebuildFaster(tx, isRemoved)) && (await hasSpaceToRewrite(tx))) {
     await tx.delete(searchEntries).where(isRemoved);
     return rebuildFtsTable(tx);
   }
   const rows = await tx.delete(searchEntries).where(isRemoved).returning(FTS_COLUMNS);
   await deleteFtsRows(tx, rows);
   const deletedTokens = uniq(rows.flatMap(({ words }) => words.match(/[^ ]+/g) ?? []));
-  if (await hasStalePageKey(tx, deletedTokens)) await mergeFtsSegments(tx);
+  if (!(await hasStalePageKey(tx, deletedTokens))) return;
+  // Deleting is how the owner frees space, so it must not fail for want of space to rewrite.
+  if (await hasSpaceToRewrite(tx)) await mergeFtsSegments(tx);
+  else await requestRebuild(tx);
 }

@@ -11,7 +11,7 @@ import type { Device } from '../../../device';
 import type { Files } from '../../../device/files';
 import type { SqlConnection } from '../../../device/sql';
 import { inBatches } from '../../../storage/batches';
-import { drizzleOver, type Db, type Tx } from '../../../storage/database';
+import { drizzleOver, type Db, type WritableDb } from '../../../storage/database';
 import { explainWriteError } from '../../../storage/disk';
 import { inTransaction, migrate } from '../../../storage/migrate';
 import { sealingQuery } from '../../../storage/sealed-columns';
@@ -35,17 +35,17 @@ export const removeStagingDirectory = (files: Files): Promise<void> =>
   files.remove(STAGING_DIRECTORY);
 
 /** Nulls each dangling blob reference, or deletes its row if the column is NOT NULL. */
-async function removeDanglingReferences(tx: Tx): Promise<number> {
+async function removeDanglingReferences(db: WritableDb): Promise<number> {
   let droppedRowCount = 0;
   for (const table of backedUpTables) {
     for (const [property, column] of getBlobFields(table)) {
       const isDangling = sql`${column} is not null and ${column} not in (select id from blobs)`;
       if (column.notNull) {
-        droppedRowCount += await tx.$count(table, isDangling);
-        await tx.delete(table).where(isDangling);
+        droppedRowCount += await db.$count(table, isDangling);
+        await db.delete(table).where(isDangling);
       } else {
         const nullReference = { [property]: null };
-        await tx.update(table).set(nullReference).where(isDangling);
+        await db.update(table).set(nullReference).where(isDangling);
       }
     }
   }

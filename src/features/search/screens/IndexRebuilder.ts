@@ -1,14 +1,14 @@
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
-import { upgradeIndex } from '..';
+import { rebuildIndexIfPending } from '..';
 import { useSession } from '../../../shell/session';
 
 /** Mounted from unlock to lock. */
-export function IndexUpgrade() {
+export function IndexRebuilder() {
   const session = useSession();
   useEffect(() => {
     // After a cancellation or a failure, such as a full disk, the next unlock retries.
-    upgradeIndex(session).catch(noop);
+    rebuildIndexIfPending(session).catch(noop);
   }, [session]);
   return null;
 }

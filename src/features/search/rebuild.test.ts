@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
-import { upgradeIndex } from '.';
+import { rebuildIndexIfPending } from '.';
 import { unlockedPhone } from '../../../test/support/phone';
-import { countLegacyRows, search } from '../../storage/search';
+import { countRowsToRebuild, search } from '../../storage/search';
 import { createTextNote } from '../notes';
 
 test('the index is rebuilt only once', async () => {
@@ -9,8 +9,8 @@ test('the index is rebuilt only once', async () => {
   const onWrite = vi.fn();
   space.onWrite(onWrite);
 
-  await upgradeIndex(session);
-  await upgradeIndex(session);
+  await rebuildIndexIfPending(session);
+  await rebuildIndexIfPending(session);
 
   expect(onWrite).toHaveBeenCalledOnce();
 });
@@ -20,8 +20,8 @@ test('a cancelled rebuild is rolled back', async () => {
   await createTextNote(space, { title: 'Harbour', text: '' });
   session.jobs.running.subscribe(([job]) => job?.cancel());
 
-  await expect(upgradeIndex(session)).rejects.toMatchObject({ code: 'cancelled' });
+  await expect(rebuildIndexIfPending(session)).rejects.toMatchObject({ code: 'cancelled' });
 
   expect(await search(space.db, 'harbour', { limit: 1 })).toHaveLength(1);
-  expect(await countLegacyRows(space.db)).toBe(1);
+  expect(await countRowsToRebuild(space.db)).toBe(1);
 });
