@@ -1,6 +1,7 @@
 import { limitAsync, noop } from 'es-toolkit';
 import { closing } from '../../base/closing';
 import { wasStopped } from '../../base/failure';
+import { runOrderedPool, type StartTask } from '../../base/ordered-pool';
 import type { FileReader } from '../../device/files';
 import type { PickedFile } from '../../device/pickers';
 import type { Job } from '../../session/jobs';
@@ -8,7 +9,6 @@ import { openPicked } from '../../session/open-picked';
 import { pendingImports } from '../../storage/schema/vault';
 import type { Space } from '../../storage/space';
 import { commitFiles, stageFile, type StagedFile } from './adding';
-import { createOrderedPool } from './ordered-pool';
 import type { Vault } from './vault';
 
 /**
@@ -89,10 +89,10 @@ async function importEntries(
   let settledCount = 0;
   let storedFraction = 0;
 
-  const pool = createOrderedPool(IMPORT_LIMITS, async (file: StagedEntry | null) => {
+  async function settleEntry(file: StagedEntry | null) {
     settledCount++;
     if (file) await committer.addFile(file);
-  });
+  }
 
   async function storeEntry(entry: ImportEntry, source: FileReader): Promise<StagedEntry> {
     // The time is read before any await, so that the order by date is the order of the pick.
@@ -105,21 +105,24 @@ async function importEntries(
     return { ...(await stageBlob(vault, file, blob, source)), entry };
   }
 
-  for (const entry of entries) {
-    if (signal.aborted) break;
-    const recordError = (error: unknown) => {
-      entry.error = error;
-      return null;
-    };
-    const source = await openPicked(entry.picked).catch(recordError);
-    await pool.startTask(source?.size ?? 0, async () => {
-      const file =
-        source && (await closing(source, () => storeEntry(entry, source)).catch(recordError));
-      await entry.picked.release().catch(noop);
-      return file;
-    });
+  async function startEntries(startTask: StartTask<StagedEntry | null>) {
+    for (const entry of entries) {
+      if (signal.aborted) break;
+      const recordError = (error: unknown) => {
+        entry.error = error;
+        return null;
+      };
+      const source = await openPicked(entry.picked).catch(recordError);
+      await startTask(source?.size ?? 0, async () => {
+        const file =
+          source && (await closing(source, () => storeEntry(entry, source)).catch(recordError));
+        await entry.picked.release().catch(noop);
+        return file;
+      });
+    }
   }
-  await pool.consumeRemaining();
+
+  await runOrderedPool(IMPORT_LIMITS, startEntries, settleEntry);
   await committer.commitRemaining();
 }
 
