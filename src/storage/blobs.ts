@@ -24,6 +24,8 @@ export type BlobRow = typeof blobs.$inferSelect;
 
 export type OpenBlob = OpenStream & FileReader;
 
+type FillBlob = (sink: ByteSink) => Promise<void>;
+
 export type Blobs = ReturnType<typeof createBlobs>;
 
 /**
@@ -49,12 +51,7 @@ export function createBlobs({ cipher, files }: StoragePorts, spaceId: string, db
       await discard(orphans.flat());
     });
 
-  async function storeSealed(
-    key: Bytes,
-    size: number,
-    fill: (sink: ByteSink) => Promise<void>,
-  ): Promise<BlobRow> {
-    await requireFreeSpace(files, sealedSize(size));
+  async function writeSealed(key: Bytes, size: number, fill: FillBlob): Promise<BlobRow> {
     const id = newName(cipher);
     madeInThisRun.add(id);
     try {
@@ -65,6 +62,11 @@ export function createBlobs({ cipher, files }: StoragePorts, spaceId: string, db
       await discard([id]);
       throw explained;
     }
+  }
+
+  async function storeSealed(key: Bytes, size: number, fill: FillBlob): Promise<BlobRow> {
+    await requireFreeSpace(files, sealedSize(size));
+    return writeSealed(key, size, fill);
   }
 
   async function find(id: string): Promise<BlobRow> {
@@ -101,6 +103,8 @@ export function createBlobs({ cipher, files }: StoragePorts, spaceId: string, db
     },
     /** Makes a new blob of a stream that is sealed already. The caller authenticates it. */
     storeSealed,
+    /** Like `storeSealed`, for a caller that has checked the free space for many blobs at once. */
+    writeSealed,
     /** Deletes the files of blobs that have no row. */
     discard,
     /** Like `discard`, but asks the database first: a commit that reports failure may have held. */

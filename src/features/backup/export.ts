@@ -1,4 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
+import { once } from 'es-toolkit';
 import { closing } from '../../base/closing';
 import { wasStopped } from '../../base/failure';
 import { requireValid } from '../../base/fields';
@@ -42,23 +43,24 @@ async function writeAndVerify(
   skippedBlobIds: Set<string>,
   job: Job,
 ) {
-  const [backupKey, writeFile] = await Promise.all([
-    createBackupKey(cipher, passphrase),
-    openOutbox(outputDirectory),
-  ]);
+  // The key is derived on another thread, while this one reads the first rows.
+  const pendingKey = createBackupKey(cipher, passphrase);
+  // A rejection is raised by `getWriter`.
+  pendingKey.catch(() => undefined);
+  const writeFile = await openOutbox(outputDirectory);
   const fileName = `${datedName('Backup', space.clock)}.ptkb`;
   const result = { size: 0, corruptBlobIds: [] as string[] };
 
   const fill = (output: ByteSink) =>
-    withBufferedSink(output, job.signal, async (sink) => {
-      const writer = await createBackupWriter(cipher, backupKey, sink);
-      await writeSpace(space, writer, skippedBlobIds, job);
+    withBufferedSink(output, job.signal, (sink) => {
+      const getWriter = once(async () => createBackupWriter(cipher, await pendingKey, sink));
+      return writeSpace(space, getWriter, skippedBlobIds, job);
     });
 
   const verify = (file: CreatedFile) =>
     closing(file.open(), async (source) => {
       result.size = source.size;
-      result.corruptBlobIds = await verifyBackup(cipher, space, backupKey, source, job);
+      result.corruptBlobIds = await verifyBackup(cipher, space, await pendingKey, source, job);
     }).catch((error: unknown) => {
       throw wasStopped(error) ? error : backupFailure('verificationFailed');
     });

@@ -1,12 +1,13 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { uniq } from 'es-toolkit';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import {
   dumpRecords,
   exportToFile,
   restoreFromBytes,
   searchKinds,
 } from '../../../test/support/backup';
-import { unlockedPhone } from '../../../test/support/phone';
+import { quietJob, unlockedPhone } from '../../../test/support/phone';
 import { filesHolding, filesUnder, MARKER } from '../../../test/support/disk';
 import { addVaultFile, populateSpace } from '../../../test/support/sample-records';
 import { DAY } from '../../base/calendar';
@@ -75,6 +76,16 @@ describe('a backup with every kind of record', () => {
     });
     expect(expected.length).toBeGreaterThan(2);
     expect(actual).toEqual(expected);
+  });
+
+  test('advances the progress bar in every phase of a restore', async () => {
+    const progress = vi.fn();
+    await restoreFromBytes(target, bytes, { job: { ...quietJob(), progress } });
+
+    const { calls } = progress.mock;
+    const advancingCalls = calls.filter(([share], index) => share > calls[index - 1]?.[0]);
+    const labels = uniq(advancingCalls.map(([, label]) => label));
+    expect(labels).toEqual(['Checking', 'Files', 'Records', 'Search']);
   });
 
   test('leaves no plaintext on disk after a restore', async () => {

@@ -1,18 +1,23 @@
 import { sameBytes } from '../../base/bytes';
 import { closing } from '../../base/closing';
 import { failure } from '../../base/failure';
+import { runOrderedPool, type StartTask } from '../../base/ordered-pool';
+import { CHUNK_BYTES, SEALED_CHUNK_BYTES } from '../../crypto/sealed-stream';
 import type { Cipher } from '../../device/cipher';
 import type { ByteSink, ByteSource } from '../../device/files';
 import type { Job } from '../../session/jobs';
 import type { BlobRow } from '../../storage/blobs';
 import type { Space } from '../../storage/space';
-import { forEachBlob } from './concurrency';
 import { backupFailure } from './failures';
+import { DESCRIPTOR_BYTES } from './file/descriptor';
+import { createEntryReader, type Entry } from './file/entries';
 import type { BackupKey } from './file/header';
-import { openBackupReader } from './file/reader';
-import { createProgressReporter } from './progress';
+import { parseManifest } from './file/manifest';
+import { addReadWindow } from './file/read-window';
+import { EXPORT_PHASES, startPhase } from './progress';
 
-const VERIFY_PHASE = { label: 'Reading it back', start: 0.5, end: 1 };
+const READ_WINDOW_BYTES = DESCRIPTOR_BYTES + SEALED_CHUNK_BYTES;
+const VERIFY_LIMITS = { maxTaskCount: 8, maxTotalSize: 4 * CHUNK_BYTES };
 
 const NULL_SINK: ByteSink = { write: () => Promise.resolve() };
 
@@ -27,31 +32,48 @@ async function isSourceBlobCorrupt(space: Space, blob: BlobRow, signal: AbortSig
 }
 
 /**
- * Authenticates all of `source`, as a restore does. Resolves to the ids of the blobs that fail
+ * Authenticates all of `file` in one sequential pass. Resolves to the ids of the blobs that fail
  * because they are corrupt in `space` too, and rejects on any other corruption.
  */
 export async function verifyBackup(
   cipher: Cipher,
   space: Space,
   backupKey: BackupKey,
-  source: ByteSource,
+  file: ByteSource,
   job: Job,
 ): Promise<string[]> {
-  if (!sameBytes(await source.read(0, backupKey.header.length), backupKey.header))
-    throw backupFailure('corruptBackup');
-  const reader = await openBackupReader(cipher, backupKey, source, job.signal);
-  for (const page of reader.rowPages) await reader.readJson(page);
-
-  const reportBytes = createProgressReporter(job, reader.blobs, VERIFY_PHASE);
+  const reportBytes = startPhase(job, EXPORT_PHASES.verify, file.size);
+  const source = addReadWindow(file, READ_WINDOW_BYTES);
+  const reader = createEntryReader(cipher, backupKey, source, job.signal);
   const corruptBlobIds: string[] = [];
-  await forEachBlob(reader.blobs, 'read', async (blob) => {
+
+  async function verifyBlob(blob: Entry) {
     try {
-      await reader.readChunks(blob, ({ plaintext }) => reportBytes(plaintext.length));
+      await reader.readChunks(blob, 'sealed', (chunk) => reportBytes(chunk.length));
     } catch (error) {
       if (!backupFailure.is(error, 'corruptBackup')) throw error;
       if (!(await isSourceBlobCorrupt(space, blob, job.signal))) throw error;
       corruptBlobIds.push(blob.id);
     }
-  });
+  }
+
+  async function verifyJson(entry: Entry) {
+    const json = await reader.readJson(entry);
+    if (entry.kind === 'manifest') parseManifest(json);
+    reportBytes(entry.size);
+  }
+
+  function verifyEntry(entry: Entry, startTask: StartTask<void>) {
+    if (entry.kind !== 'blob') return verifyJson(entry);
+    // The scan waits for a blob of several chunks, so that the read offsets keep ascending.
+    if (entry.size > CHUNK_BYTES) return verifyBlob(entry);
+    return startTask(entry.size, () => verifyBlob(entry));
+  }
+
+  if (!sameBytes(await source.read(0, backupKey.header.length), backupKey.header))
+    throw backupFailure('corruptBackup');
+  await runOrderedPool(VERIFY_LIMITS, (startTask) =>
+    reader.scanEntries((entry) => verifyEntry(entry, startTask)),
+  );
   return corruptBlobIds;
 }

@@ -1,6 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import { readAll, sourceOf } from '../../base/bytes';
 import { closing } from '../../base/closing';
 import { failure, throwIfCancelled } from '../../base/failure';
+import { runOrderedPool, type StartTask } from '../../base/ordered-pool';
 import { pipeline } from '../../base/pipeline';
 import { CHUNK_BYTES } from '../../crypto/sealed-stream';
 import type { FileReader } from '../../device/files';
@@ -10,33 +12,50 @@ import type { BlobRow } from '../../storage/blobs';
 import migrations from '../../storage/migrations/bundle.json';
 import { blobs as blobTable } from '../../storage/schema/core';
 import type { Space } from '../../storage/space';
-import type { Manifest } from './file/reader';
+import type { Manifest } from './file/manifest';
 import type { BackupWriter } from './file/writer';
-import { createProgressReporter } from './progress';
+import { EXPORT_PHASES, startPhase } from './progress';
 import { readRowPage } from './records/row-pages';
-import { backedUpTables, forEachPage } from './records/tables';
+import { backedUpTables, listPages, type Page } from './records/tables';
 
-const WRITE_PHASE = { label: 'Writing', start: 0, end: 0.5 };
+const PREFETCH_LIMITS = { maxTaskCount: 16, maxTotalSize: 4 * CHUNK_BYTES };
+
+interface QueuedBlob {
+  blob: BlobRow;
+  /** The sealed stream of a single-chunk blob, in memory. */
+  prefetched: FileReader | null;
+}
+
+/** Resolves once the backup key has been derived, and always to the same writer. */
+type GetWriter = () => Promise<BackupWriter>;
 
 /** Writes the manifest and all rows from one transaction's snapshot. Resolves to its blob rows. */
-const writeRecords = (space: Space, writer: BackupWriter, signal: AbortSignal) =>
+const writeRecords = (space: Space, getWriter: GetWriter, job: Job) =>
   space.write(async (tx) => {
+    const blobs: BlobRow[] = [];
+    for (const { filter } of await listPages(tx, [blobTable])) {
+      throwIfCancelled(job.signal);
+      blobs.push(...(await tx.select().from(blobTable).where(filter)));
+    }
     const manifest: Manifest = {
       schemaVersion: migrations.length,
       createdAt: space.clock.now(),
       spaceAge: await spaceAge(tx, space.clock),
     };
-    await writer.addJson('manifest', manifest);
-    for (const table of backedUpTables) {
-      await forEachPage(tx, table, async (pageFilter) => {
-        throwIfCancelled(signal);
-        await writer.addJson('rows', await readRowPage(tx, table, pageFilter));
-      });
+    const pages = await listPages(tx, backedUpTables);
+    const entryCount = 1 + pages.length;
+    const reportEntries = startPhase(job, EXPORT_PHASES.records, entryCount);
+
+    const readEntry = async (index: number) =>
+      index === 0 ? manifest : readRowPage(tx, pages[index - 1] as Page);
+
+    async function writeEntry(json: unknown, index: number) {
+      const writer = await getWriter();
+      await writer.addJson(index === 0 ? 'manifest' : 'rows', json);
+      reportEntries(1);
     }
-    const blobs: BlobRow[] = [];
-    await forEachPage(tx, blobTable, async (pageFilter) => {
-      blobs.push(...(await tx.select().from(blobTable).where(pageFilter)));
-    });
+
+    await pipeline(entryCount, readEntry, writeEntry, job.signal);
     return blobs;
   });
 
@@ -46,14 +65,15 @@ const writeRecords = (space: Space, writer: BackupWriter, signal: AbortSignal) =
  */
 export async function writeSpace(
   space: Space,
-  writer: BackupWriter,
+  getWriter: GetWriter,
   skippedBlobIds: Set<string>,
   job: Job,
 ): Promise<void> {
-  const { signal } = job;
-  const allBlobs = await writeRecords(space, writer, signal);
+  const allBlobs = await writeRecords(space, getWriter, job);
   const blobs = allBlobs.filter((blob) => !skippedBlobIds.has(blob.id));
-  const options = { signal, onBytes: createProgressReporter(job, blobs, WRITE_PHASE) };
+  const writer = await getWriter();
+  const totalBytes = sumBy(blobs, (blob) => blob.size);
+  const options = { signal: job.signal, onBytes: startPhase(job, EXPORT_PHASES.blobs, totalBytes) };
 
   async function openOrSkip(blob: BlobRow): Promise<FileReader | null> {
     try {
@@ -65,20 +85,25 @@ export async function writeSpace(
     }
   }
 
-  /** Reads a single-chunk blob into memory while earlier blobs are still being written. */
-  async function prefetchBlob(index: number) {
-    const blob = blobs[index] as BlobRow;
-    const file = blob.size <= CHUNK_BYTES ? await openOrSkip(blob) : null;
-    return { blob, prefetched: file && sourceOf(await closing(file, readAll)) };
+  /** Reads single-chunk blobs into memory while earlier blobs are still being written. */
+  async function queueBlobs(startTask: StartTask<QueuedBlob>) {
+    for (const blob of blobs) {
+      const isSingleChunk = blob.size <= CHUNK_BYTES;
+      await startTask(isSingleChunk ? blob.size : 0, async () => {
+        const file = isSingleChunk ? await openOrSkip(blob) : null;
+        return { blob, prefetched: file && sourceOf(await closing(file, readAll)) };
+      });
+    }
   }
 
-  async function writeBlob({ blob, prefetched }: Awaited<ReturnType<typeof prefetchBlob>>) {
+  async function writeBlob({ blob, prefetched }: QueuedBlob) {
+    throwIfCancelled(job.signal);
     if (skippedBlobIds.has(blob.id)) return;
     const stream = prefetched ?? (await openOrSkip(blob));
     if (stream)
       await closing(stream, () => writer.addStream({ kind: 'blob', ...blob }, stream, options));
   }
 
-  await pipeline(blobs.length, prefetchBlob, writeBlob, signal);
+  await runOrderedPool(PREFETCH_LIMITS, queueBlobs, writeBlob);
   await writer.finish();
 }

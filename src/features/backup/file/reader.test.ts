@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { nodeCipher as cipher } from '../../../../dev/stand-ins/node/cipher';
-import { quietJob } from '../../../../test/support/phone';
 import { concatBytes, sourceOf } from '../../../base/bytes';
 import { createBackupKey, readHeader } from './header';
 import { openBackupReader } from './reader';
@@ -34,7 +33,7 @@ beforeAll(async () => {
 
 async function readRowPages(content) {
   await readHeader(cipher, sourceOf(content));
-  const reader = await openBackupReader(cipher, backupKey, sourceOf(content), quietJob().signal);
+  const reader = await openBackupReader(cipher, backupKey, sourceOf(content));
   return Promise.all(reader.rowPages.map(reader.readJson));
 }
 

@@ -1,5 +1,6 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { throwIfCancelled } from '../../../base/failure';
+import type { Job } from '../../../session/jobs';
 import { inBatches } from '../../../storage/batches';
 import type { Tx } from '../../../storage/database';
 import { contacts } from '../../../storage/schema/contacts';
@@ -8,6 +9,7 @@ import { notes } from '../../../storage/schema/notes';
 import { reminders } from '../../../storage/schema/reminders';
 import { vaultItems } from '../../../storage/schema/vault';
 import { reindex, type SearchSource } from '../../../storage/search';
+import { RESTORE_PHASES, startPhase } from '../progress';
 import type { Row } from './tables';
 
 const TABLES_BY_KIND: Record<SearchSource['kind'], SQLiteTable> = {
@@ -30,14 +32,16 @@ export function createIndexer(searchSources: SearchSource[]) {
         records.push({ source, id: String(id), modifiedAt: Number(updatedAt ?? createdAt) });
     },
     /** Search lists the most recently indexed record first, so the oldest are indexed first. */
-    async writeIndex(tx: Tx, signal: AbortSignal): Promise<void> {
+    async writeIndex(tx: Tx, job: Job): Promise<void> {
       records.sort((a, b) => a.modifiedAt - b.modifiedAt);
+      const reportRecords = startPhase(job, RESTORE_PHASES.index, records.length);
       await inBatches(records, async (batch) => {
-        throwIfCancelled(signal);
+        throwIfCancelled(job.signal);
         for (const source of searchSources) {
           const ids = batch.filter((record) => record.source === source).map(({ id }) => id);
           await reindex(tx, source, ids);
         }
+        reportRecords(batch.length);
       });
     },
   };

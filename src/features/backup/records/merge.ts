@@ -1,19 +1,21 @@
 import { and, inArray, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { throwIfCancelled } from '../../../base/failure';
+import type { Job } from '../../../session/jobs';
 import type { BlobRow } from '../../../storage/blobs';
 import type { Db } from '../../../storage/database';
 import { selectJsonValues } from '../../../storage/json-values';
 import { notes } from '../../../storage/schema/notes';
 import type { SearchSource } from '../../../storage/search';
+import { RESTORE_PHASES, startPhase } from '../progress';
 import { createIndexer } from './indexer';
 import { MERGE_RULES, repairFolderTree, type RuleContext } from './merge-rules';
 import {
   backedUpTables,
-  forEachPage,
   getBlobFields,
   getFields,
   getPrimaryKeyFields,
+  listPages,
   type Row,
 } from './tables';
 
@@ -23,7 +25,7 @@ interface MergeContext extends RuleContext {
   /** This space's age minus the exported space's. Added to `trashedAt`, it preserves the days left. */
   ageOffset: number;
   searchSources: SearchSource[];
-  signal: AbortSignal;
+  job: Job;
 }
 
 const isTrashed = (row: Row | undefined) => typeof row?.trashedAt === 'number';
@@ -65,15 +67,12 @@ async function partitionRows(db: Db, table: SQLiteTable, backupRows: Row[]) {
 /** Resolves to the ids of the blobs that belong to rows of `backupDb` which `db` lacks. */
 export async function findMissingBlobIds(db: Db, backupDb: Db): Promise<Set<string>> {
   const blobIds = new Set<string>();
-  for (const table of backedUpTables) {
-    const blobFields = getBlobFields(table);
-    if (blobFields.length === 0) continue;
-    const selection = Object.fromEntries([...getPrimaryKeyFields(table), ...blobFields]);
-    await forEachPage(backupDb, table, async (pageFilter) => {
-      const backupRows = await backupDb.select(selection).from(table).where(pageFilter);
-      const { missingRows } = await partitionRows(db, table, backupRows);
-      for (const id of getBlobIds(table, missingRows)) blobIds.add(id);
-    });
+  const ownerTables = backedUpTables.filter((table) => getBlobFields(table).length > 0);
+  for (const { table, filter } of await listPages(backupDb, ownerTables)) {
+    const selection = Object.fromEntries([...getPrimaryKeyFields(table), ...getBlobFields(table)]);
+    const backupRows = await backupDb.select(selection).from(table).where(filter);
+    const { missingRows } = await partitionRows(db, table, backupRows);
+    for (const id of getBlobIds(table, missingRows)) blobIds.add(id);
   }
   return blobIds;
 }
@@ -104,7 +103,7 @@ function remapRows(
 
 /** Inserts the rows of `backupDb` that the space lacks, and indexes them. It overwrites no data. */
 export async function mergeRecords(context: MergeContext) {
-  const { tx, backupDb, copiedBlobs, signal } = context;
+  const { tx, backupDb, copiedBlobs, job } = context;
   const indexer = createIndexer(context.searchSources);
   const unusedBlobIds = new Set([...copiedBlobs.values()].map((blob) => blob.id));
   const outcome = { noteCopyCount: 0, hasTrashedRecords: false };
@@ -122,14 +121,15 @@ export async function mergeRecords(context: MergeContext) {
     indexer.addRows(table, rows);
   }
 
-  for (const table of backedUpTables) {
-    await forEachPage(backupDb, table, async (pageFilter) => {
-      throwIfCancelled(signal);
-      const pageQuery = backupDb.select().from(table).where(pageFilter);
-      await mergePage(table, await pageQuery.orderBy(sql`rowid`));
-    });
+  const pages = await listPages(backupDb, backedUpTables);
+  const reportPages = startPhase(job, RESTORE_PHASES.merge, pages.length);
+  for (const { table, filter } of pages) {
+    throwIfCancelled(job.signal);
+    const pageQuery = backupDb.select().from(table).where(filter);
+    await mergePage(table, await pageQuery.orderBy(sql`rowid`));
+    reportPages(1);
   }
   await repairFolderTree(tx);
-  await indexer.writeIndex(tx, signal);
+  await indexer.writeIndex(tx, job);
   return { ...outcome, unusedBlobIds: [...unusedBlobIds] };
 }

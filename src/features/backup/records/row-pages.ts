@@ -1,13 +1,13 @@
 /** The JSON form of rows in a backup. Pages contain insights, so no library validates them. */
 import { hex } from '@scure/base';
-import { getTableName, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableName, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { fromUtf8, toUtf8 } from '../../../base/bytes';
 import type { SqlConnection, SqlValue } from '../../../device/sql';
 import type { Db } from '../../../storage/database';
 import { insertValues } from '../../../storage/insert-rows';
 import { backupFailure } from '../failures';
-import { getFields, MAX_PAGE_ROWS } from './tables';
+import { getFields, MAX_PAGE_ROWS, type Page } from './tables';
 
 /** `raw` is SQLite's own value. The others are the plaintext of a sealed column, as a string. */
 const ENCODINGS = ['raw', 'text', 'json', 'hex'] as const;
@@ -40,15 +40,11 @@ function decodeCell(cell: Cell, encoding: Encoding | undefined): SqlValue {
   return encoding === 'hex' ? new Uint8Array(hex.decode(cell)) : toUtf8(cell);
 }
 
-export async function readRowPage(
-  db: Db,
-  table: SQLiteTable,
-  pageFilter: SQL | undefined,
-): Promise<RowPage> {
+export async function readRowPage(db: Db, { table, filter }: Page): Promise<RowPage> {
   const columns = getFields(table).map(([, column]) => column);
   const encodings = columns.map(getEncoding);
   const rows = await db.values<SqlValue[]>(
-    sql`select ${sql.join(columns, sql`, `)} from ${table} where ${pageFilter} order by rowid`,
+    sql`select ${sql.join(columns, sql`, `)} from ${table} where ${filter} order by rowid`,
   );
   return {
     table: getTableName(table),

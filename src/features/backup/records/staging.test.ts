@@ -16,7 +16,7 @@ beforeEach(async () => {
   await saveHint(source.space, { site: 'Bank', username: '', hint: 'first pet' });
   const file = sourceOf(new Uint8Array((await exportToFile(source)).bytes));
   const backupKey = await deriveBackupKey(ports.cipher, file, PASSPHRASE);
-  reader = await openBackupReader(ports.cipher, backupKey, file, quietJob().signal);
+  reader = await openBackupReader(ports.cipher, backupKey, file);
 });
 
 test('migrations that are newer than a backup are applied to its rows', async () => {
@@ -27,6 +27,7 @@ test('migrations that are newer than a backup are applied to its rows', async ()
     ports,
     reader,
     [...migrations, newMigration],
+    quietJob(),
     ({ backupDb }) => backupDb.values(sql`select clue, rank from hints`),
   );
   expect([fromUtf8(clue), rank]).toEqual(['first pet', 7]);
@@ -34,6 +35,6 @@ test('migrations that are newer than a backup are applied to its rows', async ()
 
 test('a backup with a newer schema version is rejected', async () => {
   await expect(
-    withStagedRecords(ports, reader, migrations.slice(0, -1), async () => {}),
+    withStagedRecords(ports, reader, migrations.slice(0, -1), quietJob(), async () => {}),
   ).rejects.toMatchObject({ code: 'newerBackup' });
 });

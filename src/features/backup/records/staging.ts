@@ -10,6 +10,7 @@ import { newKey, newName } from '../../../crypto/keys';
 import type { Device } from '../../../device';
 import type { Files } from '../../../device/files';
 import type { SqlConnection } from '../../../device/sql';
+import type { Job } from '../../../session/jobs';
 import { inBatches } from '../../../storage/batches';
 import { drizzleOver, type Db, type WritableDb } from '../../../storage/database';
 import { explainWriteError } from '../../../storage/disk';
@@ -17,6 +18,7 @@ import { inTransaction, migrate } from '../../../storage/migrate';
 import { sealingQuery } from '../../../storage/sealed-columns';
 import { backupFailure } from '../failures';
 import type { BackupReader } from '../file/reader';
+import { RESTORE_PHASES, startPhase } from '../progress';
 import { insertRowPage } from './row-pages';
 import { backedUpTables, getBlobFields } from './tables';
 
@@ -56,8 +58,10 @@ async function loadRecords(
   connection: SqlConnection,
   reader: BackupReader,
   migrations: string[],
+  job: Job,
 ): Promise<StagedRecords> {
   const backupDb = drizzleOver(connection.query);
+  const reportPages = startPhase(job, RESTORE_PHASES.stage, reader.rowPages.length);
   await connection.exec(`
     pragma journal_mode = memory; pragma synchronous = off;
     pragma temp_store = memory; pragma foreign_keys = off; pragma cache_size = -16384`);
@@ -70,8 +74,10 @@ async function loadRecords(
         batch.flatMap(({ id, size }) => [id, size]),
       ),
     );
-    for (const page of reader.rowPages)
+    for (const page of reader.rowPages) {
       await insertRowPage(connection.query, await reader.readJson(page));
+      reportPages(1);
+    }
   });
   await migrate(connection, migrations);
   await connection.exec('pragma foreign_keys = on');
@@ -83,6 +89,7 @@ export async function withStagedRecords<Result>(
   { cipher, files, sql: databases }: StagingPorts,
   reader: BackupReader,
   migrations: string[],
+  job: Job,
   work: (staged: StagedRecords) => Promise<Result>,
 ): Promise<Result> {
   if (reader.manifest.schemaVersion > migrations.length) throw backupFailure('newerBackup');
@@ -100,7 +107,7 @@ export async function withStagedRecords<Result>(
   async function stageRecords(connection: SqlConnection) {
     await connection.exec(`pragma key = "x'${hex.encode(newKey(cipher))}'"`);
     const query = sealingQuery(cipher, newKey(cipher), connection);
-    return loadRecords({ ...connection, query }, reader, migrations);
+    return loadRecords({ ...connection, query }, reader, migrations, job);
   }
 
   try {

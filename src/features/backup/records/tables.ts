@@ -52,31 +52,41 @@ export function getBlobFields(table: SQLiteTable): Field[] {
 export const MAX_PAGE_ROWS = 500;
 const TARGET_PAGE_BYTES = 1024 * 1024;
 
-/**
- * Splits `table` into pages by rowid, and calls `visitPage` with the WHERE condition of each. A page
- * ends at `MAX_PAGE_ROWS` rows, or with the row that brings it to `TARGET_PAGE_BYTES`.
- */
-export async function forEachPage(
-  db: Db,
-  table: SQLiteTable,
-  visitPage: (pageFilter: SQL | undefined) => Promise<void>,
-): Promise<void> {
+export interface Page {
+  table: SQLiteTable;
+  /** The WHERE condition that selects the page's rows. */
+  filter: SQL | undefined;
+}
+
+/** A page ends at `MAX_PAGE_ROWS` rows, or with the row that brings it to `TARGET_PAGE_BYTES`. */
+async function listTablePages(db: Db, table: SQLiteTable): Promise<Page[]> {
   const columnSizes = getFields(table).map(([, column]) => sql`coalesce(length(${column}), 0)`);
   const tableFilter = table === preferences ? isPortablePreference : undefined;
+  const pages: Page[] = [];
   let firstRowid = Number.MIN_SAFE_INTEGER;
   for (;;) {
     const rowSizes = await db.values<[number, number]>(
       sql`select rowid as row_id, ${sql.join(columnSizes, sql` + `)} from ${table}
           where rowid >= ${firstRowid} order by rowid limit ${MAX_PAGE_ROWS}`,
     );
-    if (rowSizes.length === 0) return;
+    if (rowSizes.length === 0) return pages;
     let pageBytes = 0;
     for (const [index, [rowid, rowBytes]] of rowSizes.entries()) {
       pageBytes += rowBytes;
       if (pageBytes < TARGET_PAGE_BYTES && index < rowSizes.length - 1) continue;
-      await visitPage(and(sql`rowid between ${firstRowid} and ${rowid}`, tableFilter));
+      pages.push({
+        table,
+        filter: and(sql`rowid between ${firstRowid} and ${rowid}`, tableFilter),
+      });
       firstRowid = rowid + 1;
       pageBytes = 0;
     }
   }
+}
+
+/** Splits each of `pagedTables` into pages by rowid. */
+export async function listPages(db: Db, pagedTables: SQLiteTable[]): Promise<Page[]> {
+  const pages: Page[] = [];
+  for (const table of pagedTables) pages.push(...(await listTablePages(db, table)));
+  return pages;
 }
