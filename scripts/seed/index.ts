@@ -2,6 +2,7 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import { faker } from '@faker-js/faker/locale/en_GB';
 import { createNodePhone } from '../../dev/stand-ins/node/phone';
+import { rebuildIndexIfPending } from '../../src/features/search';
 import type { Vault } from '../../src/features/vault';
 import { seedContacts } from './contacts';
 import { seedHints } from './hints';
@@ -49,6 +50,8 @@ export async function seedDataDirectory(
   phone.setDate(now);
   const session = await phone.setUp(SEED_PIN);
   try {
+    // The app does this at the first unlock, while the index is still empty.
+    await rebuildIndexIfPending(session);
     await seedSpace(session.vault, size);
   } finally {
     await session.close();
