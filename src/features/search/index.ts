@@ -5,7 +5,7 @@ import { countRowsToRebuild, rebuildIndex } from '../../storage/search';
 /** A smaller index is rebuilt too quickly for a progress bar. */
 const MIN_ROW_COUNT_FOR_PROGRESS = 1000;
 
-/** Rebuilds an index from an earlier version, as a job. It does nothing once that has succeeded. */
+/** Runs the rebuild as a job, which the owner can cancel. */
 export async function rebuildIndexIfPending({ space, jobs }: Session): Promise<void> {
   const totalCount = await countRowsToRebuild(space.db);
   if (totalCount === null) return;
