@@ -31,7 +31,7 @@ export function createEntryReader(
   source: ByteSource,
   signal?: AbortSignal,
 ) {
-  /** Passes each entry to `onEntry` in file order. It reads only the descriptors. */
+  /** Passes each entry to `onEntry` in file order, the manifest first. It reads only the descriptors. */
   async function scanEntries(onEntry: (entry: Entry) => Promise<void> | void): Promise<void> {
     let offset = backupKey.header.length;
     for (let index = 0; index < MAX_ENTRY_COUNT; index++) {
@@ -39,6 +39,7 @@ export function createEntryReader(
       if (offset + DESCRIPTOR_BYTES > source.size) throw backupFailure('truncatedBackup');
       const sealed = await source.read(offset, DESCRIPTOR_BYTES);
       const descriptor = await openDescriptor(cipher, backupKey, index, sealed);
+      if (index === 0 && descriptor.kind !== 'manifest') throw backupFailure('corruptBackup');
       offset += DESCRIPTOR_BYTES;
       if (descriptor.kind === 'end') {
         if (offset !== source.size) throw backupFailure('corruptBackup');

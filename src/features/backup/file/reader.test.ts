@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { nodeCipher as cipher } from '../../../../dev/stand-ins/node/cipher';
 import { concatBytes, sourceOf } from '../../../base/bytes';
+import { createEntryReader } from './entries';
 import { createBackupKey, readHeader } from './header';
 import { openBackupReader } from './reader';
 import { createBackupWriter } from './writer';
@@ -67,4 +68,19 @@ test.each([
 ])('an entry that is %s fails as corruptBackup', async (_name, order) => {
   const content = concatBytes(order.map((name) => sections[name]));
   expect(await getFailureCode(content)).toBe('corruptBackup');
+});
+
+test.each([
+  ['rows', ['page']],
+  ['its end', []],
+])('the scan of a file that starts with %s fails as corruptBackup', async (_name, pages) => {
+  const buffers = [];
+  const writer = await createBackupWriter(cipher, backupKey, {
+    write: async (buffer) => buffers.push(buffer),
+  });
+  for (const page of pages) await writer.addJson('rows', page);
+  await writer.finish();
+
+  const reader = createEntryReader(cipher, backupKey, sourceOf(concatBytes(buffers)));
+  await expect(reader.scanEntries(() => {})).rejects.toMatchObject({ code: 'corruptBackup' });
 });

@@ -1,7 +1,6 @@
 import type { StreamOptions } from '../../../crypto/sealed-stream';
 import type { Cipher } from '../../../device/cipher';
 import type { ByteSource } from '../../../device/files';
-import { backupFailure } from '../failures';
 import { createEntryReader, type Entry } from './entries';
 import type { BackupKey } from './header';
 import { parseManifest } from './manifest';
@@ -26,9 +25,8 @@ export async function openBackupReader(
     entries.push(entry);
     onBytes?.(entry.size);
   });
-  if (entries[0]?.kind !== 'manifest') throw backupFailure('corruptBackup');
   return {
-    manifest: parseManifest(await readJson(entries[0])),
+    manifest: parseManifest(await readJson(entries[0] as Entry)),
     rowPages: entries.filter((entry) => entry.kind === 'rows'),
     blobs: entries.filter((entry) => entry.kind === 'blob'),
     readChunks,
