@@ -2,7 +2,6 @@ import { sumBy } from 'es-toolkit';
 import { readAll, sourceOf } from '../../base/bytes';
 import { closing } from '../../base/closing';
 import { failure, throwIfCancelled } from '../../base/failure';
-import { runOrderedPool, type StartTask } from '../../base/ordered-pool';
 import { pipeline } from '../../base/pipeline';
 import { CHUNK_BYTES } from '../../crypto/sealed-stream';
 import type { FileReader } from '../../device/files';
@@ -16,15 +15,7 @@ import type { Manifest } from './file/manifest';
 import type { BackupWriter } from './file/writer';
 import { EXPORT_PHASES, startPhase } from './progress';
 import { readRowPage } from './records/row-pages';
-import { backedUpTables, listPages, type Page } from './records/tables';
-
-const PREFETCH_LIMITS = { maxTaskCount: 16, maxTotalSize: 4 * CHUNK_BYTES };
-
-interface QueuedBlob {
-  blob: BlobRow;
-  /** The sealed stream of a single-chunk blob, in memory. */
-  prefetched: FileReader | null;
-}
+import { backedUpTables, listPages, type PageRange } from './records/tables';
 
 /** Resolves once the backup key has been derived, and always to the same writer. */
 type GetWriter = () => Promise<BackupWriter>;
@@ -47,7 +38,7 @@ const writeRecords = (space: Space, getWriter: GetWriter, job: Job) =>
     const reportEntries = startPhase(job, EXPORT_PHASES.records, entryCount);
 
     const readEntry = async (index: number) =>
-      index === 0 ? manifest : readRowPage(tx, pages[index - 1] as Page);
+      index === 0 ? manifest : readRowPage(tx, pages[index - 1] as PageRange);
 
     async function writeEntry(json: unknown, index: number) {
       const writer = await getWriter();
@@ -85,25 +76,20 @@ export async function writeSpace(
     }
   }
 
-  /** Reads single-chunk blobs into memory while earlier blobs are still being written. */
-  async function queueBlobs(startTask: StartTask<QueuedBlob>) {
-    for (const blob of blobs) {
-      const isSingleChunk = blob.size <= CHUNK_BYTES;
-      await startTask(isSingleChunk ? blob.size : 0, async () => {
-        const file = isSingleChunk ? await openOrSkip(blob) : null;
-        return { blob, prefetched: file && sourceOf(await closing(file, readAll)) };
-      });
-    }
+  /** Reads a single-chunk blob into memory while earlier blobs are still being written. */
+  async function prefetchBlob(index: number) {
+    const blob = blobs[index] as BlobRow;
+    const file = blob.size <= CHUNK_BYTES ? await openOrSkip(blob) : null;
+    return { blob, prefetched: file && sourceOf(await closing(file, readAll)) };
   }
 
-  async function writeBlob({ blob, prefetched }: QueuedBlob) {
-    throwIfCancelled(job.signal);
+  async function writeBlob({ blob, prefetched }: Awaited<ReturnType<typeof prefetchBlob>>) {
     if (skippedBlobIds.has(blob.id)) return;
     const stream = prefetched ?? (await openOrSkip(blob));
     if (stream)
       await closing(stream, () => writer.addStream({ kind: 'blob', ...blob }, stream, options));
   }
 
-  await runOrderedPool(PREFETCH_LIMITS, queueBlobs, writeBlob);
+  await pipeline(blobs.length, prefetchBlob, writeBlob, job.signal);
   await writer.finish();
 }

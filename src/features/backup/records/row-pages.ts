@@ -7,7 +7,7 @@ import type { SqlConnection, SqlValue } from '../../../device/sql';
 import type { Db } from '../../../storage/database';
 import { insertValues } from '../../../storage/insert-rows';
 import { backupFailure } from '../failures';
-import { getFields, MAX_PAGE_ROWS, type Page } from './tables';
+import { getFields, MAX_PAGE_ROWS, type PageRange } from './tables';
 
 /** `raw` is SQLite's own value. The others are the plaintext of a sealed column, as a string. */
 const ENCODINGS = ['raw', 'text', 'json', 'hex'] as const;
@@ -40,7 +40,7 @@ function decodeCell(cell: Cell, encoding: Encoding | undefined): SqlValue {
   return encoding === 'hex' ? new Uint8Array(hex.decode(cell)) : toUtf8(cell);
 }
 
-export async function readRowPage(db: Db, { table, filter }: Page): Promise<RowPage> {
+export async function readRowPage(db: Db, { table, filter }: PageRange): Promise<RowPage> {
   const columns = getFields(table).map(([, column]) => column);
   const encodings = columns.map(getEncoding);
   const rows = await db.values<SqlValue[]>(

@@ -52,17 +52,17 @@ export function getBlobFields(table: SQLiteTable): Field[] {
 export const MAX_PAGE_ROWS = 500;
 const TARGET_PAGE_BYTES = 1024 * 1024;
 
-export interface Page {
+export interface PageRange {
   table: SQLiteTable;
   /** The WHERE condition that selects the page's rows. */
   filter: SQL | undefined;
 }
 
 /** A page ends at `MAX_PAGE_ROWS` rows, or with the row that brings it to `TARGET_PAGE_BYTES`. */
-async function listTablePages(db: Db, table: SQLiteTable): Promise<Page[]> {
+async function listTablePages(db: Db, table: SQLiteTable): Promise<PageRange[]> {
   const columnSizes = getFields(table).map(([, column]) => sql`coalesce(length(${column}), 0)`);
   const tableFilter = table === preferences ? isPortablePreference : undefined;
-  const pages: Page[] = [];
+  const pages: PageRange[] = [];
   let firstRowid = Number.MIN_SAFE_INTEGER;
   for (;;) {
     const rowSizes = await db.values<[number, number]>(
@@ -85,8 +85,8 @@ async function listTablePages(db: Db, table: SQLiteTable): Promise<Page[]> {
 }
 
 /** Splits each of `pagedTables` into pages by rowid. */
-export async function listPages(db: Db, pagedTables: SQLiteTable[]): Promise<Page[]> {
-  const pages: Page[] = [];
+export async function listPages(db: Db, pagedTables: SQLiteTable[]): Promise<PageRange[]> {
+  const pages: PageRange[] = [];
   for (const table of pagedTables) pages.push(...(await listTablePages(db, table)));
   return pages;
 }
