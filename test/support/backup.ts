@@ -3,24 +3,18 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { getTableName, sql } from 'drizzle-orm';
 import { pickedFolder } from '../../dev/stand-ins/node/picks';
+import { searchSources } from '../../dev/stand-ins/node/search-sources';
 import { exportBackup, restoreBackup } from '../../src/features/backup';
 import {
   backedUpTables,
   getBlobFields,
   isPortablePreference,
 } from '../../src/features/backup/records/tables';
-import { contactSearch } from '../../src/features/contacts';
-import { hintSearch } from '../../src/features/hints';
-import { noteSearch } from '../../src/features/notes';
-import { reminderSearch } from '../../src/features/reminders';
-import { fileSearch } from '../../src/features/vault';
 import { preferences } from '../../src/storage/schema/core';
 import { search } from '../../src/storage/search';
 import { picked, quietJob, tempFolder } from './phone';
 
 export const PASSPHRASE = 'café under the viaduct';
-
-const searchSources = [fileSearch, noteSearch, contactSearch, hintSearch, reminderSearch];
 
 /** Exports a backup, and resolves to its report, its path and its content. */
 export async function exportToFile({ phone, session }, options = {}) {

@@ -26,7 +26,6 @@ const TABLE_BY_SEARCH_SOURCE = new Map([
   [hintSearch, hints],
   [reminderSearch, reminders],
 ]);
-export const SEARCH_SOURCES = [...TABLE_BY_SEARCH_SOURCE.keys()];
 
 const RECORD_TABLES = difference(tables, [blobs, preferences, searchEntries]);
 

@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { difference, union } from 'es-toolkit';
+import { searchSources } from '../../../dev/stand-ins/node/search-sources';
 import { exportBackup, readBackupStatus, restoreBackup } from '../../../src/features/backup';
 import { createSpace } from '../../../src/storage/slots';
 import { addVaultFile, populateSpace } from '../../support/sample-records';
 import { launchApp, PIN } from '../harness/app';
-import { assertStepState, SEARCH_SOURCES, serializeRecords } from '../harness/invariants';
+import { assertStepState, serializeRecords } from '../harness/invariants';
 
 const PASSPHRASE = 'seven owls read the tide tables';
 
@@ -31,7 +32,7 @@ function exportToFolder({ ports, session, runJob }, outputDirectory) {
 function restoreFromDirectory({ ports, session, pickFile, runJob }, directory) {
   const [name] = readdirSync(directory);
   const file = pickFile(name, new Uint8Array(readFileSync(join(directory, name))));
-  const request = { file, passphrase: PASSPHRASE, searchSources: SEARCH_SOURCES };
+  const request = { file, passphrase: PASSPHRASE, searchSources };
   return runJob((job) => restoreBackup(ports, session, request, job));
 }
 
